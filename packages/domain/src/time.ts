@@ -1,0 +1,109 @@
+/** Times are shown and typed as on a UK clock wherever the device is, so that a record reads the same everywhere. */
+import { DateTime } from 'luxon';
+import type { Day, Instant } from './records/types';
+import { Refusal } from './records/writes';
+
+const UK = { zone: 'Europe/London', locale: 'en-GB' };
+export const MINUTE_MS = 60_000;
+
+const ukTime = (at: Instant | Day | Date): DateTime =>
+  typeof at === 'string' ? DateTime.fromISO(at, UK) : DateTime.fromJSDate(at, UK);
+
+const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+
+/** `6 Jan 2027`. Month names are our own because platforms disagree on "Sep" and "Sept". */
+export function formatDay(at: Instant | Day | Date): string {
+  const { day, month, year } = ukTime(at);
+  return `${day} ${MONTHS[month - 1]} ${year}`;
+}
+
+/** `09:30`. */
+export const formatTime = (at: Instant | Date): string => ukTime(at).toFormat('HH:mm');
+
+export const zoneName = (at: Instant | Date): string => (ukTime(at).offset === 0 ? 'GMT' : 'BST');
+
+/** `6 Jan 2027, 09:30 GMT`. */
+export const formatInstant = (at: Instant | Date): string => `${formatDay(at)}, ${formatTime(at)} ${zoneName(at)}`;
+
+/** A day in a Luxon format, such as `cccc d LLLL`. */
+export const formatDayAs = (at: Instant | Day | Date, format: string): string => ukTime(at).toFormat(format);
+
+export const dayOf = (at: Instant | Date): Day => ukTime(at).toFormat('yyyy-MM-dd');
+
+export const addDays = (day: Day, days: number): Day => ukTime(day).plus({ days }).toFormat('yyyy-MM-dd');
+
+export const mondayOf = (day: Day): Day => addDays(day, 1 - ukTime(day).weekday);
+
+export const startOfDay = (day: Day): Instant => ukTime(day).toJSDate().toISOString();
+
+export const minuteOf = (at: Instant | Date): number => Math.floor(new Date(at).getTime() / MINUTE_MS);
+
+export const wholeMinute = (at: Instant | Date): Instant => new Date(minuteOf(at) * MINUTE_MS).toISOString();
+
+export const addMinutes = (at: Instant, minutes: number): Instant =>
+  new Date(Date.parse(at) + minutes * MINUTE_MS).toISOString();
+
+export const minutesBetween = (start: Instant | Date, end: Instant | Date): number => minuteOf(end) - minuteOf(start);
+
+const DAY_FORMATS = [
+  'yyyy M d',
+  'd M yyyy',
+  'd M yy',
+  'd MMM yyyy',
+  'd MMM yy',
+  'd MMMM yyyy',
+  'd MMMM yy',
+  'MMM d yyyy',
+  'MMMM d yyyy',
+];
+
+/** Reads a date as people write it, day first. */
+export function parseDay(text: string, field?: string): Day {
+  const words = text
+    .trim()
+    .replace(/[T ]00:00(:00)?(\.0+)?Z?$/, '')
+    .replace(/(\d)(st|nd|rd|th)\b/i, '$1')
+    .replace(/\bsept\b/i, 'Sep')
+    .replace(/[\s/.,-]+/g, ' ');
+  for (const format of DAY_FORMATS) {
+    const date = DateTime.fromFormat(words, format, { zone: UK.zone, locale: 'en-US' });
+    if (date.isValid && date.year > 1900) return date.toFormat('yyyy-MM-dd');
+  }
+  throw new Refusal(`"${text.trim()}" is not a date. Write the day first, such as 03/04/2027.`, field);
+}
+
+/**
+ * The instant of a typed time (`9:30`, `0930`, `9.30`) on a UK day. The hour that happens twice in October needs
+ * "BST" or "GMT" after it, and the hour that March skips is refused.
+ */
+export function instantAt(day: Day, time: string, field?: string): Instant {
+  const match = /^(\d{1,2})[:.\s]?(\d{2})?\s*(GMT|BST)?$/i.exec(time.trim());
+  const hour = Number(match?.[1]);
+  const minute = Number(match?.[2] ?? 0);
+  if (!match || hour > 23 || minute > 59) throw new Refusal('Type a 24-hour time, such as 09:30.', field);
+  const local = ukTime(day).set({ hour, minute });
+  if (local.hour !== hour)
+    throw new Refusal(`There is no ${time.trim()} on ${formatDay(day)}: the clocks go forward.`, field);
+  const zone = match[3]?.toUpperCase();
+  const candidates = local.getPossibleOffsets().map((option) => option.toJSDate().toISOString());
+  const [instant, other] = candidates.filter((option) => !zone || zoneName(option) === zone);
+  if (!instant) throw new Refusal(`UK clocks are not on ${zone} at that time.`, field);
+  if (other) throw new Refusal(`${time.trim()} happens twice on ${formatDay(day)}. Add BST or GMT after it.`, field);
+  return instant;
+}
+
+/** A time as `instantAt` reads it back: `09:30`, or `01:30 BST` in the hour that happens twice. */
+export function typedTime(at: Instant | Date): string {
+  return ukTime(at).getPossibleOffsets().length > 1 ? `${formatTime(at)} ${zoneName(at)}` : formatTime(at);
+}
+
+/** A run longer than this past midnight is more likely a slip of the finger than a night shift. */
+const OVERNIGHT_MAX_MIN = 12 * 60;
+
+/** The end of a run typed as a time alone: the same day, or the next when the run passes midnight. */
+export function endAfter(start: Instant, time: string, field?: string): Instant {
+  const sameDay = instantAt(dayOf(start), time, field);
+  if (minutesBetween(start, sameDay) >= 0) return sameDay;
+  const nextDay = instantAt(addDays(dayOf(start), 1), time, field);
+  return minutesBetween(start, nextDay) <= OVERNIGHT_MAX_MIN ? nextDay : sameDay;
+}
