@@ -1,3 +1,4 @@
+export * from './equipment/calibration';
 export * from './issue/snapshot-types';
 export * from './method/figures';
 export * from './method/quantities';

@@ -102,6 +102,8 @@ export interface QuestionSet extends QuestionDraft {
 export interface Calibration {
   calibratedUntil: Day;
   calibratedOn?: Day;
+  /** When a recalibration was entered. It counts from then if its own date is not known. */
+  recordedOn?: Day;
   certificate?: string;
   /** The diameter in µm, for a graticule. */
   value?: Decimal;
