@@ -1,0 +1,39 @@
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { expo, ROOT, TABLET } from './expo';
+
+const OUTPUT = path.join(ROOT, 'dist/web');
+const BUILT_FROM = path.join(ROOT, 'dist/web.sha256');
+const STAGING = path.join(TABLET, 'dist');
+const SOURCES = ['apps/tablet', 'packages', 'package-lock.json', 'scripts/build-web.ts'];
+const NOT_BUNDLED = /^(node_modules|dist|testing|ios|android|\..*|.*\.test\.tsx?)$/;
+
+function filesUnder(source: string): string[] {
+  if (statSync(path.join(ROOT, source)).isFile()) return [source];
+  return readdirSync(path.join(ROOT, source))
+    .filter((name) => !NOT_BUNDLED.test(name))
+    .sort()
+    .flatMap((name) => filesUnder(`${source}/${name}`));
+}
+
+function hashSources(): string {
+  const hash = createHash('sha256');
+  for (const file of SOURCES.flatMap(filesUnder)) hash.update(`${file}\0`).update(readFileSync(path.join(ROOT, file)));
+  return hash.digest('hex');
+}
+
+const sources = hashSources();
+if (existsSync(OUTPUT) && existsSync(BUILT_FROM) && readFileSync(BUILT_FROM, 'utf8') === sources) {
+  console.log('The web app is up to date.');
+} else {
+  console.log('Building the web app. The first time takes a few minutes.');
+  expo(['export', '--platform', 'web', '--output-dir', STAGING]);
+
+  // A build that fails leaves the last good one in place.
+  mkdirSync(path.dirname(OUTPUT), { recursive: true });
+  rmSync(OUTPUT, { recursive: true, force: true });
+  renameSync(STAGING, OUTPUT);
+  writeFileSync(BUILT_FROM, sources);
+  console.log('Built the web app in dist/web.');
+}
