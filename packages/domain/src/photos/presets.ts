@@ -1,0 +1,16 @@
+import type { TestContent } from '../records/content';
+import type { Stage } from '../records/kinds';
+import type { PhotoPreset } from '../records/types';
+
+type PhotoContent = Pick<TestContent, 'questionSet' | 'photos'>;
+
+/** The presets on offer: all of them, or one stage's with those that belong to no stage. */
+export function photoPresets({ questionSet }: PhotoContent, stage?: Stage): PhotoPreset[] {
+  return questionSet.photoPresets.filter((preset) => !stage || !preset.stage || preset.stage === stage);
+}
+
+/** The expected photos that have not been taken, of every stage. A caller that knows the stages reached filters them. */
+export function missingPhotos(content: PhotoContent, stage?: Stage): PhotoPreset[] {
+  const taken = new Set(content.photos.map((photo) => photo.presetId));
+  return photoPresets(content, stage).filter((preset) => preset.expected && !taken.has(preset.id));
+}
