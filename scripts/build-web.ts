@@ -2,11 +2,12 @@ import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expo, ROOT, TABLET } from './expo';
+import { addServiceWorker } from './service-worker';
 
 const OUTPUT = path.join(ROOT, 'dist/web');
 const BUILT_FROM = path.join(ROOT, 'dist/web.sha256');
 const STAGING = path.join(TABLET, 'dist');
-const SOURCES = ['apps/tablet', 'packages', 'package-lock.json', 'scripts/build-web.ts'];
+const SOURCES = ['apps/tablet', 'packages', 'package-lock.json', 'scripts'];
 const NOT_BUNDLED = /^(node_modules|dist|testing|ios|android|\..*|.*\.test\.tsx?)$/;
 
 function filesUnder(source: string): string[] {
@@ -29,6 +30,7 @@ if (existsSync(OUTPUT) && existsSync(BUILT_FROM) && readFileSync(BUILT_FROM, 'ut
 } else {
   console.log('Building the web app. The first time takes a few minutes.');
   expo(['export', '--platform', 'web', '--output-dir', STAGING]);
+  await addServiceWorker(STAGING);
 
   // A build that fails leaves the last good one in place.
   mkdirSync(path.dirname(OUTPUT), { recursive: true });
