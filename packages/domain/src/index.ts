@@ -4,7 +4,7 @@ export * from './method/figures';
 export * from './method/quantities';
 export * from './method/sample';
 export * from './outcome/results';
-export * from './photos/presets';
+export * from './photos';
 export * from './plan';
 export * from './questions/rule-questions';
 export * from './records/content';

@@ -3,7 +3,7 @@ import { DateTime } from 'luxon';
 import type { Day, Instant } from './records/types';
 import { Refusal } from './records/writes';
 
-const UK = { zone: 'Europe/London', locale: 'en-GB' };
+export const UK = { zone: 'Europe/London', locale: 'en-GB' };
 export const MINUTE_MS = 60_000;
 
 const ukTime = (at: Instant | Day | Date): DateTime =>

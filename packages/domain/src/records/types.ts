@@ -221,6 +221,8 @@ export interface Picture {
 export interface Photo extends Picture {
   description: string;
   takenAt: Instant;
+  /** A library picture that did not say when it was taken: `takenAt` is then when it was added. */
+  undated?: boolean;
   takenBy: string;
   presetId?: string;
   stage?: Stage;
