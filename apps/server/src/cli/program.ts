@@ -1,0 +1,21 @@
+import { Command } from 'commander';
+import { description, version } from '../../../../package.json';
+
+/** Each command's code loads only when it runs, so that a quick command starts quickly. */
+export const program = new Command('airtest').description(description).version(version).showHelpAfterError();
+
+program
+  .command('serve')
+  .description('Serve the app and the API on PORT, with data in AIRTEST_DATA or DATABASE_URL')
+  .action(async () => (await import('./commands/serve')).serve());
+
+program
+  .command('consultancy')
+  .description('Manage the consultancies on this server')
+  .command('add')
+  .description('Add a consultancy and its admin. The password comes from AIRTEST_PASSWORD or a prompt')
+  .requiredOption('--name <name>', "the consultancy's name")
+  .requiredOption('--email <address>', "the admin's e-mail address")
+  .option('--admin-name <name>', "the admin's name", 'Administrator')
+  .option('--sample-data', 'add a finalised test of each type and some open jobs')
+  .action(async (options) => (await import('./commands/consultancy-add')).consultancyAdd(options));

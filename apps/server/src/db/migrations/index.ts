@@ -1,0 +1,8 @@
+import type { Kysely } from 'kysely';
+import type { Engine } from '../database';
+import * as accounts from './accounts';
+
+/** Run in order of name. A released migration is never edited: add another. */
+export const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
+  '001-accounts': accounts.up,
+};

@@ -1,0 +1,2 @@
+/** The shapes of the calls that are not sync. Forms and the server check their input with the same schemas. */
+export * from './accounts';
