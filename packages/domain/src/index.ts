@@ -1,4 +1,6 @@
 export * from './equipment/calibration';
+export * from './equipment/import';
+export * from './equipment/register';
 export * from './issue/snapshot-types';
 export * from './method/figures';
 export * from './method/quantities';

@@ -55,6 +55,7 @@ const DAY_FORMATS = [
   'd MMMM yy',
   'MMM d yyyy',
   'MMMM d yyyy',
+  'yyyyMMdd',
 ];
 
 /** Reads a date as people write it, day first. */
@@ -90,6 +91,21 @@ export function instantAt(day: Day, time: string, field?: string): Instant {
   if (!instant) throw new Refusal(`UK clocks are not on ${zone} at that time.`, field);
   if (other) throw new Refusal(`${time.trim()} happens twice on ${formatDay(day)}. Add BST or GMT after it.`, field);
   return instant;
+}
+
+/** Reads a date with its time. Without an offset, as in `28/03/2027 09:30`, it is the time on a UK clock. */
+export function parseInstant(text: string, field?: string): Instant {
+  const match = /^(.+?)[T ]+(\d{1,2}:\d{2})(?::\d{2}(?:\.\d+)?)? ?(?:(Z|UTC|[+-]\d{2}(?::?\d{2})?)|(GMT|BST))?$/i.exec(
+    text.trim(),
+  );
+  const [, date = '', time = '', offset, zone = ''] = match ?? [];
+  const refusal = `"${text.trim()}" is not a date and time. Write it as 2027-04-03T09:30Z or 03/04/2027 09:30.`;
+  if (!match) throw new Refusal(refusal, field);
+  const day = parseDay(date, field);
+  if (!offset) return instantAt(day, time + zone, field);
+  const instant = DateTime.fromISO(`${day}T${time.padStart(5, '0')}${offset.replace(/UTC/i, 'Z')}`);
+  if (!instant.isValid) throw new Refusal(refusal, field);
+  return instant.toJSDate().toISOString();
 }
 
 /** A time as `instantAt` reads it back: `09:30`, or `01:30 BST` in the hour that happens twice. */

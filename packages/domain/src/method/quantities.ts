@@ -58,11 +58,14 @@ function withoutUnit({ unit, spellings = [] }: Quantity, text: string): string {
 /** Every number that the text could mean. `1,013` has two readings; `1,5` has one. */
 function readings(text: string): Decimal[] {
   const plain = text
+    .replace(/[\uFF0B-\uFF19]/g, (fullWidth) => fullWidth.normalize('NFKC'))
     .replace('−', '-')
     .replace(/^\+/, '')
     .replace(/\s*½$|\s+1\/2$/, '.5')
     .replace(/^(-?)([.,])/, '$10$2')
     .replace(/^(-?\d+)[.,]$/, '$1');
+  // A spreadsheet's scientific format.
+  if (/^-?\d([.,]\d+)?e[+-]\d{1,2}$/i.test(plain)) return [new Big(plain.replace(',', '.')).toFixed()];
   const found: Decimal[] = [];
   if (/^-?\d+([.,]\d+)?$/.test(plain)) found.push(plain.replace(',', '.'));
   if (/^-?[1-9]\d{0,2}([,\s]\d{3})+(\.\d+)?$/.test(plain)) found.push(plain.replace(/[,\s]/g, ''));

@@ -1,0 +1,33 @@
+import Papa from 'papaparse';
+
+/** A string is always text, whatever it looks like. A decimal is a number that keeps its digits, such as `0.010`. */
+export type ExportCell = string | number | { decimal: string } | null | undefined;
+
+export interface ExportSheet {
+  name: string;
+  headings: string[];
+  rows: ExportCell[][];
+}
+
+export const CSV_TYPE = 'text/csv; charset=utf-8';
+export const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
+/** What makes a spreadsheet program run a CSV cell as a formula. */
+const FORMULA = /^(\s*[=+\-@]|[\t\r])/;
+
+function csvCell(cell: ExportCell): string {
+  if (typeof cell === 'string') return FORMULA.test(cell) ? `'${cell}` : cell;
+  return typeof cell === 'number' ? String(cell) : (cell?.decimal ?? '');
+}
+
+/** UTF-8 with a byte-order mark, without which Excel garbles `µm`. */
+export function writeCsv({ headings, rows }: Omit<ExportSheet, 'name'>): Uint8Array<ArrayBuffer> {
+  const text = Papa.unparse([headings, ...rows].map((row) => row.map(csvCell)));
+  return new TextEncoder().encode(`\uFEFF${text}\r\n`);
+}
+
+/** An Excel workbook with one sheet for each table. */
+export async function writeWorkbook(sheets: ExportSheet[]): Promise<Uint8Array<ArrayBuffer>> {
+  const { workbookBytes } = await import('./workbook');
+  return workbookBytes(sheets);
+}
