@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Icon } from './icon';
+import { Text } from './text';
+
+export interface FieldFrameProps {
+  label: string;
+  /** Keeps the label for screen readers alone, where the words are already on screen. */
+  hideLabel?: boolean;
+  required?: boolean;
+  hint?: string;
+  /** Something to know that does not stop the save, such as an expired calibration. */
+  warning?: string;
+  error?: string;
+  /** At the end of the label's line: "Saved". */
+  status?: ReactNode;
+  style?: ViewProps['style'];
+}
+
+/** The label above any input, and the hint, warning or error under it. */
+export function FieldFrame(props: FieldFrameProps & { messageId?: string; children: ReactNode }): ReactElement {
+  const { label, hideLabel, required, hint, warning, error, status } = props;
+  const color = error ? 'fail' : warning ? 'warn' : 'muted';
+  const message = error || warning || hint;
+  return (
+    <View style={[styles.frame, props.style]}>
+      {!hideLabel && (
+        <View style={styles.line}>
+          <Text variant="label" style={styles.grow}>
+            {label}
+            {required && (
+              <Text variant="caption" color="muted">
+                {'  Required'}
+              </Text>
+            )}
+          </Text>
+          {status}
+        </View>
+      )}
+      {props.children}
+      {message ? (
+        <View
+          id={props.messageId}
+          key={color}
+          role={error ? 'alert' : undefined}
+          aria-live={error ? 'polite' : undefined}
+          style={styles.line}
+        >
+          {color !== 'muted' && <Icon name={error ? 'error' : 'warning'} color={color} size={18} />}
+          <Text variant="caption" color={color} style={styles.grow}>
+            {message}
+          </Text>
+        </View>
+      ) : null}
+      {hideLabel && status}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: 6 },
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
+  grow: { flex: 1 },
+});

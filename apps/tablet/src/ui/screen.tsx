@@ -1,0 +1,128 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Inline } from './layout';
+import { Text } from './text';
+import { makeStyles, SIZE, useColors, useLayout } from './theme';
+import { useAction } from './use-action';
+
+export interface ScreenProps {
+  /** Left out when the screen is a pane under someone else's title. */
+  title?: string;
+  subtitle?: string;
+  /** Where Back leads when there is no history, as after a reload; or what it does instead. */
+  back?: string | (() => unknown);
+  actions?: ReactNode;
+  /** Stays under the title while the content scrolls: filters, a search box. */
+  toolbar?: ReactNode;
+  /** Stays at the foot, above the keyboard: the main action. */
+  footer?: ReactNode;
+  width?: 'form' | 'wide' | 'full';
+  /** False when the content scrolls or fills the screen by itself. */
+  scroll?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  children?: ReactNode;
+}
+
+export function goBack(fallback: string): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallback);
+}
+
+export function Screen(props: ScreenProps): ReactElement {
+  const { title, toolbar, footer, width = 'form', scroll = true, onRefresh, children } = props;
+  const styles = useStyles();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const { gutter, phone } = useLayout();
+  const refresh = useAction(onRefresh);
+  const column = [
+    styles.column,
+    { paddingHorizontal: gutter },
+    width !== 'full' && { maxWidth: SIZE[width] + 2 * gutter },
+  ];
+  const foot = footer ? 0 : insets.bottom;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View
+        style={[
+          styles.fill,
+          { paddingTop: title ? insets.top : 0, paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
+        {(title || toolbar) && (
+          <View style={[column, styles.header, { paddingTop: phone ? 8 : 20 }]}>
+            {title && <TitleBar {...props} />}
+            {toolbar}
+          </View>
+        )}
+        {scroll ? (
+          <ScrollView
+            tabIndex={0}
+            style={styles.scroller}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.content, { paddingBottom: 32 + foot }]}
+            refreshControl={
+              onRefresh && <RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} tintColor={colors.muted} />
+            }
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.fill, styles.content, { paddingBottom: foot }]}>{children}</View>
+        )}
+        {footer && (
+          <View style={[styles.footerBar, { paddingBottom: insets.bottom }]}>
+            <View style={[column, styles.footer, !phone && styles.footerWide]}>{footer}</View>
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+function TitleBar({ title, subtitle, back, actions }: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const { phone } = useLayout();
+  return (
+    <Inline gap={4} style={styles.titleBar}>
+      {back && (
+        <IconButton
+          icon="back"
+          label="Back"
+          style={styles.back}
+          onPress={typeof back === 'string' ? () => goBack(back) : back}
+        />
+      )}
+      <View style={styles.title}>
+        <Text variant={phone && back ? 'title' : 'largeTitle'} heading={1} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle && (
+          <Text variant={phone ? 'caption' : 'body'} color="muted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {actions && <Inline>{actions}</Inline>}
+    </Inline>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  fill: { flex: 1, minHeight: 0 },
+  scroller: { outlineColor: colors.accent, outlineOffset: -2 },
+  column: { width: '100%', alignSelf: 'center' },
+  header: { gap: 12, paddingBottom: 8 },
+  titleBar: { minHeight: SIZE.target },
+  back: { marginLeft: -12 },
+  title: { flex: 1, minWidth: 0, paddingRight: 8 },
+  content: { gap: 24, paddingTop: 12 },
+  footerBar: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.line },
+  footer: { gap: 8, paddingVertical: 12 },
+  footerWide: { flexDirection: 'row', justifyContent: 'flex-end', alignItems: 'center', gap: 12 },
+}));

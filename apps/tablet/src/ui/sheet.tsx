@@ -1,0 +1,130 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, IconButton } from './button';
+import { Columns, Inline } from './layout';
+import { Text } from './text';
+import { FLOATING_SHADOW, makeStyles, RADIUS, useLayout } from './theme';
+import { Toaster } from './toaster';
+
+const WIDTHS = { narrow: 420, regular: 560, wide: 880 };
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  onClose(): void;
+  /** Something typed is unsaved, so closing asks first. */
+  dirty?: boolean;
+  footer?: ReactNode;
+  width?: keyof typeof WIDTHS;
+  /** False when the content handles its own drags. */
+  scroll?: boolean;
+  children?: ReactNode;
+}
+
+/** A modal task: at the foot of a phone, centred on anything wider. It is open for as long as it is rendered. */
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  dirty,
+  footer,
+  width = 'regular',
+  scroll = true,
+  children,
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const { phone, gutter } = useLayout();
+  const insets = useSafeAreaInsets();
+  const [asking, setAsking] = useState(false);
+  const close = (): void => (dirty ? setAsking(true) : onClose());
+  const padding = { paddingHorizontal: gutter };
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={close}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={[styles.stage, phone ? styles.atFoot : styles.centred, { paddingTop: insets.top + 24 }]}>
+          <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={close} />
+          <View
+            style={[
+              styles.sheet,
+              phone ? [styles.footSheet, { paddingBottom: insets.bottom }] : { maxWidth: WIDTHS[width] },
+            ]}
+          >
+            <Inline style={[styles.header, { paddingLeft: gutter }]}>
+              <View style={styles.title}>
+                <Text variant="title" heading={2}>
+                  {title}
+                </Text>
+                {subtitle ? (
+                  <Text variant="caption" color="muted">
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </View>
+              <IconButton icon="close" label="Close" color="muted" onPress={close} />
+            </Inline>
+            {scroll ? (
+              <ScrollView
+                style={styles.body}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.content, padding]}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.body, styles.content, padding]}>{children}</View>
+            )}
+            {(asking || footer) && (
+              <View style={[styles.footer, padding]}>
+                {asking ? <DiscardQuestion onKeep={() => setAsking(false)} onDiscard={onClose} /> : footer}
+              </View>
+            )}
+          </View>
+        </View>
+        <Toaster />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+export function DiscardQuestion({ onKeep, onDiscard }: { onKeep(): void; onDiscard(): void }): ReactElement {
+  return (
+    <>
+      <Text variant="headline" role="alert">
+        Your changes have not been saved.
+      </Text>
+      <Columns min={140} gap={8}>
+        <Button label="Discard" variant="destructive" large onPress={onDiscard} />
+        <Button label="Keep editing" variant="primary" onPress={onKeep} />
+      </Columns>
+    </>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  stage: { flex: 1, alignItems: 'center' },
+  atFoot: { justifyContent: 'flex-end' },
+  centred: { justifyContent: 'center', padding: 24 },
+  sheet: {
+    width: '100%',
+    flexShrink: 1,
+    borderRadius: RADIUS.group + 4,
+    backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
+  },
+  footSheet: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  header: { paddingTop: 12, paddingRight: 8, paddingBottom: 4 },
+  title: { flex: 1 },
+  body: { flexGrow: 0, flexShrink: 1 },
+  content: { gap: 16, paddingTop: 8, paddingBottom: 20 },
+  footer: { gap: 8, paddingVertical: 16, borderTopWidth: 1, borderTopColor: colors.line },
+}));

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from './text';
+import { makeStyles, RADIUS, SIZE } from './theme';
+import { Touchable } from './touchable';
+
+export interface SwitchProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  value: boolean | undefined;
+  onChange(value: boolean): unknown;
+  disabled?: boolean;
+  /** As a row of an unpadded group. */
+  row?: boolean;
+}
+
+/** The whole line is the target, since a bare switch is too small for a glove. */
+export function Switch({ label, hint, error, value = false, onChange, disabled, row }: SwitchProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      disabled={disabled}
+      feedback={row ? 'fill' : 'dim'}
+      onPress={() => onChange(!value)}
+      style={[styles.line, row && styles.row]}
+    >
+      <View style={styles.words}>
+        <Text>{label}</Text>
+        {error || hint ? (
+          <Text variant="caption" color={error ? 'fail' : 'muted'}>
+            {error ?? hint}
+          </Text>
+        ) : null}
+      </View>
+      <View style={[styles.track, value && styles.trackOn]}>
+        <View style={[styles.thumb, value && styles.thumbOn]} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  line: { flexDirection: 'row', alignItems: 'center', gap: 16, minHeight: SIZE.target, outlineOffset: 2 },
+  row: { minHeight: SIZE.row, paddingHorizontal: 16, paddingVertical: 10, outlineOffset: -2 },
+  words: { flex: 1 },
+  track: { width: 52, height: 32, padding: 4, borderRadius: RADIUS.round, backgroundColor: colors.line },
+  trackOn: { backgroundColor: colors.accent, alignItems: 'flex-end' },
+  thumb: { width: 24, height: 24, borderRadius: RADIUS.round, backgroundColor: colors.muted },
+  thumbOn: { backgroundColor: colors.onAccent },
+}));

@@ -1,0 +1,161 @@
+import type { Quantity } from '@airtest/domain';
+import { useEffect, useId, useRef, useState, type ComponentRef, type ReactElement, type ReactNode } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { IconButton } from './button';
+import { FieldFrame, type FieldFrameProps } from './field-frame';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { makeStyles, RADIUS, SIZE, TYPE, useColors } from './theme';
+
+type InputProps = Pick<
+  TextInputProps,
+  | 'placeholder'
+  | 'multiline'
+  | 'autoFocus'
+  | 'autoCapitalize'
+  | 'autoComplete'
+  | 'autoCorrect'
+  | 'inputMode'
+  | 'secureTextEntry'
+  | 'maxLength'
+  | 'readOnly'
+  | 'selectTextOnFocus'
+>;
+
+export interface TextFieldProps extends FieldFrameProps, InputProps {
+  value: string;
+  onChangeText(text: string): void;
+  /** Enter was pressed. */
+  onSubmit?: () => void;
+  /** A whole value was chosen by touch, after `onChangeText` was told of it. */
+  onPick?: (text: string) => void;
+  onFocus?: () => void;
+  onBlur?: () => void;
+  /** The field takes the focus, and so scrolls into view, whenever this changes to a number. */
+  attention?: number;
+  unit?: string;
+  icon?: IconName;
+  /** Buttons inside the end of the box. */
+  trailing?: ReactNode;
+}
+
+export function TextField(props: TextFieldProps): ReactElement {
+  const { label, hideLabel, required, hint, warning, error, status, style, ...box } = props;
+  const { unit, icon, trailing, attention, onSubmit, onPick, onFocus, onBlur, ...input } = box;
+  const styles = useStyles();
+  const colors = useColors();
+  const messageId = useId();
+  const ref = useRef<ComponentRef<typeof TextInput>>(null);
+  const [focused, setFocused] = useState(false);
+
+  useEffect(() => {
+    if (attention) ref.current?.focus();
+  }, [attention]);
+
+  return (
+    <FieldFrame {...{ label, hideLabel, required, hint, warning, error, status, style, messageId }}>
+      <View style={[styles.box, icon && styles.withIcon, focused && styles.focused, !!error && styles.invalid]}>
+        {icon && <Icon name={icon} color="muted" size={20} />}
+        <TextInput
+          ref={ref}
+          aria-label={label}
+          {...{
+            'aria-invalid': !!error,
+            'aria-required': required,
+            'aria-describedby': error || warning || hint ? messageId : undefined,
+          }}
+          placeholderTextColor={colors.muted}
+          onSubmitEditing={input.multiline ? undefined : () => onSubmit?.()}
+          onFocus={() => {
+            setFocused(true);
+            onFocus?.();
+          }}
+          onBlur={() => {
+            setFocused(false);
+            onBlur?.();
+          }}
+          {...input}
+          style={[styles.input, input.multiline && styles.multiline, input.readOnly && styles.readOnly]}
+        />
+        {unit ? (
+          <Text color="muted" style={styles.unit}>
+            {unit}
+          </Text>
+        ) : null}
+        {!input.readOnly && trailing}
+      </View>
+    </FieldFrame>
+  );
+}
+
+export interface NumberFieldProps extends TextFieldProps {
+  /** Gives the unit and the keypad. The action that takes the text parses it. */
+  quantity?: Quantity;
+}
+
+export function NumberField({ quantity, ...props }: NumberFieldProps): ReactElement {
+  // A phone's decimal keypad has no minus key.
+  const signed = quantity?.min.startsWith('-');
+  const changeSign = (): void => pick(props, props.value.startsWith('-') ? props.value.slice(1) : `-${props.value}`);
+  return (
+    <TextField
+      unit={quantity?.unit}
+      inputMode={quantity?.step === '1' ? 'numeric' : 'decimal'}
+      autoComplete="off"
+      selectTextOnFocus={props.value !== '-'}
+      trailing={signed && <IconButton icon="sign" label="Change sign" onPress={changeSign} />}
+      {...props}
+    />
+  );
+}
+
+export function SearchField(props: Omit<TextFieldProps, 'icon' | 'trailing'>): ReactElement {
+  return (
+    <TextField
+      hideLabel
+      icon="search"
+      inputMode="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      placeholder={props.label}
+      trailing={
+        props.value !== '' && (
+          <IconButton icon="close" label="Clear" color="muted" onPress={() => props.onChangeText('')} />
+        )
+      }
+      {...props}
+    />
+  );
+}
+
+export function pick({ onChangeText, onPick }: Pick<TextFieldProps, 'onChangeText' | 'onPick'>, text: string): void {
+  onChangeText(text);
+  onPick?.(text);
+}
+
+const useStyles = makeStyles((colors) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.control,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    backgroundColor: colors.fill,
+  },
+  withIcon: { paddingLeft: 12 },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.fail },
+  input: {
+    flex: 1,
+    width: 0,
+    minHeight: SIZE.target,
+    paddingHorizontal: 12,
+    fontSize: TYPE.body.fontSize,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 104, paddingVertical: 12, textAlignVertical: 'top' },
+  readOnly: { color: colors.muted },
+  unit: { paddingRight: 12 },
+}));

@@ -1,0 +1,44 @@
+import { Refusal } from '@airtest/domain';
+
+export interface Toast {
+  message: string;
+  failed?: boolean;
+  undo?: () => unknown;
+}
+
+interface ToastState {
+  toast?: Toast;
+  /** A modal covers the page, so it brings a host of its own. The last one mounted shows the toast. */
+  hosts: string[];
+}
+
+let state: ToastState = { hosts: [] };
+const listeners = new Set<() => void>();
+
+export const toastState = (): ToastState => state;
+
+export function changeToasts(change: Partial<ToastState>): void {
+  state = { ...state, ...change };
+  listeners.forEach((listener) => listener());
+}
+
+export function subscribeToToasts(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/** Says what was just done, and offers to take it back. */
+export function showToast(message: string, options: Pick<Toast, 'undo'> = {}): void {
+  changeToasts({ toast: { message, ...options } });
+}
+
+export const messageOf = (error: unknown): string => (error instanceof Error ? error.message : String(error));
+
+export const saveFailure = (error: unknown): string => {
+  const message = messageOf(error);
+  return error instanceof Refusal || message.startsWith('Not saved') ? message : `Not saved. ${message}`;
+};
+
+export function showFailure(error: unknown): void {
+  changeToasts({ toast: { message: messageOf(error), failed: true } });
+}

@@ -1,0 +1,31 @@
+import { useRef, useState } from 'react';
+import { showFailure } from './toasts';
+
+export interface Action<Args extends unknown[]> {
+  run(...args: Args): void;
+  busy: boolean;
+}
+
+/** Runs a handler, ignoring further calls until its promise settles, and shows the user any failure. */
+export function useAction<Args extends unknown[]>(handler?: (...args: Args) => unknown): Action<Args> {
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+
+  function run(...args: Args): void {
+    if (running.current) return;
+    try {
+      const result = handler?.(...args);
+      if (!(result instanceof Promise)) return;
+      running.current = true;
+      setBusy(true);
+      void result.catch(showFailure).finally(() => {
+        running.current = false;
+        setBusy(false);
+      });
+    } catch (error) {
+      showFailure(error);
+    }
+  }
+
+  return { run, busy };
+}

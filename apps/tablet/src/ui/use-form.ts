@@ -1,0 +1,94 @@
+import { Refusal } from '@airtest/domain';
+import { useRef, useState } from 'react';
+import { saveFailure, showFailure } from './toasts';
+
+type TextKey<Values> = { [K in keyof Values]-?: string extends Values[K] ? K : never }[keyof Values];
+
+export interface Form<Values> {
+  values: Values;
+  dirty: boolean;
+  busy: boolean;
+  set(change: Partial<Values>): void;
+  /** Starts again from these values, or from the first ones. */
+  reset(values?: Values): void;
+  /** Resolves to whether it was saved. A refusal goes beside its field; any other failure is shown as "Not saved". */
+  submit(): Promise<boolean>;
+  /** Props for a text, number, date or time field. */
+  field(name: TextKey<Values>): {
+    value: string;
+    onChangeText(text: string): void;
+    onSubmit(): void;
+    error?: string;
+    attention?: number;
+  };
+  /** Props for a `Segmented`, `Choice`, `Select` or `Switch`. */
+  choice<K extends keyof Values>(name: K): { value: Values[K]; onChange(value: Values[K]): void; error?: string };
+}
+
+/** A form whose rules live in the action that `save` calls, which throws `Refusal(message, field)`. */
+export function useForm<Values extends object>(initial: Values, save: (values: Values) => unknown): Form<Values> {
+  const [clean, setClean] = useState(initial);
+  const [values, setValues] = useState(initial);
+  const [refused, setRefused] = useState<{ field: string; message: string; attempt: number }>();
+  const [busy, setBusy] = useState(false);
+  const progress = useRef({ running: false, attempts: 0 }).current;
+
+  function set(change: Partial<Values>): void {
+    setValues((current) => ({ ...current, ...change }));
+    setRefused((current) => (current && current.field in change ? undefined : current));
+  }
+
+  function reset(next = clean): void {
+    setClean(next);
+    setValues(next);
+    setRefused(undefined);
+  }
+
+  async function submit(): Promise<boolean> {
+    if (progress.running) return false;
+    progress.running = true;
+    setBusy(true);
+    try {
+      await save(values);
+      setClean(values);
+      setRefused(undefined);
+      return true;
+    } catch (error) {
+      const field = error instanceof Refusal && error.field;
+      const message = saveFailure(error);
+      const beside = field && shown.has(field);
+      setRefused(field ? { field, message, attempt: ++progress.attempts } : undefined);
+      if (!beside) showFailure(message);
+      return false;
+    } finally {
+      progress.running = false;
+      setBusy(false);
+    }
+  }
+
+  // A refusal that names a field which is not on screen must still be seen.
+  const shown = new Set<PropertyKey>();
+  function choice<K extends keyof Values>(
+    name: K,
+  ): { value: Values[K]; onChange(value: Values[K]): void; error?: string } {
+    shown.add(name);
+    return {
+      value: values[name],
+      onChange: (value) => set({ [name]: value } as unknown as Partial<Values>),
+      error: refused?.field === name ? refused.message : undefined,
+    };
+  }
+
+  const field: Form<Values>['field'] = (name) => {
+    const { value, onChange, error } = choice(name);
+    return {
+      value: (value as string | undefined) ?? '',
+      onChangeText: onChange as (text: string) => void,
+      onSubmit: () => void submit(),
+      error,
+      attention: error ? refused?.attempt : undefined,
+    };
+  };
+
+  return { values, dirty: JSON.stringify(values) !== JSON.stringify(clean), busy, set, reset, submit, field, choice };
+}
