@@ -1,6 +1,9 @@
+import { deviceRoutes } from './accounts/devices';
+import { linkRoutes } from './accounts/link-routes';
+import { peopleRoutes } from './accounts/people-routes';
 import { authRoutes } from './auth/routes';
 import { healthRoute } from './health';
 import type { Route } from './http/route';
 
 /** The whole API. */
-export const ROUTES: Route[] = [healthRoute, ...authRoutes];
+export const ROUTES: Route[] = [healthRoute, ...authRoutes, ...linkRoutes, ...peopleRoutes, ...deviceRoutes];

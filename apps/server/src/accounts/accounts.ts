@@ -1,20 +1,34 @@
-import type { NewPerson, SessionUser } from '@airtest/sync/api';
-import type { Tx } from '../db/database';
+import type { NewPerson, PersonChange, SessionUser } from '@airtest/sync/api';
+import type { Db, Tx } from '../db/database';
+import type { Tables } from '../db/schema';
 import type { Deps } from '../deps';
 import { fail } from '../errors';
+
+export type Account = Tables['accounts'];
+
+/** Who is making a change, and in which consultancy. */
+interface Author {
+  consultancyId: string;
+  userId: string;
+}
+
+export async function accountOf(db: Db, consultancyId: string, id: string): Promise<Account> {
+  const account = await db
+    .selectFrom('accounts')
+    .selectAll()
+    .where('consultancyId', '=', consultancyId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return account ?? fail('not_found', { message: 'There is no such person.' });
+}
 
 export async function addAccount(
   tx: Tx,
   deps: Deps,
-  {
-    consultancyId,
-    name,
-    email,
-    role,
-    passwordHash,
-  }: NewPerson & { consultancyId: string; passwordHash: string | null },
+  author: Author,
+  { id = deps.newId(), name, email, role, passwordHash }: NewPerson & { id?: string; passwordHash: string | null },
 ): Promise<SessionUser> {
-  const user = { id: deps.newId(), consultancyId, name, email, role };
+  const user = { id, consultancyId: author.consultancyId, name, email, role };
   const added = await tx
     .insertInto('accounts')
     .values({ ...user, passwordHash, active: 1, createdAt: deps.now().toISOString() })
@@ -23,4 +37,65 @@ export async function addAccount(
     .executeTakeFirst();
   if (!added) fail('email_taken', { field: 'email' });
   return user;
+}
+
+/** Makes changes to one consultancy's people take turns, so that two admins cannot remove each other at once. */
+async function takeTurn(tx: Tx, consultancyId: string): Promise<void> {
+  await tx
+    .updateTable('consultancies')
+    .set((eb) => ({ createdAt: eb.ref('createdAt') }))
+    .where('id', '=', consultancyId)
+    .execute();
+}
+
+/** An admin who has no password yet cannot stand in for the last one who has. */
+async function keepAnAdmin(tx: Tx, leaving: Account): Promise<void> {
+  if (leaving.role !== 'admin' || !leaving.active) return;
+  const other = await tx
+    .selectFrom('accounts')
+    .select('id')
+    .where('consultancyId', '=', leaving.consultancyId)
+    .where('id', '!=', leaving.id)
+    .where('role', '=', 'admin')
+    .where('active', '=', 1)
+    .where('passwordHash', 'is not', null)
+    .executeTakeFirst();
+  if (!other) fail('last_admin');
+}
+
+/** Ends a user's sessions, but for the one named, and their unused links. */
+async function endAccess(tx: Tx, userId: string, keepSessionId = ''): Promise<void> {
+  await tx.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', keepSessionId).execute();
+  await tx.deleteFrom('links').where('userId', '=', userId).execute();
+}
+
+export async function changeAccount(tx: Tx, deps: Deps, author: Author, id: string, change: PersonChange): Promise<void> {
+  await takeTurn(tx, author.consultancyId);
+  const before = await accountOf(tx, author.consultancyId, id);
+  const { name = before.name, email = before.email, role = before.role, active = before.active === 1 } = change;
+  if (role !== 'admin' || !active) await keepAnAdmin(tx, before);
+  const holder = await tx.selectFrom('accounts').select('id').where('email', '=', email).executeTakeFirst();
+  if (holder && holder.id !== id) fail('email_taken', { field: 'email' });
+
+  await tx
+    .updateTable('accounts')
+    .set({ name, email, role, active: active ? 1 : 0 })
+    .where('id', '=', id)
+    .execute();
+  if (!active) await endAccess(tx, id);
+}
+
+/** Whoever knew the old password is signed out with it. */
+export async function setPassword(tx: Tx, userId: string, passwordHash: string, keepSessionId?: string): Promise<void> {
+  await tx.updateTable('accounts').set({ passwordHash }).where('id', '=', userId).execute();
+  await endAccess(tx, userId, keepSessionId);
+}
+
+export async function clearPassword(tx: Tx, consultancyId: string, id: string): Promise<void> {
+  await takeTurn(tx, consultancyId);
+  const account = await accountOf(tx, consultancyId, id);
+  if (!account.active) fail('invalid', { message: `Make ${account.name} active again first.` });
+  await keepAnAdmin(tx, account);
+  await tx.updateTable('accounts').set({ passwordHash: null }).where('id', '=', id).execute();
+  await endAccess(tx, id);
 }

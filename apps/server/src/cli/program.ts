@@ -19,3 +19,11 @@ program
   .option('--admin-name <name>', "the admin's name", 'Administrator')
   .option('--sample-data', 'add a finalised test of each type and some open jobs')
   .action(async (options) => (await import('./commands/consultancy-add')).consultancyAdd(options));
+
+program
+  .command('password')
+  .description('Manage passwords')
+  .command('reset')
+  .description("Set a user's password, such as a locked-out admin's, from AIRTEST_PASSWORD or a prompt")
+  .requiredOption('--email <address>', "the user's e-mail address")
+  .action(async (options) => (await import('./commands/password-reset')).passwordReset(options));

@@ -46,13 +46,12 @@ export async function startTestServer(overrides: Partial<AppDeps> = {}) {
     async addUser(admin: TestDevice, { role = 'analyst' as 'analyst' | 'admin', name = 'Sample Analyst' } = {}) {
       const email = `${role}${++people}@example.com`;
       const account = {
-        consultancyId: admin.user.consultancyId,
         name,
         email,
         role,
         passwordHash: await hashPassword(PASSWORD),
       };
-      await deps.database.write((tx) => addAccount(tx, deps, account));
+      await deps.database.write((tx) => addAccount(tx, deps, { ...admin.user, userId: admin.user.id }, account));
       return signIn(fetch, email);
     },
 

@@ -9,10 +9,10 @@ const name = type('string.trim').to(
 const email = type('string')
   .pipe((text) => text.trim().toLowerCase())
   .to(type('string.email <= 254').configure({ message: 'Enter an e-mail address, such as name@example.com.' }));
-const newPassword = type('string')
+export const NewPassword = type('string')
   .atLeastLength(PASSWORD_LENGTH.min)
   .atMostLength(PASSWORD_LENGTH.max)
-  .configure({ message: `Use ${PASSWORD_LENGTH.min} to ${PASSWORD_LENGTH.max} characters.` });
+  .configure({ message: `A password needs ${PASSWORD_LENGTH.min} to ${PASSWORD_LENGTH.max} characters.` });
 const role = type.enumerated(...ROLES);
 const token = type('string <= 200');
 
@@ -39,7 +39,7 @@ export const NewConsultancy = type({
   consultancyName: name,
   name,
   email,
-  password: newPassword,
+  password: NewPassword,
   'sampleData?': 'boolean',
 });
 export type NewConsultancy = typeof NewConsultancy.infer;
@@ -47,7 +47,7 @@ export type NewConsultancy = typeof NewConsultancy.infer;
 export const SetUp = NewConsultancy.and({ token });
 
 export const LinkToken = type({ token });
-export const Join = type({ token, password: newPassword });
+export const Join = type({ token, password: NewPassword });
 export const LinkHolder = type({ name: 'string', email: 'string' });
 export type LinkHolder = typeof LinkHolder.infer;
 
@@ -58,7 +58,7 @@ export const PersonChange = type({ 'name?': name, 'email?': email, 'role?': role
 export type PersonChange = typeof PersonChange.infer;
 
 export const NameChange = type({ name });
-export const PasswordChange = type({ currentPassword: 'string <= 1000', password: newPassword });
+export const PasswordChange = type({ currentPassword: 'string <= 1000', password: NewPassword });
 
 export const Device = type({
   id: 'string',

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { pino } from 'pino';
+import { setUpPath } from '../../accounts/links';
 import { createApp } from '../../app';
 import { listen } from '../../listen';
 import { readSettings } from '../../settings';
@@ -18,8 +19,10 @@ export async function serve(): Promise<void> {
 
   await withDeps(async (deps) => {
     const stopped = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+    const setUp = await setUpPath(deps);
     const listener = await listen(createApp({ ...deps, log, webDir, proxies }), host, port);
     console.log(`Airtest is running at ${listener.url}`);
+    if (setUp) console.log(`Set up your consultancy with this link, which works once:\n\n  ${listener.url}${setUp}\n`);
     await stopped;
     await listener.close();
   });
