@@ -18,7 +18,9 @@ const { outputFiles } = await build({
   // The package's own dependencies are what cannot be bundled: native code, and files that are read at run time.
   external: Object.keys(dependencies),
   // Bundled CommonJS libraries still require Node's own modules.
-  banner: { js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);" },
+  banner: {
+    js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+  },
   write: false,
 });
 

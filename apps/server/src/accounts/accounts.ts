@@ -69,7 +69,13 @@ async function endAccess(tx: Tx, userId: string, keepSessionId = ''): Promise<vo
   await tx.deleteFrom('links').where('userId', '=', userId).execute();
 }
 
-export async function changeAccount(tx: Tx, deps: Deps, author: Author, id: string, change: PersonChange): Promise<void> {
+export async function changeAccount(
+  tx: Tx,
+  deps: Deps,
+  author: Author,
+  id: string,
+  change: PersonChange,
+): Promise<void> {
   await takeTurn(tx, author.consultancyId);
   const before = await accountOf(tx, author.consultancyId, id);
   const { name = before.name, email = before.email, role = before.role, active = before.active === 1 } = change;

@@ -12,7 +12,10 @@ export async function addConsultancy(deps: Deps, input: NewConsultancy, setUpTok
   return deps.database.write(async (tx) => {
     if (setUpToken) await spendLink(tx, setUpToken);
     await tx.deleteFrom('links').where('userId', 'is', null).execute();
-    await tx.insertInto('consultancies').values({ id: author.consultancyId, createdAt: deps.now().toISOString() }).execute();
+    await tx
+      .insertInto('consultancies')
+      .values({ id: author.consultancyId, createdAt: deps.now().toISOString() })
+      .execute();
     return addAccount(tx, deps, author, { id: author.userId, name, email, role: 'admin', passwordHash });
   });
 }

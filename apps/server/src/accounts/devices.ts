@@ -35,7 +35,10 @@ const revoke = defineRoute({
   summary: "Sign a device out at once: one of your own or, for an admin, anyone's",
   errors: ['not_found'],
   async handle({ deps: { database }, session, param }) {
-    const colleagues = database.db.selectFrom('accounts').select('id').where('consultancyId', '=', session.consultancyId);
+    const colleagues = database.db
+      .selectFrom('accounts')
+      .select('id')
+      .where('consultancyId', '=', session.consultancyId);
     const ended = await database.db
       .deleteFrom('sessions')
       .where('id', '=', param('id'))

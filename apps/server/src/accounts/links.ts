@@ -9,7 +9,10 @@ import { LIMITS } from '../limits';
 async function addLink(db: Db, deps: Deps, userId: string | null): Promise<{ token: string; expiresAt: string }> {
   const token = newToken();
   const expiresAt = addMinutes(deps.now().toISOString(), LIMITS.linkDays * 24 * 60);
-  await db.insertInto('links').values({ hash: hashToken(token), userId, expiresAt }).execute();
+  await db
+    .insertInto('links')
+    .values({ hash: hashToken(token), userId, expiresAt })
+    .execute();
   return { token, expiresAt };
 }
 
