@@ -20,19 +20,8 @@ function arrowhead(points: Point[], colour: string): Mark[] {
 }
 
 function writing({ x, y, h, text = '' }: Shape): Mark[] {
-  const lines = text.split('\n');
-  const size = h / lines.length / LINE_SPACING;
-  return lines
-    .map((line, i): Extract<Mark, { kind: 'text' }> => ({
-      kind: 'text',
-      text: line,
-      x,
-      y: y + size * (i * LINE_SPACING + 0.95),
-      size,
-      colour: PLAN_COLOURS.ink,
-      anchor: 'start',
-    }))
-    .filter((mark) => mark.text.trim());
+  const size = h / LINE_SPACING;
+  return [{ kind: 'text', text, x, y: y + size * 0.95, size, colour: PLAN_COLOURS.ink, anchor: 'start' }];
 }
 
 function marker(shape: Shape, label: string): Mark[] {
