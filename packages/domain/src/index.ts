@@ -1,3 +1,5 @@
+export * from './appointments';
+export * from './consultancy/settings';
 export * from './equipment/calibration';
 export * from './equipment/import';
 export * from './equipment/register';
@@ -13,6 +15,7 @@ export * from './records/content';
 export * from './records/files';
 export * from './records/kinds';
 export * from './records/template';
+export * from './records/typed-text';
 export * from './records/types';
 export * from './records/writes';
 export * from './time';

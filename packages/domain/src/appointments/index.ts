@@ -1,0 +1,3 @@
+export * from './booking';
+export * from './schedule';
+export * from './suggestions';

@@ -1,0 +1,31 @@
+import type { Appointment, Instant, WithId } from '../records/types';
+import { addMinutes, minuteOf } from '../time';
+
+/** How long a visit is taken to last when the office has not said. */
+export const ASSUMED_DURATION_MIN = 60;
+
+type Slot = Pick<Appointment, 'startsAt' | 'analystId' | 'durationMin' | 'cancelled'> & { id?: string };
+
+export const endOfVisit = ({
+  startsAt,
+  durationMin = ASSUMED_DURATION_MIN,
+}: Pick<Slot, 'startsAt' | 'durationMin'>): Instant => addMinutes(startsAt, durationMin);
+
+/** The other visits that need the same analyst at the same time. One may start as another ends. */
+export function clashesWith<T extends WithId<Slot>>(slot: Slot, others: readonly T[]): T[] {
+  if (slot.cancelled) return [];
+  return others.filter(
+    (other) =>
+      other.analystId === slot.analystId &&
+      other.id !== slot.id &&
+      !other.cancelled &&
+      minuteOf(other.startsAt) < minuteOf(endOfVisit(slot)) &&
+      minuteOf(slot.startsAt) < minuteOf(endOfVisit(other)),
+  );
+}
+
+/** `45 minutes`, `2 hours`, `1 hour 30 minutes`. */
+export function formatDuration(totalMin: number): string {
+  const part = (count: number, unit: string): string => (count ? `${count} ${unit}${count === 1 ? '' : 's'}` : '');
+  return `${part(Math.floor(totalMin / 60), 'hour')} ${part(totalMin % 60, 'minute')}`.trim();
+}
