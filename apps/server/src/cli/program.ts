@@ -27,3 +27,11 @@ program
   .description("Set a user's password, such as a locked-out admin's, from AIRTEST_PASSWORD or a prompt")
   .requiredOption('--email <address>', "the user's e-mail address")
   .action(async (options) => (await import('./commands/password-reset')).passwordReset(options));
+
+program
+  .command('calc')
+  .description('Work out results from a CSV or Excel sheet of counts')
+  .argument('<file>', 'columns: sample, flowStart, flowEnd, minutes, fibres, fields, filterDiamMm, graticuleDiamUm')
+  .option('--method <method>', 'hsg248 or fixedLimit', 'hsg248')
+  .option('--json', 'print an array of results')
+  .action(async (file, options) => (await import('./commands/calc')).calc(file, options));
