@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import { hasConsultancy } from './accounts/accounts';
 import { defineRoute } from './http/route';
 
 export const healthRoute = defineRoute({
@@ -8,7 +9,7 @@ export const healthRoute = defineRoute({
   summary: 'Answers 200 when the server can reach its database',
   reply: type({ status: "'ok'" }),
   async handle({ deps }) {
-    await deps.database.db.selectFrom('consultancies').select('id').limit(1).execute();
+    await hasConsultancy(deps.database.db);
     return { status: 'ok' as const };
   },
 });

@@ -4,6 +4,14 @@ import { peopleRoutes } from './accounts/people-routes';
 import { authRoutes } from './auth/routes';
 import { healthRoute } from './health';
 import type { Route } from './http/route';
+import { openApiRoute } from './openapi';
 
 /** The whole API. */
-export const ROUTES: Route[] = [healthRoute, ...authRoutes, ...linkRoutes, ...peopleRoutes, ...deviceRoutes];
+export const ROUTES: Route[] = [
+  healthRoute,
+  openApiRoute(() => ROUTES),
+  ...authRoutes,
+  ...linkRoutes,
+  ...peopleRoutes,
+  ...deviceRoutes,
+];

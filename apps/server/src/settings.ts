@@ -4,6 +4,7 @@ import type { DatabaseLocation } from './db/database';
 import type { S3Location } from './media/s3';
 
 export interface Settings {
+  dataDir: string;
   database: DatabaseLocation;
   media: { store: 'disk'; dir: string } | ({ store: 's3' } & S3Location);
   host: string;
@@ -43,6 +44,7 @@ function mediaOf(env: Env, dataDir: string): Settings['media'] {
 export function readSettings(env: Env = process.env): Settings {
   const dataDir = resolve(env.AIRTEST_DATA || 'data');
   return {
+    dataDir,
     database: databaseOf(env, dataDir),
     media: mediaOf(env, dataDir),
     host: env.HOST || '127.0.0.1',

@@ -12,6 +12,10 @@ interface Author {
   userId: string;
 }
 
+export async function hasConsultancy(db: Db): Promise<boolean> {
+  return (await db.selectFrom('consultancies').select('id').limit(1).executeTakeFirst()) !== undefined;
+}
+
 export async function accountOf(db: Db, consultancyId: string, id: string): Promise<Account> {
   const account = await db
     .selectFrom('accounts')

@@ -20,7 +20,7 @@ const setUp = defineRoute({
   summary: 'Create the first consultancy and its admin, with the token that an empty server prints',
   body: SetUp,
   reply: LinkHolder,
-  status: 201,
+  statuses: [201],
   errors: ['link_expired'],
   async handle({ deps, body }) {
     if ((await linkHolder(deps.database.db, deps, body.token)) !== null) fail('link_expired');

@@ -5,6 +5,7 @@ import type { Db, Tx } from '../db/database';
 import type { Deps } from '../deps';
 import { fail } from '../errors';
 import { LIMITS } from '../limits';
+import { hasConsultancy } from './accounts';
 
 async function addLink(db: Db, deps: Deps, userId: string | null): Promise<{ token: string; expiresAt: string }> {
   const token = newToken();
@@ -26,7 +27,7 @@ export async function passwordLink(tx: Tx, deps: Deps, userId: string): Promise<
 /** The path of a link that creates the first consultancy, while there is none. */
 export async function setUpPath(deps: Deps): Promise<string | undefined> {
   const { db } = deps.database;
-  if (await db.selectFrom('consultancies').select('id').limit(1).executeTakeFirst()) return undefined;
+  if (await hasConsultancy(db)) return undefined;
   return `/setup#${(await addLink(db, deps, null)).token}`;
 }
 

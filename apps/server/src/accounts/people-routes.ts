@@ -42,7 +42,7 @@ const invite = defineRoute({
   summary: 'Add a person, and get the one-time link by which they choose a password',
   body: NewPerson,
   reply: OneTimeLink,
-  status: 201,
+  statuses: [201],
   errors: ['email_taken'],
   handle: ({ deps, session, body: { name, email, role } }) =>
     deps.database.write(async (tx) => {

@@ -35,3 +35,15 @@ program
   .option('--method <method>', 'hsg248 or fixedLimit', 'hsg248')
   .option('--json', 'print an array of results')
   .action(async (file, options) => (await import('./commands/calc')).calc(file, options));
+
+program
+  .command('backup')
+  .description('Save the database and every file. The server may be running')
+  .argument('<file>', 'the tar file to write')
+  .action(async (file) => (await import('./commands/backup')).backup(file));
+
+program
+  .command('restore')
+  .description("Replace the records with a backup's, keeping a copy of what is replaced, and sign everyone out")
+  .argument('<file>', 'a file made by backup')
+  .action(async (file) => (await import('./commands/restore')).restore(file));

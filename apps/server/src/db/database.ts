@@ -1,3 +1,4 @@
+import { Refusal } from '@airtest/domain';
 import { Kysely, Migrator, type Transaction } from 'kysely';
 import { MIGRATIONS } from './migrations';
 import type { Tables } from './schema';
@@ -28,6 +29,8 @@ async function migrate(db: Db, engine: Engine): Promise<void> {
   const { error } = await migrator.migrateToLatest();
   if (error) {
     await db.destroy();
+    if (String(error).includes('previously executed migration'))
+      throw new Refusal('This data was written by a later release of airtest. Update airtest to open it.');
     throw error;
   }
 }

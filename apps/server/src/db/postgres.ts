@@ -1,5 +1,6 @@
 import { type Dialect, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import Cursor from 'pg-cursor';
 
 export function postgresDialect(connectionString: string): Dialect {
   // Counts and counters are numbers, as they are in SQLite.
@@ -9,5 +10,5 @@ export function postgresDialect(connectionString: string): Dialect {
   // A dropped connection fails the query that was using it and leaves the pool. Unheard, it would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
-  return new PostgresDialect({ pool });
+  return new PostgresDialect({ pool, cursor: Cursor });
 }

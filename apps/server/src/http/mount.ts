@@ -42,7 +42,7 @@ export function mountRoutes(app: Hono, deps: AppDeps, routes: Route[]): void {
       const body = route.body && validated(route.body, await readJson(c, route.maxBodyBytes));
       const reply = await route.handle({ deps, session, query, body, param: (name) => c.req.param(name) ?? '', c });
       if (reply instanceof Response) return reply;
-      return reply === undefined ? c.body(null, 204) : c.json(reply, route.status);
+      return reply === undefined ? c.body(null, 204) : c.json(reply, route.statuses?.[0]);
     });
   }
 }

@@ -42,8 +42,8 @@ export interface Route<A extends Access = Access, Body = unknown, Query = unknow
   /** The media types of a body, and of a reply, that is not JSON. */
   consumes?: string[];
   produces?: string[];
-  /** The status of success, when it is not 200, or 204 for an empty reply. */
-  status?: 201;
+  /** The statuses of success, when they are not 200, or 204 for an empty reply. */
+  statuses?: (200 | 201)[];
   /** Errors beyond those that `access`, `body` and `query` imply. */
   errors?: ErrorCode[];
   handle(call: Call<A, Body, Query>): Promise<NoInfer<Reply> | Response>;
