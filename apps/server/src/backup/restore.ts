@@ -30,12 +30,13 @@ async function unpack({ media }: Deps, file: string, databaseFile: string): Prom
   async function readEntries(): Promise<void> {
     for await (const entry of archive) {
       const { name } = entry.header;
-      if (name === DATABASE_ENTRY) await writeFile(databaseFile, entry);
-      else if (name === MANIFEST_ENTRY) manifest = await json(entry);
+      const bytes = entry as AsyncIterable<Uint8Array>;
+      if (name === DATABASE_ENTRY) await writeFile(databaseFile, bytes);
+      else if (name === MANIFEST_ENTRY) manifest = await json(bytes);
       else if (name.startsWith(MEDIA_PREFIX)) {
         const key = name.slice(MEDIA_PREFIX.length);
         files++;
-        await media.put(key, hashChecked(entry, parseKey(key).sha256)).catch((error) => {
+        await media.put(key, hashChecked(bytes, parseKey(key).sha256)).catch((error) => {
           if (!(error instanceof ApiError)) throw error;
           damaged.push(key);
         });
