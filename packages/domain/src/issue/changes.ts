@@ -1,0 +1,136 @@
+import { formatAnswer } from '../questions/answers';
+import type { TestContent } from '../records/content';
+import {
+  OUTCOME_NAMES,
+  PURPOSE_NAMES,
+  SETUP_FIELDS,
+  SETUP_NAMES,
+  SLIDE_KIND_NAMES,
+  UNSAMPLED_NAMES,
+} from '../records/kinds';
+import type { Photo, Pump, Slide, Wearer } from '../records/types';
+import { formatInstant } from '../time';
+import { digest } from './hashes';
+import type { Snapshot } from './snapshot-types';
+
+/** What a certificate says, as named facts under keys that survive an amendment. */
+type Facts = Map<string, { name: string; value: string }>;
+type Fields<T> = Record<string, (item: T, content: TestContent) => string | number | undefined>;
+type Stated = Omit<Snapshot, 'amendment'>;
+
+const PUMP: Fields<Pump> = {
+  pump: (pump) => pump.equipmentRef,
+  location: (pump) => pump.location,
+  start: (pump) => formatInstant(pump.startAt),
+  end: (pump) => pump.endAt && formatInstant(pump.endAt),
+  'start flow': (pump) => pump.flowStartLpm,
+  'end flow': (pump) => pump.flowEndLpm,
+  'drift comment': (pump) => pump.driftComment,
+  wearer: (pump, { wearers }) => wearers.find(({ id }) => id === pump.wearerId)?.name,
+  task: (pump) => pump.task,
+};
+const SLIDE: Fields<Slide> = {
+  label: (slide) => slide.label,
+  kind: (slide) => SLIDE_KIND_NAMES[slide.kind],
+  pump: (slide, { pumps }) => pumps.find(({ id }) => id === slide.pumpId)?.equipmentRef,
+  fibres: (slide) => slide.fibres,
+  fields: (slide) => slide.fields,
+  comment: (slide) => slide.comment,
+  'void because': (slide) => slide.voidReason,
+  replaces: (slide, { slides }) => slides.find(({ id }) => id === slide.replaces)?.label,
+  pool: (slide) => slide.pool,
+};
+const WEARER: Fields<Wearer> = {
+  name: (wearer) => wearer.name,
+  employer: (wearer) => wearer.employer,
+  tasks: (wearer) => wearer.tasks,
+  material: (wearer) => wearer.material,
+  controls: (wearer) => wearer.controls,
+  respirator: (wearer) => wearer.respirator,
+  purpose: (wearer) => PURPOSE_NAMES[wearer.purpose],
+  'unsampled time': (wearer) => UNSAMPLED_NAMES[wearer.unsampled],
+};
+const PHOTO: Fields<Photo> = { description: (photo) => photo.description, area: (photo) => photo.area };
+
+function factsOf({ job, content, results, equipment }: Stated): Facts {
+  const facts: Facts = new Map();
+  const state = (key: string, name: string, value: string | undefined): void => {
+    if (value) facts.set(key, { name, value });
+  };
+  state('outcome', 'Outcome', OUTCOME_NAMES[results.outcome]);
+  state('client', 'Client', job.client);
+  state('site', 'Site', job.siteName);
+  state('address', 'Site address', job.siteAddress);
+  state('job', 'Job number', job.jobNumber);
+  for (const field of SETUP_FIELDS) {
+    const value = content.setup[field];
+    state(field, SETUP_NAMES[field], equipment.find(({ id }) => id === value)?.ref ?? value);
+  }
+  for (const question of content.questionSet.questions) {
+    const value = results.asked.includes(question.id) ? content.answers[question.id] : undefined;
+    state(`answer/${question.id}`, question.text.replace(/[?:.]$/, ''), value && formatAnswer(question, value));
+  }
+  content.slides.forEach(({ id, label }, index) =>
+    state(`result/${id}`, `Result of ${label}`, results.slides[index]?.reported),
+  );
+  return facts;
+}
+
+const changed = (name: string, from: string | number | undefined, to: string | number | undefined): string[] =>
+  (from ?? '') === (to ?? '')
+    ? []
+    : [
+        `${name}: was ${from === undefined || from === '' ? 'blank' : `"${from}"`}, now ${to === undefined || to === '' ? 'blank' : `"${to}"`}.`,
+      ];
+
+/** What differs between a certificate and its amendment, each in a sentence. */
+export function describeChanges(before: Stated, after: Stated): string[] {
+  const [was, now] = [factsOf(before), factsOf(after)];
+  const facts = [...new Map([...was, ...now])].flatMap(([key, { name }]) =>
+    changed(name, was.get(key)?.value, now.get(key)?.value),
+  );
+
+  function listChanges<T extends { id: string }>(
+    pick: (content: TestContent) => T[],
+    fields: Fields<T>,
+    nameOf: (item: T) => string,
+  ): string[] {
+    const [earlier, later] = [pick(before.content), pick(after.content)];
+    const removed = earlier
+      .filter(({ id }) => !later.some((item) => item.id === id))
+      .map((item) => `${nameOf(item)} was removed.`);
+    const rest = later.flatMap((item) => {
+      const old = earlier.find(({ id }) => id === item.id);
+      if (!old) return `${nameOf(item)} was added.`;
+      return Object.entries(fields).flatMap(([field, read]) =>
+        changed(`${nameOf(old)}, ${field}`, read(old, before.content), read(item, after.content)),
+      );
+    });
+    return [...rest, ...removed];
+  }
+  const planOf = ({ content }: Stated): string => digest([content.shapes, content.diagram.background ?? {}]);
+  return [
+    ...facts,
+    ...listChanges(
+      ({ pumps }) => pumps,
+      PUMP,
+      (pump) => `Pump ${pump.equipmentRef}`,
+    ),
+    ...listChanges(
+      ({ slides }) => slides,
+      SLIDE,
+      (slide) => `Slide ${slide.label}`,
+    ),
+    ...listChanges(
+      ({ wearers }) => wearers,
+      WEARER,
+      (wearer) => `Wearer ${wearer.name}`,
+    ),
+    ...listChanges(
+      ({ photos }) => photos,
+      PHOTO,
+      (photo) => `Photo "${photo.description}"`,
+    ),
+    ...(planOf(before) === planOf(after) ? [] : ['The plan was changed.']),
+  ];
+}

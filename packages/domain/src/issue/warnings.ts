@@ -1,0 +1,138 @@
+import Big from 'big.js';
+import { FIGURES } from '../method/figures';
+import { assessTest } from '../outcome/evaluate';
+import type { Place } from '../outcome/results';
+import { isCounted } from '../outcome/slides';
+import { missingPhotos } from '../photos/presets';
+import type { TestContent } from '../records/content';
+import { EQUIPMENT_KIND_NAMES, SETUP_NAMES, SIGNER_NAMES, type SetupField } from '../records/kinds';
+import type { Pump } from '../records/types';
+import { formatDay, minuteOf } from '../time';
+import type { IssueContext } from './context';
+import { equipmentUsed } from './equipment-used';
+import { signatureState } from './hashes';
+
+/** Something that does not stop a certificate, and prints on it as a deviation. */
+export interface Warning {
+  /** Stays the same while the cause does; an acceptance is stored under it. */
+  key: string;
+  text: string;
+  place: Place;
+}
+
+export const EXPECTED_SETUP: readonly SetupField[] = ['tempC', 'pressureHpa', 'slideStorage', 'microscopeId'];
+
+const sampling = ({ test }: TestContent, id?: string): Place => ({
+  step: 'sampling',
+  id,
+  ...(test.testType === 'fourStage' && { stage: 3 }),
+});
+
+function blankWarnings(content: TestContent): Warning[] {
+  const { blankNeededOverFibres, blankMaxFibresPer100Fields } = FIGURES;
+  const blanks = content.slides.filter(({ kind }) => kind === 'fieldBlank');
+  if (blanks.length === 0) return [{ key: 'no-blank', text: 'No field blank was recorded.', place: sampling(content) }];
+  const heavy = content.slides.some(
+    ({ kind, fibres }) => kind === 'sample' && new Big(fibres ?? 0).gt(blankNeededOverFibres),
+  );
+  return blanks.flatMap((blank) => {
+    const place = sampling(content, blank.id);
+    if (!isCounted(blank)) {
+      const text = `Field blank ${blank.label} was not counted, although a sample has over ${blankNeededOverFibres} fibres.`;
+      return heavy ? { key: `uncounted-blank-${blank.id}`, text, place } : [];
+    }
+    const text = `Field blank ${blank.label} has over ${blankMaxFibresPer100Fields} fibres per 100 fields (${blank.fibres} in ${blank.fields}).`;
+    return new Big(blank.fibres).times(100).gt(blankMaxFibresPer100Fields * blank.fields)
+      ? { key: `high-blank-${blank.id}`, text, place }
+      : [];
+  });
+}
+
+const endMinute = ({ endAt }: Pump): number => (endAt ? minuteOf(endAt) : Infinity);
+
+/** Whether two runs use one pump at the same time. */
+export const runsClash = (a: Pump, b: Pump): boolean =>
+  a.equipmentId === b.equipmentId && minuteOf(a.startAt) < endMinute(b) && minuteOf(b.startAt) < endMinute(a);
+
+function timingWarnings({ content, otherTests }: IssueContext): Warning[] {
+  const elsewhere = otherTests.flatMap(({ pumps }) => pumps);
+  const clashes = content.pumps.flatMap((pump, index) => {
+    const other = [...content.pumps.slice(0, index), ...elsewhere].find((each) => runsClash(pump, each));
+    const text = `Pump ${pump.equipmentRef} is recorded in two places at once: ${other?.location} and ${pump.location}.`;
+    return other ? { key: `two-places-${pump.id}`, text, place: sampling(content, pump.id) } : [];
+  });
+  const early = content.slides.flatMap(({ id, label, pumpId, countedAt }) => {
+    const pump = content.pumps.find((each) => each.id === pumpId);
+    const text = `Slide ${label} is recorded as counted before its pump stopped.`;
+    return pump?.endAt && countedAt && minuteOf(countedAt) < endMinute(pump)
+      ? { key: `counted-early-${id}`, text, place: sampling(content, id) }
+      : [];
+  });
+  return [...clashes, ...early];
+}
+
+function airWarnings(context: IssueContext): Warning[] {
+  const { content, equipment } = context;
+  const unset = EXPECTED_SETUP.filter((field) => !content.setup[field]).map((field): Warning => ({
+    key: `no-${field}`,
+    text: `${SETUP_NAMES[field]} was not recorded.`,
+    place: { step: 'setup', id: field },
+  }));
+  const expired = equipmentUsed(content, equipment)
+    .filter((item) => item.expired)
+    .map(({ id, kind, ref, calibratedUntil }): Warning => {
+      const run = content.pumps.find(({ equipmentId }) => equipmentId === id);
+      return {
+        key: `expired-${id}`,
+        text: `${EQUIPMENT_KIND_NAMES[kind]} ${ref} was used after its calibration ended on ${formatDay(calibratedUntil)}.`,
+        place: run ? sampling(content, run.id) : { step: 'setup' },
+      };
+    });
+  return [...unset, ...blankWarnings(content), ...expired, ...timingWarnings(context)];
+}
+
+function signatureWarnings({ content, appointment }: IssueContext): Warning[] {
+  return (['client', 'contractor'] as const).flatMap((signer) => {
+    const state = signatureState(content, appointment, signer);
+    const place: Place = { step: 'signatures', id: signer };
+    if (state === 'stale') {
+      return {
+        key: `stale-${signer}`,
+        text: `${SIGNER_NAMES[signer]} signed an earlier version of this record, and has not signed this one.`,
+        place,
+      };
+    }
+    const owed = state === 'unsigned' && signer === 'contractor' && content.test.testType === 'fourStage';
+    return owed
+      ? { key: 'no-contractor', text: 'The contractor has not signed to acknowledge the result.', place }
+      : [];
+  });
+}
+
+export function warningsFor(context: IssueContext): Warning[] {
+  const { content } = context;
+  const { results, gaps } = assessTest(content);
+  const sampled = results.samplesPrinted && content.pumps.length > 0;
+  const photos = missingPhotos(content).filter(({ stage }) => {
+    const result = stage && results.stages[stage - 1];
+    return !result || (result.printed && !result.omitted);
+  });
+  const warnings: (Warning | false)[] = [
+    ...gaps.map(({ warningKey, text, place }) => warningKey !== undefined && { key: warningKey, text, place }),
+    ...(sampled ? airWarnings(context) : []),
+    photos.length > 0 && {
+      key: 'missing-photos',
+      text: `Expected photos were not taken: ${photos.map(({ description }) => description).join('; ')}.`,
+      place: { step: 'photos', stage: photos[0]?.stage },
+    },
+    sampled &&
+      content.test.testType === 'fourStage' &&
+      !content.shapes.some(({ type }) => type === 'marker') && {
+        key: 'no-markers',
+        text: 'The sample positions are not marked on a plan.',
+        place: { step: 'diagram' },
+      },
+    ...signatureWarnings(context),
+  ];
+  return warnings.filter((warning) => warning !== false);
+}
