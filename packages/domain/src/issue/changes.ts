@@ -8,7 +8,7 @@ import {
   SLIDE_KIND_NAMES,
   UNSAMPLED_NAMES,
 } from '../records/kinds';
-import type { Photo, Pump, Slide, Wearer } from '../records/types';
+import type { Photo, Pump, Slide, Wearer, WithId } from '../records/types';
 import { formatInstant } from '../time';
 import { digest } from './hashes';
 import type { Snapshot } from './snapshot-types';
@@ -90,8 +90,8 @@ export function describeChanges(before: Stated, after: Stated): string[] {
     changed(name, was.get(key)?.value, now.get(key)?.value),
   );
 
-  function listChanges<T extends { id: string }>(
-    pick: (content: TestContent) => T[],
+  function listChanges<T>(
+    pick: (content: TestContent) => WithId<NoInfer<T>>[],
     fields: Fields<T>,
     nameOf: (item: T) => string,
   ): string[] {

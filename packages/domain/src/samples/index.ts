@@ -1,0 +1,4 @@
+export * from './complete';
+export * from './drawings';
+export * from './office';
+export * from './scenario';
