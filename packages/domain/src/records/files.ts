@@ -19,6 +19,8 @@ const FILES: { [T in RecordType]?: (data: RecordData[T]) => (FileRef | undefined
   template: templateFiles,
   photo: ({ file }) => [file],
   diagram: ({ background, png }) => [background?.file, png],
+  sitePlan: ({ diagram }) => [diagram.background?.file],
+  conflict: ({ lost }) => filesOf(lost),
   report: ({ pdf, snapshot }) => [pdf, ...snapshotFiles(snapshot)],
 };
 

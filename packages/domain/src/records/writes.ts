@@ -67,7 +67,10 @@ export const REFERENCE_TYPES = [
   'template',
 ] as const satisfies readonly RecordType[];
 
-export const WRITE_ONCE_TYPES = ['questionSet', 'report'] as const satisfies readonly RecordType[];
+export const WRITE_ONCE_TYPES = ['questionSet', 'report', 'conflict'] as const satisfies readonly RecordType[];
+
+/** What no device may write. */
+export const SERVER_TYPES = ['user', 'conflict', 'sitePlan'] as const satisfies readonly RecordType[];
 
 /** The key of a test's one `diagram` record. */
 export const DIAGRAM_KEY = 'plan';

@@ -1,0 +1,66 @@
+/** What the server sends. */
+import type { Appointment, SyncRecord, User } from '@airtest/domain';
+import { outranks } from '../protocol/merge';
+import { isServerType } from '../protocol/rules';
+import { keyOf } from '../protocol/wire';
+import { LIST, type Sql } from '../store/database';
+import { putRecords, selectRecords } from '../store/records';
+import { selectPending, type StoreOwner } from '../store/write';
+import { appendLog, type LostJob } from './log';
+import { readPosition, updatePosition } from './position';
+import { dropColleaguesJobs } from './prune';
+
+async function noteLostJobs(sql: Sql, owner: StoreOwner, replacing: SyncRecord[]): Promise<void> {
+  const movedOn = replacing.filter(
+    ({ type, data, author }) =>
+      type === 'appointment' && (data as Appointment).analystId !== owner.user.id && author !== owner.user.id,
+  );
+  if (movedOn.length === 0) return;
+  const before = await selectRecords<Appointment>(sql, `id IN ${LIST} AND +type = 'appointment'`, [
+    JSON.stringify(movedOn.map(({ id }) => id)),
+  ]);
+  const lost = before
+    .filter(({ data }) => data.analystId === owner.user.id)
+    .map(({ id, data }): LostJob => ({ appointmentId: id, siteName: data.siteName, startsAt: data.startsAt }));
+  if (lost.length === 0) return;
+  for (const job of lost) await appendLog(sql, owner.now(), { kind: 'lostJob', ...job });
+  await updatePosition(sql, { lostJobs: [...(await readPosition(sql)).lostJobs, ...lost] });
+}
+
+async function noteChangeOfRole(sql: Sql, owner: StoreOwner, replacing: SyncRecord[]): Promise<void> {
+  const me = replacing.find(({ type, id }) => type === 'user' && id === owner.user.id);
+  if (!me || (me.data as User).role === 'admin') return;
+  const [before] = await selectRecords<User>(sql, "id = ? AND type = 'user'", [me.id]);
+  if (before?.data.role === 'admin') await dropColleaguesJobs(sql, me.id);
+}
+
+/** Stores those of the records that are news, and returns them. A record with an unsent edit is left as it is. */
+export async function receive(sql: Sql, owner: StoreOwner, records: SyncRecord[]): Promise<SyncRecord[]> {
+  if (records.length === 0) return [];
+  const ids = JSON.stringify(records.map(({ id }) => id));
+  const heldStamps = async (): Promise<Map<string, { stamp: string }>> => {
+    const rows = await sql.all<Pick<SyncRecord, 'type' | 'id' | 'stamp'>>(
+      `SELECT type, id, stamp FROM records WHERE id IN ${LIST}`,
+      [ids],
+    );
+    return new Map(rows.map((row) => [keyOf(row), row]));
+  };
+  await noteChangeOfRole(sql, owner, records);
+  const held = await heldStamps();
+  const pending = await selectPending(sql, ids);
+
+  const news = records.filter((record) => {
+    const key = keyOf(record);
+    if (pending.has(key)) return false;
+    const mine = held.get(key);
+    // What the server alone writes follows the server, even back in time after a restore.
+    return !mine || (isServerType(record.type) ? record.stamp !== mine.stamp : outranks(record, mine));
+  });
+  await noteLostJobs(
+    sql,
+    owner,
+    news.filter((record) => held.has(keyOf(record))),
+  );
+  await putRecords(sql, news, 'remote');
+  return news;
+}

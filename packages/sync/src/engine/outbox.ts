@@ -1,0 +1,103 @@
+/** The versions that the server has yet to accept. */
+import type { Conflict, SyncRecord } from '@airtest/domain';
+import { isServerType } from '../protocol/rules';
+import { versionKeyOf, type Rejection } from '../protocol/wire';
+import { LIST, type Sql } from '../store/database';
+import { selectRecords } from '../store/records';
+import { enqueue } from '../store/write';
+import { FIRST_CURSOR, updatePosition } from './position';
+
+export interface Batch {
+  resend: boolean;
+  entries: { seq: number; version: SyncRecord }[];
+}
+
+export interface RejectedChange {
+  version: SyncRecord;
+  message: string;
+}
+
+/** Characters of JSON in one push, so that it fits the time limit on a weak signal. One larger record goes alone. */
+const BATCH_LENGTH = 1_000_000;
+
+/** The oldest versions that are waiting. */
+export async function nextBatch(sql: Sql, limit: number): Promise<Batch | undefined> {
+  const rows = await sql.all<{ seq: number; resend: number; record: string }>(
+    'SELECT seq, resend, record FROM outbox WHERE rejection IS NULL ORDER BY seq LIMIT ?',
+    [limit],
+  );
+  const [first] = rows;
+  if (!first) return undefined;
+  const entries: Batch['entries'] = [];
+  let length = 0;
+  for (const row of rows) {
+    length += row.record.length;
+    if (row !== first && (length > BATCH_LENGTH || row.resend !== first.resend)) break;
+    entries.push({ seq: row.seq, version: JSON.parse(row.record) as SyncRecord });
+  }
+  return { resend: first.resend === 1, entries };
+}
+
+/** Clears the versions that were sent, and no later one. Rejected versions stay, set aside. */
+export async function settleBatch(sql: Sql, { entries }: Batch, rejected: Rejection[]): Promise<void> {
+  const reasons = new Map(rejected.map((rejection) => [versionKeyOf(rejection), rejection.message]));
+  const accepted: number[] = [];
+  for (const { seq, version } of entries) {
+    const reason = reasons.get(versionKeyOf(version));
+    if (reason === undefined) accepted.push(seq);
+    else await sql.run('UPDATE outbox SET rejection = ? WHERE seq = ?', [reason, seq]);
+  }
+  const seqs = JSON.stringify(accepted);
+  // A rejected version is put right by a later one that the server accepts.
+  await sql.run(
+    `DELETE FROM outbox WHERE seq IN (
+       SELECT old.seq FROM outbox sent CROSS JOIN outbox old ON old.id = sent.id AND old.type = sent.type
+       WHERE sent.seq IN ${LIST} AND (old.seq = sent.seq OR (old.rejection IS NOT NULL AND old.stamp < sent.stamp))
+     )`,
+    [seqs],
+  );
+}
+
+/** Every version that is waiting or was rejected, oldest first. */
+export async function selectUnsent(sql: Sql): Promise<SyncRecord[]> {
+  const rows = await sql.all<{ record: string }>('SELECT record FROM outbox ORDER BY seq', []);
+  return rows.map(({ record }) => JSON.parse(record) as SyncRecord);
+}
+
+export async function selectRejected(sql: Sql): Promise<RejectedChange[]> {
+  const rows = await sql.all<{ record: string; rejection: string }>(
+    'SELECT record, rejection FROM outbox WHERE rejection IS NOT NULL ORDER BY seq',
+    [],
+  );
+  return rows.map(({ record, rejection }) => ({ version: JSON.parse(record) as SyncRecord, message: rejection }));
+}
+
+/** Gives up a record's rejected versions. Pulling from the start brings back the server's. */
+export async function withdrawRejected(sql: Sql, { type, id }: SyncRecord): Promise<void> {
+  await sql.run(
+    `DELETE FROM records WHERE id = ? AND type = ?
+     AND stamp IN (SELECT stamp FROM outbox WHERE id = ? AND type = ? AND rejection IS NOT NULL)`,
+    [id, type, id, type],
+  );
+  await sql.run('DELETE FROM outbox WHERE id = ? AND type = ? AND rejection IS NOT NULL', [id, type]);
+  await updatePosition(sql, { cursor: FIRST_CURSOR });
+}
+
+const RESEND_PAGE = 2000;
+
+/** The server has been restored from a backup: queue all that this device holds, and pull again from the start. */
+export async function requeueEverything(sql: Sql): Promise<void> {
+  const [size] = await sql.all<{ last: number | null }>('SELECT max(rowid) AS last FROM records', []);
+  for (let from = 0; from < (size!.last ?? 0); from += RESEND_PAGE) {
+    const records = await selectRecords(sql, 'rowid > ? AND rowid <= ?', [from, from + RESEND_PAGE]);
+    // The server makes a conflict again when it is sent the version that lost.
+    const versions = records.map((record) => (record.type === 'conflict' ? (record.data as Conflict).lost : record));
+    await enqueue(
+      sql,
+      versions.filter(({ type }) => !isServerType(type)),
+      true,
+    );
+  }
+  await sql.run("UPDATE files SET state = 'check' WHERE state = 'stored'", []);
+  await updatePosition(sql, { head: null, cursor: FIRST_CURSOR });
+}

@@ -1,0 +1,31 @@
+import type { Instant } from '@airtest/domain';
+import type { Sql } from '../store/database';
+import { readValue, writeValue } from '../store/device-state';
+import type { LostJob } from './log';
+
+/** How far this device has got with the server. */
+export interface Position {
+  head: string | null;
+  cursor: string;
+  lastSyncAt?: Instant;
+  /** This device's clock less the server's. */
+  clockAheadMs: number;
+  /** Jobs that have moved to a colleague, until the analyst has read that. */
+  lostJobs: LostJob[];
+  /** By the server's clock. */
+  prunedAt?: Instant;
+  /** Old jobs opened online since the last pruning, which spares them once. */
+  opened: string[];
+}
+
+export const FIRST_CURSOR = '0';
+const KEY = 'sync.position';
+
+export async function readPosition(sql: Sql): Promise<Position> {
+  const start: Position = { head: null, cursor: FIRST_CURSOR, clockAheadMs: 0, lostJobs: [], opened: [] };
+  return { ...start, ...(await readValue<Position>(sql, KEY)) };
+}
+
+export async function updatePosition(sql: Sql, change: Partial<Position>): Promise<void> {
+  await writeValue(sql, KEY, { ...(await readPosition(sql)), ...change });
+}

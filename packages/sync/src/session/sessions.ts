@@ -1,0 +1,81 @@
+import type { SessionUser } from '../protocol/wire';
+import { Api } from './api';
+import { checked, request, type Fetch } from './http';
+
+/** The keychain on a device. In a browser, plain storage, because there the refresh token is a cookie. */
+export interface Secrets {
+  get(key: string): Promise<string | undefined>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+export interface Session {
+  serverUrl: string;
+  user: SessionUser;
+  deviceId: string;
+  /** Absent in a browser. */
+  refreshToken?: string;
+}
+
+export interface SessionsOptions {
+  fetch: Fetch;
+  secrets: Secrets;
+  newId(): string;
+  /** Keep the refresh token in an HttpOnly cookie, out of reach of scripts. */
+  cookie: boolean;
+  /** The server has ended the session. Work on the device goes on, and is sent after the next sign-in. */
+  onExpired?(): void;
+}
+
+const SESSION_KEY = 'session';
+const DEVICE_IDS_KEY = 'deviceIds';
+
+/** Who is signed in on this device. It deals in tokens alone, and never touches anyone's work. */
+export class Sessions {
+  private api: Api | undefined;
+
+  constructor(private readonly options: SessionsOptions) {}
+
+  /** The cached session, without any network. */
+  async restore(): Promise<Api | undefined> {
+    const saved = await this.options.secrets.get(SESSION_KEY);
+    return saved ? this.begin(JSON.parse(saved) as Session) : undefined;
+  }
+
+  signIn(serverUrl: string, email: string, password: string): Promise<Api> {
+    return this.enter(serverUrl, '/auth/sign-in', { email, password });
+  }
+
+  /** Signs in by any call that answers as `/auth/sign-in` does, such as a one-time link's. */
+  async enter(serverUrl: string, path: string, fields: Record<string, unknown> & { email?: string }): Promise<Api> {
+    const { fetch, secrets, newId, cookie } = this.options;
+    const deviceIds = JSON.parse((await secrets.get(DEVICE_IDS_KEY)) ?? '{}') as Record<string, string>;
+    const accountOf = (email = ''): string => `${serverUrl} ${email.trim().toLowerCase()}`;
+    const deviceId = deviceIds[accountOf(fields.email)] ?? newId();
+
+    const json = { ...fields, deviceId, ...(cookie && { cookie }) };
+    const { body } = await request(fetch, serverUrl, { method: 'POST', path, json });
+    const { user, refreshToken, accessToken } = await checked('signIn', body);
+
+    const session: Session = { serverUrl, user, deviceId, refreshToken };
+    await secrets.set(DEVICE_IDS_KEY, JSON.stringify({ ...deviceIds, [accountOf(user.email)]: deviceId }));
+    await secrets.set(SESSION_KEY, JSON.stringify(session));
+    return this.begin(session, accessToken);
+  }
+
+  /** Drops the tokens at once, and tells the server if it can be reached. */
+  async signOut(): Promise<void> {
+    const { api, options } = this;
+    await options.secrets.remove(SESSION_KEY);
+    if (!api) return;
+    api.end();
+    const { serverUrl, refreshToken } = api.session;
+    const call = { method: 'POST', path: '/auth/sign-out', json: { refreshToken }, limitMs: 3000 };
+    await request(options.fetch, serverUrl, call).catch(() => undefined);
+  }
+
+  private begin(session: Session, accessToken?: string): Api {
+    this.api?.end();
+    return (this.api = new Api(this.options.fetch, session, { accessToken, onExpired: this.options.onExpired }));
+  }
+}

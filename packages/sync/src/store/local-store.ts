@@ -1,0 +1,125 @@
+import {
+  assembleTest,
+  type Appointment,
+  type Instant,
+  type RecordData,
+  type RecordType,
+  type Report,
+  type SitePlan,
+  type SyncRecord,
+  type Test,
+  type TestContent,
+  type WithId,
+  type Write,
+} from '@airtest/domain';
+import { LocalDatabase, type ChangeListener, type SqlDriver } from './database';
+import { readValue, writeValue } from './device-state';
+import { selectJobs, selectLastPlan, selectTestRecords, type Job } from './jobs';
+import { migrate } from './migrations';
+import { selectRecords } from './records';
+import { commitWrites, type StoreOwner } from './write';
+
+export interface StoredTest {
+  /** Its live records. Once there is a report, show that report's snapshot instead. */
+  content: TestContent;
+  /** None for a draft. Two when two tablets finalised it. */
+  reports: Report[];
+}
+
+const withId = <Data extends object>({ id, data }: SyncRecord<Data>): WithId<Data> => ({ ...data, id });
+
+/** One user's records on this device. Every screen reads and writes through it. */
+export class LocalStore {
+  private constructor(
+    /** For the sync engine. Screens use the methods. */
+    readonly database: LocalDatabase,
+    readonly owner: StoreOwner,
+  ) {}
+
+  static async open(driver: SqlDriver, owner: StoreOwner): Promise<LocalStore> {
+    const database = new LocalDatabase(driver);
+    await migrate(database);
+    return new LocalStore(database, owner);
+  }
+
+  /**
+   * Saves all of the writes or none. It rejects with a `Refusal` for what the server would not accept, and with the
+   * driver's error when the device cannot save. A write that changes nothing makes no version.
+   */
+  async write(writes: readonly Write[]): Promise<void> {
+    const versions = await this.database.transaction((sql) => commitWrites(sql, this.owner, writes));
+    this.database.announce(versions, 'local');
+  }
+
+  /** Calls the listener after each commit, with the records that changed. Returns how to stop. */
+  subscribe(listener: ChangeListener): () => void {
+    return this.database.subscribe(listener);
+  }
+
+  /** The version held, with its author and time, even if it is deleted. */
+  async record<T extends RecordType>(type: T, id: string): Promise<SyncRecord<RecordData[T]> | undefined> {
+    const found = await this.database.read((sql) =>
+      selectRecords<RecordData[T]>(sql, 'id = ? AND type = ?', [id, type]),
+    );
+    return found[0];
+  }
+
+  async get<T extends RecordType>(type: T, id: string): Promise<WithId<RecordData[T]> | undefined> {
+    const record = await this.record(type, id);
+    return record && !record.deleted ? withId(record) : undefined;
+  }
+
+  /** Every record of a type that is not deleted, in no particular order. */
+  async list<T extends RecordType>(type: T): Promise<WithId<RecordData[T]>[]> {
+    const records = await this.database.read((sql) =>
+      selectRecords<RecordData[T]>(sql, 'type = ? AND deleted = 0', [type]),
+    );
+    return records.map(withId);
+  }
+
+  /** The jobs that start from `from` and before `to`, in time order. Jobs that an analyst has lost are among them. */
+  async diary(from: Instant, to: Instant): Promise<Job[]> {
+    const jobs = await this.database.read((sql) =>
+      selectJobs(sql, 'starts_at >= ? AND starts_at < ? ORDER BY starts_at', [Date.parse(from), Date.parse(to)]),
+    );
+    return jobs.filter(({ hidden }) => !hidden);
+  }
+
+  /** One job, even if it is hidden. */
+  async job(appointmentId: string): Promise<Job | undefined> {
+    const jobs = await this.database.read((sql) => selectJobs(sql, "id = ? AND type = 'appointment'", [appointmentId]));
+    return jobs[0];
+  }
+
+  /** The test's own record and all its children, deleted ones and reports included. */
+  testRecords(testId: string): Promise<SyncRecord[]> {
+    return this.database.read((sql) => selectTestRecords(sql, testId));
+  }
+
+  /** `undefined` until the test and its question set are both on this device. */
+  async test(testId: string): Promise<StoredTest | undefined> {
+    const records = await this.testRecords(testId);
+    const test = records.find(({ type }) => type === 'test')?.data as Test | undefined;
+    const questionSet = test && (await this.record('questionSet', test.questionSetId));
+    if (!test || !questionSet) return undefined;
+    return {
+      content: assembleTest(testId, test, questionSet.data, records),
+      reports: records.filter(({ type, deleted }) => type === 'report' && !deleted).map(({ data }) => data as Report),
+    };
+  }
+
+  /** The plan from the last earlier visit to this appointment's site, whoever drew it. */
+  lastPlan(appointment: WithId<Appointment>): Promise<SitePlan | undefined> {
+    return this.database.read((sql) => selectLastPlan(sql, appointment));
+  }
+
+  /** JSON values that never leave the device. Setting `undefined` removes one. */
+  readonly device = {
+    get: <T>(key: string): Promise<T | undefined> => this.database.read((sql) => readValue<T>(sql, key)),
+    set: (key: string, value: unknown): Promise<void> => this.database.read((sql) => writeValue(sql, key, value)),
+  };
+
+  close(): Promise<void> {
+    return this.database.close();
+  }
+}
