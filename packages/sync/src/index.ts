@@ -13,7 +13,7 @@ export * from './protocol/stamp';
 export * from './protocol/wire';
 export * from './replica';
 export { Api } from './session/api';
-export { ServerError, type Fetch } from './session/http';
+export { request, ServerError, type Fetch } from './session/http';
 export * from './session/sessions';
 export type { ChangeListener, SqlDriver, SqlValue } from './store/database';
 export { planOf, type Job, type TestSummary } from './store/jobs';

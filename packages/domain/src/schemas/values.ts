@@ -41,8 +41,7 @@ export const Day = type.string.narrow(
   (text, ctx) => (DAY_PATTERN.test(text) && isRealDay(text)) || ctx.mustBe('a date such as 2027-01-06'),
 );
 export const Instant = type.string.narrow(
-  (text, ctx) =>
-    (INSTANT_PATTERN.test(text) && isRealDay(text)) || ctx.mustBe('a time such as 2027-01-06T09:30:00Z'),
+  (text, ctx) => (INSTANT_PATTERN.test(text) && isRealDay(text)) || ctx.mustBe('a time such as 2027-01-06T09:30:00Z'),
 );
 
 export const quantity = (range: Quantity): Type<string> =>

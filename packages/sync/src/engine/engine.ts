@@ -92,7 +92,10 @@ export class SyncEngine {
     return this.store.database.read(async (sql) => ({
       conflicts: await selectConflicts(sql),
       rejected: await selectRejected(sql),
-      failedFiles: await sql.all<FailedFile>("SELECT ref, problem FROM files WHERE state IN ('missing', 'refused')", []),
+      failedFiles: await sql.all<FailedFile>(
+        "SELECT ref, problem FROM files WHERE state IN ('missing', 'refused')",
+        [],
+      ),
       log: await selectLog(sql),
     }));
   }

@@ -55,7 +55,7 @@ export class RecordSync {
 
   private async push(): Promise<number> {
     const { database } = this.store;
-    for (let sent = 0; ; ) {
+    for (let sent = 0; ;) {
       const limit = Math.ceil(SYNC_LIMITS.changesPerPush / this.shrink);
       const batch = await database.read((sql) => nextBatch(sql, limit));
       if (!batch) return sent;
@@ -76,7 +76,7 @@ export class RecordSync {
 
   private async pull(): Promise<{ received: number; serverTime: Instant }> {
     const { database, owner } = this.store;
-    for (let received = 0; ; ) {
+    for (let received = 0; ;) {
       const { head, cursor } = await database.read(readPosition);
       const query = `cursor=${encodeURIComponent(cursor)}&limit=${Math.ceil(PULL_SIZE / this.shrink)}`;
       const seen = head === null ? '' : `&seen=${encodeURIComponent(head)}`;

@@ -6,8 +6,8 @@ const Access = type({ accessToken: 'string > 0', expiresInS: 'number > 0' });
 const Dated = type({ head: 'string > 0', serverTime: Instant });
 
 export const REPLIES = {
-  error: type({ code: 'string', message: 'string' }),
-  refresh: Access,
+  error: type({ code: 'string', message: 'string', 'field?': 'string' }),
+  refresh: Access.merge({ user: { id: Uuid } }),
   signIn: Access.merge({
     'refreshToken?': 'string',
     user: User.omit('active').merge({ id: Uuid, consultancyId: Uuid }),

@@ -4,6 +4,9 @@ import type { Session } from './sessions';
 /** Reports and exports can take the server longer than a sync does. */
 const DOWNLOAD_LIMIT_MS = 120_000;
 
+const signedOut = (): ServerError =>
+  new ServerError('Sign in again to send your work. It is safe on this device.', 'signed_out', 401);
+
 /** Calls to the server as one signed-in user. The access token lives only in memory. */
 export class Api {
   private accessToken: string | undefined;
@@ -32,15 +35,18 @@ export class Api {
           path: '/auth/refresh',
           json: { refreshToken },
         });
-        return (this.accessToken = (await checked('refresh', body)).accessToken);
+        const { accessToken, user } = await checked('refresh', body);
+        // A browser has one cookie, which is that of whoever signed in last.
+        if (this.expired || user.id !== this.session.user.id) throw signedOut();
+        return (this.accessToken = accessToken);
       } catch (error) {
         // Only the server's own 401 ends a session. A network that is down, or in the way, signs no one out.
         if (!(error instanceof ServerError) || error.status !== 401) throw error;
+        if (!this.expired) this.options.onExpired?.();
         this.end();
-        this.options.onExpired?.();
       }
     }
-    throw new ServerError('Sign in again to send your work. It is safe on this device.', 'signed_out', 401);
+    throw signedOut();
   }
 
   /** Makes every later call fail, so that nothing goes out under whoever signs in next. */

@@ -1,19 +1,19 @@
+import { Refusal } from '@airtest/domain';
 import { SYNC_LIMITS } from '../protocol/wire';
 
 export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
 
 /** A call that failed, with a message fit to show. */
-export class ServerError extends Error {
-  override readonly name = 'ServerError';
-
+export class ServerError extends Refusal {
   constructor(
     message: string,
     /** The server's own code, or `unreachable`, `timeout`, `bad_reply` or `signed_out`. */
     readonly code: string,
     /** Set only when it was certainly our server that answered. */
     readonly status?: number,
+    field?: string,
   ) {
-    super(message);
+    super(message, field);
   }
 }
 
@@ -63,8 +63,8 @@ async function exchange(fetch: Fetch, url: string, call: Call, init: RequestInit
   if (response.ok) return { status, headers, body: call.expect === 'nothing' ? undefined : parsed(text) };
   if (status >= 502 && status <= 504 && !text.startsWith('{'))
     throw new ServerError('The server is not answering. Try again shortly.', 'unreachable');
-  const { code, message } = await checked('error', parsed(text));
-  throw new ServerError(message, code, status);
+  const { code, message, field } = await checked('error', parsed(text));
+  throw new ServerError(message, code, status, field);
 }
 
 /** One request, given up after the time limit, which covers reading the reply too. */
@@ -78,7 +78,12 @@ export async function request(fetch: Fetch, serverUrl: string, call: Call, acces
   const abort = new AbortController();
   const timer = setTimeout(() => abort.abort(), call.limitMs ?? SYNC_LIMITS.requestMs);
   try {
-    return await exchange(fetch, serverUrl + call.path, call, { method: call.method, headers, body, signal: abort.signal });
+    return await exchange(fetch, serverUrl + call.path, call, {
+      method: call.method,
+      headers,
+      body,
+      signal: abort.signal,
+    });
   } catch (error) {
     if (error instanceof ServerError) throw error;
     if (abort.signal.aborted) throw new ServerError('The server took too long to answer.', 'timeout');

@@ -42,23 +42,18 @@ export class Sessions {
     return saved ? this.begin(JSON.parse(saved) as Session) : undefined;
   }
 
-  signIn(serverUrl: string, email: string, password: string): Promise<Api> {
-    return this.enter(serverUrl, '/auth/sign-in', { email, password });
-  }
-
-  /** Signs in by any call that answers as `/auth/sign-in` does, such as a one-time link's. */
-  async enter(serverUrl: string, path: string, fields: Record<string, unknown> & { email?: string }): Promise<Api> {
+  async signIn(serverUrl: string, email: string, password: string): Promise<Api> {
     const { fetch, secrets, newId, cookie } = this.options;
     const deviceIds = JSON.parse((await secrets.get(DEVICE_IDS_KEY)) ?? '{}') as Record<string, string>;
-    const accountOf = (email = ''): string => `${serverUrl} ${email.trim().toLowerCase()}`;
-    const deviceId = deviceIds[accountOf(fields.email)] ?? newId();
+    const account = `${serverUrl} ${email.trim().toLowerCase()}`;
+    const deviceId = deviceIds[account] ?? newId();
 
-    const json = { ...fields, deviceId, ...(cookie && { cookie }) };
-    const { body } = await request(fetch, serverUrl, { method: 'POST', path, json });
+    const json = { email, password, deviceId, ...(cookie && { cookie }) };
+    const { body } = await request(fetch, serverUrl, { method: 'POST', path: '/auth/sign-in', json });
     const { user, refreshToken, accessToken } = await checked('signIn', body);
 
     const session: Session = { serverUrl, user, deviceId, refreshToken };
-    await secrets.set(DEVICE_IDS_KEY, JSON.stringify({ ...deviceIds, [accountOf(user.email)]: deviceId }));
+    await secrets.set(DEVICE_IDS_KEY, JSON.stringify({ ...deviceIds, [account]: deviceId }));
     await secrets.set(SESSION_KEY, JSON.stringify(session));
     return this.begin(session, accessToken);
   }

@@ -96,7 +96,12 @@ export async function selectLastPlan(sql: Sql, appointment: WithId<Appointment>)
   const earlier = await selectJobs(
     sql,
     "type = 'appointment' AND parent = ? AND id <> ? AND +starts_at BETWEEN ? AND ? ORDER BY +starts_at DESC",
-    [siteKeyOf(appointment), appointment.id, sent ? Date.parse(sent.data.visitedAt) : 0, Date.parse(appointment.startsAt)],
+    [
+      siteKeyOf(appointment),
+      appointment.id,
+      sent ? Date.parse(sent.data.visitedAt) : 0,
+      Date.parse(appointment.startsAt),
+    ],
   );
   for (const job of earlier.filter(({ hidden }) => !hidden))
     for (const { id } of job.tests.reverse()) {
