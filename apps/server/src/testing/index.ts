@@ -1,3 +1,4 @@
 export * from './client';
 export * from './server';
 export * from './storage';
+export * from './command';

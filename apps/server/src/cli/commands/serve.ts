@@ -24,6 +24,7 @@ export async function serve(): Promise<void> {
     console.log(`Airtest is running at ${listener.url}`);
     if (setUp) console.log(`Set up your consultancy with this link, which works once:\n\n  ${listener.url}${setUp}\n`);
     await stopped;
+    log.info('stopping');
     await listener.close();
   });
   log.info('stopped');
