@@ -25,7 +25,7 @@ export * from './method/figures';
 export * from './method/quantities';
 export * from './method/sample';
 export * from './method/samples-needed';
-export { evaluateTest } from './outcome/evaluate';
+export { assessTest, evaluateTest } from './outcome/evaluate';
 export { worstOutcome } from './outcome/gap';
 export * from './outcome/results';
 export { pumpName } from './outcome/sample-gaps';

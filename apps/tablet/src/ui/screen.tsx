@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
@@ -22,6 +22,7 @@ export interface ScreenProps {
   width?: 'form' | 'wide' | 'full';
   /** False when the content scrolls or fills the screen by itself. */
   scroll?: boolean;
+  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
   onRefresh?: () => Promise<unknown>;
   children?: ReactNode;
 }
@@ -61,6 +62,7 @@ export function Screen(props: ScreenProps): ReactElement {
         )}
         {scroll ? (
           <ScrollView
+            ref={props.scrollRef}
             tabIndex={0}
             style={styles.scroller}
             keyboardShouldPersistTaps="handled"

@@ -1,0 +1,46 @@
+import type {
+  Appointment,
+  Correctable,
+  Place,
+  Report,
+  Stage,
+  Step,
+  TestContent,
+  TestResults,
+  WithId,
+  Write,
+} from '@airtest/domain';
+import { createContext, use } from 'react';
+
+/** Runs an action on the test as it is at that moment, and resolves to its writes once they are stored. */
+export type Act = (action: (content: TestContent, correction: Correctable) => Write[]) => Promise<Write[]>;
+
+/** The open test, and where in it the analyst is. */
+export interface Hub {
+  /** A finalised test's comes from its snapshot. */
+  content: TestContent;
+  results: TestResults;
+  appointment: WithId<Appointment>;
+  /** The certificate that is shown, once the test is finalised. */
+  report?: Report;
+  readOnly: boolean;
+  step: Step;
+  /** In a four-stage clearance, on the steps that are divided by stage. */
+  stage?: Stage;
+  done: Record<Step, boolean>;
+  /** What the analyst came to put right. It is a new object on each arrival. */
+  wanted?: Place;
+  go(place: Place): void;
+  save(writes: Write[]): Promise<void>;
+  act: Act;
+}
+
+export type StepProps = Pick<Hub, 'content' | 'stage' | 'readOnly' | 'save'>;
+
+export const HubContext = createContext<Hub | undefined>(undefined);
+
+export function useHub(): Hub {
+  const hub = use(HubContext);
+  if (!hub) throw new Error('A step is shown only inside the test hub.');
+  return hub;
+}

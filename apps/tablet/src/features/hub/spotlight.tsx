@@ -1,0 +1,33 @@
+import { createContext, use, useEffect, useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeStyles, RADIUS } from '../../ui';
+
+type Box = ComponentRef<typeof View>;
+
+/** Scrolls the step so that this view is in sight. */
+export const RevealContext = createContext<(view: Box) => void>(() => undefined);
+
+/** Rings its children and scrolls to them each time `wanted` becomes another object. */
+export function Spotlight({ wanted, children }: { wanted?: object; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const reveal = use(RevealContext);
+  const box = useRef<Box>(null);
+  useEffect(() => {
+    if (wanted && box.current) reveal(box.current);
+  }, [wanted, reveal]);
+  return (
+    <View ref={box} style={wanted && styles.ring}>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  ring: {
+    borderRadius: RADIUS.control / 2,
+    outlineColor: colors.accent,
+    outlineStyle: 'solid',
+    outlineWidth: 2,
+    outlineOffset: 6,
+  },
+}));

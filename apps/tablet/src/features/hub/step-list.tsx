@@ -1,0 +1,108 @@
+import type { Step } from '@airtest/domain';
+import { useRef, type ComponentRef, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Icon, makeStyles, RADIUS, SIZE, Text, Touchable } from '../../ui';
+import { useHub } from './hub-context';
+import { STEP_LOOKS, STEPS } from './steps';
+
+const STRIP_LEAD_PX = 56;
+
+interface StepTabProps {
+  step: Step;
+  compact?: boolean;
+  onPlaced?: (x: number) => void;
+}
+
+function StepTab({ step, compact, onPlaced }: StepTabProps): ReactElement {
+  const styles = useStyles();
+  const hub = useHub();
+  const { name, icon } = STEP_LOOKS[step];
+  const selected = hub.step === step;
+  const done = hub.done[step];
+  const ink = selected ? 'onAccent' : 'text';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={done ? `${name}, done` : name}
+      aria-selected={selected}
+      feedback={selected || compact ? 'dim' : 'fill'}
+      onPress={() => hub.go({ step })}
+      onLayout={onPlaced && (({ nativeEvent }) => onPlaced(nativeEvent.layout.x))}
+      style={[styles.tab, compact && styles.pill, selected && styles.selected]}
+    >
+      {!compact && <Icon name={icon} color={selected ? 'onAccent' : 'accent'} />}
+      <Text variant={compact ? 'label' : selected ? 'headline' : 'body'} color={ink} style={!compact && styles.name}>
+        {name}
+      </Text>
+      {done ? (
+        <View style={[styles.tick, selected && styles.tickOnAccent]}>
+          <Icon name="check" size={14} color={selected ? 'accent' : 'onAccent'} />
+        </View>
+      ) : (
+        !compact && <View style={[styles.tick, styles.unticked, selected && styles.untickedOnAccent]} />
+      )}
+    </Touchable>
+  );
+}
+
+/** The checklist, down the side of a wide screen. */
+export function StepList(): ReactElement {
+  return (
+    <View role="tablist" aria-label="Steps" style={useStyles().list}>
+      {STEPS.map((step) => (
+        <StepTab key={step} step={step} />
+      ))}
+    </View>
+  );
+}
+
+/** The checklist, across the top of a phone. */
+export function StepStrip(): ReactElement {
+  const styles = useStyles();
+  const current = useHub().step;
+  const strip = useRef<ComponentRef<typeof ScrollView>>(null);
+  const reveal = (x: number): void => strip.current?.scrollTo({ x: Math.max(0, x - STRIP_LEAD_PX), animated: false });
+  return (
+    <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false} style={styles.bleed}>
+      <View role="tablist" aria-label="Steps" style={styles.strip}>
+        {STEPS.map((step) => (
+          <StepTab key={step} step={step} compact onPlaced={step === current ? reveal : undefined} />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  list: { gap: 2 },
+  bleed: { flexGrow: 0, marginHorizontal: -16 },
+  strip: { flexDirection: 'row', gap: 6, paddingHorizontal: 16 },
+  tab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: SIZE.main,
+    paddingHorizontal: 12,
+    borderRadius: RADIUS.control,
+  },
+  pill: {
+    gap: 8,
+    minHeight: SIZE.target,
+    paddingHorizontal: 16,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.surface,
+  },
+  selected: { backgroundColor: colors.accent },
+  name: { flex: 1 },
+  tick: {
+    width: 20,
+    height: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.accent,
+  },
+  tickOnAccent: { backgroundColor: colors.onAccent },
+  unticked: { backgroundColor: 'transparent', borderWidth: 1.5, borderColor: colors.line },
+  untickedOnAccent: { borderColor: colors.onAccent },
+}));

@@ -1,0 +1,64 @@
+import { STAGE_NAMES, TEST_TYPE_NAMES } from '@airtest/domain';
+import { useCallback, useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
+import type { ScrollView, View } from 'react-native';
+import { Button, Screen, useLayout, type ButtonProps, type ScreenProps } from '../../ui';
+import { useHub } from './hub-context';
+import { RevealContext } from './spotlight';
+import { StageTabs } from './stage-tabs';
+import { StepStrip } from './step-list';
+import { nextPlace, STEP_LOOKS } from './steps';
+
+const REVEAL_MARGIN_PX = 48;
+
+/** Goes on to the next unticked step. */
+export function NextStep({ variant = 'primary' }: Pick<ButtonProps, 'variant'>): ReactElement {
+  const hub = useHub();
+  const next = nextPlace(hub);
+  const name = next.stage ? `Stage ${next.stage}` : STEP_LOOKS[next.step].name;
+  return <Button label={`Next: ${name}`} variant={variant} large onPress={() => hub.go(next)} />;
+}
+
+export interface StepScreenProps extends Pick<ScreenProps, 'toolbar' | 'width' | 'scroll' | 'children'> {
+  /** Beside the title. A phone has room for one icon. */
+  actions?: ReactNode;
+  /** The main action. It is `NextStep` unless the step has its own, and `null` leaves it out. */
+  footer?: ReactNode;
+}
+
+/** The page of one step, under the hub's title, checklist and stage tabs. */
+export function StepScreen({ toolbar, actions, footer, children, ...screen }: StepScreenProps): ReactElement {
+  const { phone } = useLayout();
+  const { content, appointment, step, stage, readOnly } = useHub();
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const reveal = useCallback((view: ComponentRef<typeof View>): void => {
+    const page = scroller.current?.getInnerViewRef();
+    if (page) view.measureLayout(page, (_x, y) => scroller.current?.scrollTo({ y: y - REVEAL_MARGIN_PX }));
+  }, []);
+
+  const heading = phone
+    ? {
+        title: TEST_TYPE_NAMES[content.test.testType],
+        subtitle: appointment.siteName,
+        back: `/appointment/${appointment.id}`,
+      }
+    : { title: STEP_LOOKS[step].name, subtitle: stage && `Stage ${stage}: ${STAGE_NAMES[stage]}` };
+  const bars = (phone || stage || toolbar) && (
+    <>
+      {phone && <StepStrip />}
+      {stage && <StageTabs />}
+      {toolbar}
+    </>
+  );
+  return (
+    <Screen
+      {...screen}
+      {...heading}
+      scrollRef={scroller}
+      actions={actions}
+      toolbar={bars}
+      footer={footer === undefined ? !readOnly && <NextStep /> : footer}
+    >
+      <RevealContext value={reveal}>{children}</RevealContext>
+    </Screen>
+  );
+}

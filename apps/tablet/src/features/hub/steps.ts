@@ -1,0 +1,33 @@
+import { assessTest, type Place, type Stage, type Step, type TestResults } from '@airtest/domain';
+import type { IconName } from '../../ui';
+import type { Hub } from './hub-context';
+
+export const STEP_LOOKS: Record<Step, { name: string; icon: IconName }> = {
+  setup: { name: 'Site setup', icon: 'thermometer' },
+  questions: { name: 'Questions', icon: 'questions' },
+  sampling: { name: 'Pumps & slides', icon: 'pump' },
+  photos: { name: 'Photos', icon: 'camera' },
+  diagram: { name: 'Diagram', icon: 'plan' },
+  results: { name: 'Results', icon: 'calculator' },
+  signatures: { name: 'Signatures', icon: 'signature' },
+  report: { name: 'Report', icon: 'document' },
+};
+export const STEPS = Object.keys(STEP_LOOKS) as Step[];
+
+export const isStaged = (step: Step): boolean => step === 'questions' || step === 'photos';
+
+/** The first stage of a clearance that has not passed, or the last. */
+export const currentStage = ({ stages }: TestResults): Stage | undefined =>
+  (stages.find(({ verdict }) => verdict !== 'pass') ?? stages.at(-1))?.stage;
+
+/** Where the work goes on from here: the next unticked step, by way of any stage that is still open. */
+export function nextPlace({ content, results, step, done }: Hub): Place {
+  const stage = results.stages.find(({ verdict }) => verdict !== 'pass');
+  if (stage && stage.evidence !== 'fail' && (step === 'sampling' || step === 'photos' || step === 'diagram')) {
+    const onlySamplesLeft = assessTest(content).gaps.find(({ blocks }) => blocks)?.place.step === 'sampling';
+    return step !== 'sampling' && onlySamplesLeft ? { step: 'sampling' } : { step: 'questions', stage: stage.stage };
+  }
+  // Results are there to be read before anyone signs, so a tick does not skip them.
+  const later = STEPS.slice(STEPS.indexOf(step) + 1);
+  return { step: later.find((each) => !done[each] || each === 'results') ?? 'report' };
+}
