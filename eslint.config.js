@@ -45,7 +45,9 @@ export default defineConfig(
     files: ['**/*.cjs', 'apps/tablet/*.js', 'apps/tablet/**/testing/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
-  forbid(['packages/*/src/**'], [...APPS, ...HOST], 'Packages run on every platform and never import an app.'),
+  forbid(['packages/*/src/**'], [...APPS, ...HOST], 'Packages run on every platform and never import an app.', [
+    'packages/*/src/node.ts',
+  ]),
   forbid(
     ['packages/domain/src/**'],
     ['@airtest/*', ...APPS, ...HOST],

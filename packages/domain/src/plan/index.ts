@@ -5,3 +5,4 @@ export * from './geometry';
 export * from './ink';
 export * from './markers';
 export { PLAN_COLOURS } from './pens';
+export { circlePath, smoothPath } from './paths';

@@ -17,6 +17,16 @@ export const TYPEFACE_NAMES = {
 export type Typeface = keyof typeof TYPEFACE_NAMES;
 export const TYPEFACES = keysOf(TYPEFACE_NAMES);
 
+export const CERTIFICATE_TITLES: Record<TestType, string> = {
+  fourStage: 'Four-stage clearance certificate',
+  dcu: 'Decontamination unit clearance certificate',
+  background: 'Background air test certificate',
+  leak: 'Leak test certificate',
+  reassurance: 'Reassurance air test certificate',
+  personal: 'Personal monitoring certificate',
+  cleanliness: 'Certificate of cleanliness',
+};
+
 /** The sections that follow the title and the verdict, in their usual order. */
 export const SECTION_NAMES = {
   job: 'Client and site',

@@ -1,0 +1,77 @@
+import { FIGURES, METHOD_NAMES, type Snapshot, type Test, type TestType } from '@airtest/domain';
+import { fact, joined, type Block } from './certificate';
+
+const INDICATOR = `${FIGURES.clearanceIndicatorFml} f/ml`;
+
+const TECHNIQUE =
+  'Air is drawn through a membrane filter, and the fibres on it are counted by phase contrast microscopy, following ' +
+  'HSE guidance HSG248. Concentration in f/ml = 1000 × N × D² ÷ (V × n × d²), for N fibres in n fields, V litres of ' +
+  'air, a filter of D mm and a graticule of d µm, rounded to three decimal places. Field blanks are not subtracted. ' +
+  'Temperature and pressure are recorded, and no correction is made to the flow for them.';
+
+function limitRule({ method }: Test): string {
+  const { standardLitreFields, maxFieldsCredited, clearanceIndicatorFml } = FIGURES;
+  const formula = `${clearanceIndicatorFml} × ${standardLitreFields} ÷ (V × n)`;
+  return method === 'hsg248'
+    ? `${METHOD_NAMES.hsg248}, ${formula}, with n at most ${maxFieldsCredited}, rounded up and never below ${INDICATOR}.`
+    : `${METHOD_NAMES.fixedLimit} for every sample, whatever the volume of air and the number of fields.`;
+}
+
+function sampleRule({ method }: Test): string {
+  const drift = `${Number(FIGURES.driftFraction) * 100}%`;
+  return method === 'hsg248'
+    ? `A sample fails when its calculated value is ${INDICATOR} or more. It passes when it is lower, its limit is ` +
+        `${INDICATOR} and its flow drifted by no more than ${drift}; otherwise it is inconclusive.`
+    : `A sample fails when its calculated value is ${INDICATOR} or more, and otherwise passes.`;
+}
+
+const EVERY_SAMPLE = 'The test passes when every sample and every answer passes, and nothing needed is missing.';
+
+const TEST_RULES: Record<TestType, string> = {
+  fourStage:
+    'The clearance passes only when each stage passes in turn and is signed. The air test needs enough samples for ' +
+    'the size of the enclosure.',
+  dcu: 'The unit passes when its three compartments pass inspection and enough samples are taken and pass.',
+  background: 'A background test is a baseline, and is not itself passed.',
+  leak: EVERY_SAMPLE,
+  reassurance: EVERY_SAMPLE,
+  personal:
+    `Exposure is averaged over the wearer's worst continuous 4 hours and 10 minutes, and compared with limits of ` +
+    `${FIGURES.fourHourLimitFml} and ${FIGURES.tenMinuteLimitFml} f/ml. The lower figure of an average counts a ` +
+    'result with < as zero, and the upper counts it at its limit. A lower figure over either limit fails. A pass ' +
+    'needs the upper figure within the limit for the purpose. No credit is taken for the respirator.',
+  cleanliness: 'The area passes on its inspection. Air samples are optional, and count when they are taken.',
+};
+
+function eightyPercentRule(): string {
+  const { looseRuleMinSamples, looseRulePercent, looseRuleCeilingFml } = FIGURES;
+  return (
+    `With ${looseRuleMinSamples} or more samples, the air test also passes when at least ${looseRulePercent}% are ` +
+    `below ${INDICATOR} and all are below ${looseRuleCeilingFml} f/ml.`
+  );
+}
+
+export function methodBlocks({ content: { test } }: Snapshot): Block[] {
+  const rule = [
+    test.testType !== 'personal' && sampleRule(test),
+    TEST_RULES[test.testType],
+    test.testType === 'fourStage' && test.eightyPercentRule && eightyPercentRule(),
+    'A filter too dirty to count fails the test until it is replaced.',
+  ];
+  const limitations = [
+    'The results apply only to the places and times sampled or inspected.',
+    'The count does not tell asbestos from other fibres.',
+    'This certificate may be copied only in full.',
+  ];
+  return [
+    {
+      kind: 'notes',
+      facts: [
+        fact('method', 'Method', TECHNIQUE),
+        fact('limitRule', 'Reporting limit', limitRule(test)),
+        fact('verdictRule', 'Rule for the verdict', joined(rule, ' ')),
+        fact('limitations', 'Limitations', limitations.join(' ')),
+      ],
+    },
+  ];
+}

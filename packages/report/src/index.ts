@@ -1,0 +1,3 @@
+export type { FontFile, ReadFont } from './fonts';
+export { inspectPaper } from './pdf/paper';
+export { missingGlyphs, renderCertificate, type RenderOptions } from './render';

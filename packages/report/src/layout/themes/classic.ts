@@ -1,0 +1,74 @@
+/** A formal certificate: a serif, centred, in a ruled border, with numbered sections. */
+import { INK, TONES } from '../colours';
+import { A4, rect, rule, stacked } from '../items';
+import { joined } from '../../content/certificate';
+import { logoIn } from './emblems';
+import type { Theme } from './theme';
+
+const inset = (by: number, w: number, h: number): Parameters<typeof rect>[0] => ({
+  x: by,
+  y: by,
+  w: w - 2 * by,
+  h: h - 2 * by,
+});
+
+export const classic: Theme = {
+  typeface: 'sourceSerif',
+  marginsMm: { firstTop: 18, top: 16, bottom: 14, left: 20, right: 20 },
+  photosAcross: 2,
+  ruling: 'open',
+  labels: 'beside',
+
+  ornament: ({ brand }) => [
+    rect(inset(22, A4.w, A4.h), { stroke: brand, width: 1.4 }),
+    rect(inset(25.5, A4.w, A4.h), { stroke: brand, width: 0.4 }),
+  ],
+
+  masthead(design, { name, address, contact, accreditation }) {
+    const { type, width, accent, brand, label, logo } = design;
+    const small = { ...label, align: 'centre' } as const;
+    return stacked(
+      logo !== undefined && { h: 48, items: logoIn(design, { x: width / 2 - 90, y: 0, w: 180, h: 42 }, 'centre') },
+      type.paragraph(name, { size: logo ? 12 : 16, colour: accent, bold: true, align: 'centre' }, width),
+      1,
+      type.paragraph(address, small, width),
+      type.paragraph(joined([contact, accreditation], ' · '), small, width),
+      { h: 24, items: [rule(width / 2 - 28, 12, 56, brand, 0.9)] },
+    );
+  },
+
+  title({ type, width: full }, { title, reference }, width) {
+    const side = full - width;
+    return stacked(
+      type.paragraph(title, { size: 23, colour: INK, align: 'centre', leading: 27 }, full - 2 * side, side),
+      3,
+      type.paragraph(reference, { size: 10.5, colour: INK, align: 'centre' }, full),
+    );
+  },
+
+  verdict({ type, body }, { outcome, word, statement, detail }, width) {
+    const { strong } = TONES[outcome];
+    const inner = width - 36;
+    const words = stacked(
+      11,
+      type.paragraph(word, { size: 22, colour: strong, bold: true, align: 'centre', leading: 27 }, inner, 18),
+      type.paragraph(statement, { size: body.size + 1.25, colour: INK, bold: true, align: 'centre' }, inner, 18),
+      1,
+      type.paragraph(detail, { ...body, align: 'centre' }, inner, 18),
+      14,
+    );
+    const frame = [
+      rect(inset(0.8, width, words.h), { stroke: strong, width: 1.6 }),
+      rect(inset(4, width, words.h), { stroke: strong, width: 0.4 }),
+    ];
+    return { h: words.h, items: [...frame, ...words.items] };
+  },
+
+  heading({ type, width, accent, brand }, text, number) {
+    const style = { size: 12, colour: accent, bold: true };
+    const title = `${number}. ${text}`;
+    const words = type.paragraph(title, style, width);
+    const end = type.width(title, style) + 8;
+    return { h: words.h + 4, items: [...words.items, ...(end < width ? [rule(end, 9, width - end, brand, 0.4)] : [])] };
+  },
+};
