@@ -1,6 +1,2 @@
-import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
-
-export default function RootLayout(): ReactElement {
-  return <Stack screenOptions={{ headerShown: false }} />;
-}
+export { AppRoot as default } from '../src/features/session/app-root';
+export { ScreenFailed as ErrorBoundary } from '../src/features/session/stopped';

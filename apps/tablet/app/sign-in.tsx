@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { Text } from 'react-native';
-
-export default function SignIn(): ReactElement {
-  return <Text>Sign in</Text>;
-}
+export { SignIn as default } from '../src/features/session/sign-in';

@@ -8,6 +8,7 @@ export { MissingFile, type Files, type Sha256 } from './media/files';
 export * from './media/media-store';
 export * from './protocol/jobs';
 export * from './protocol/merge';
+export * from './protocol/password';
 export * from './protocol/rules';
 export * from './protocol/stamp';
 export * from './protocol/wire';

@@ -1,7 +1,6 @@
 import { ROLES } from '@airtest/domain';
 import { type } from 'arktype';
-
-export const PASSWORD_LENGTH = { min: 10, max: 200 };
+import { PASSWORD_LENGTH } from '../protocol/password';
 
 const name = type('string.trim').to(
   type(/^[^\p{Cc}]{1,200}$/u).configure({ message: 'Enter a name of up to 200 characters.' }),

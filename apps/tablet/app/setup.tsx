@@ -1,0 +1,1 @@
+export { SetUp as default } from '../src/features/session/set-up';

@@ -1,0 +1,3 @@
+import type { OwnServer } from './types';
+
+export const ownServer: OwnServer = undefined;
