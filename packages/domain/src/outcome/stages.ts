@@ -40,8 +40,15 @@ export function clearanceGaps(stages: StageResult[], gaps: Gap[]): Gap[] {
     const place = { step: 'questions', stage } as const;
     const own = gaps.filter((gap) => gap.place.stage === stage);
     if (locked) {
-      const shown = own.filter(({ verdict, place }) => printed && (verdict === 'fail' || place.step !== 'questions'));
-      return failed ? shown : [...shown, { verdict: 'inconclusive', text: `Stage ${stage} was not reached.`, place }];
+      if (failed && !printed) return [];
+      const failures = own.filter(({ verdict }) => verdict === 'fail');
+      const ofSamples = own.filter(
+        (gap) => gap.verdict !== 'fail' && gap.place.step !== 'questions' && (printed || gap.blocks),
+      );
+      const unreached: Gap[] = failed
+        ? []
+        : [{ verdict: 'inconclusive', text: `Stage ${stage} was not reached.`, place }];
+      return [...failures, ...unreached, ...ofSamples];
     }
     if (evidence !== 'pass' || signed) return own;
     return [

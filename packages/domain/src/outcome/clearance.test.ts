@@ -1,0 +1,105 @@
+import { describe, expect, test } from 'vitest';
+import { checkBeforeIssue, draftHash } from '..';
+import { completeTest, sampleOffice, Scenario, scriptedActor } from '../samples';
+
+const verdicts = (test) => test.results.stages.map(({ verdict, locked }) => (locked ? 'locked' : verdict));
+const blockers = (test) =>
+  checkBeforeIssue(test.sign().context, { missingFiles: [], draftHash: draftHash(test.snapshot()) }).blockers.map(
+    ({ text }) => text,
+  );
+
+function atStage3(settings = {}) {
+  const actor = scriptedActor();
+  const test = new Scenario('fourStage', { actor, office: sampleOffice(actor, settings) }).setUp();
+  return test.answerRest(1).signStage(1).answerRest(2).signStage(2);
+}
+
+test('a stage opens only when the one before has passed and been signed', () => {
+  const test = new Scenario('fourStage');
+  expect(() => test.signStage(1)).toThrow('Not answered');
+  expect(test.answerRest(1).results.stages[1].locked).toBe('Locked until stage 1 is signed.');
+  expect(() => test.answerRest(2).signStage(2)).toThrow('Locked');
+  expect(verdicts(test.signStage(1))).toEqual(['pass', 'inconclusive', 'locked', 'locked']);
+});
+
+test.each([
+  [1, { handoverForm: 'no' }],
+  [2, { extraCleaningMin: '11' }],
+  [2, { noDebris: 'no' }],
+])('a failure at stage %i (%o) is issued without slides or later stages', (stage, answers) => {
+  const test = new Scenario('fourStage').answerRest(1);
+  if (stage === 2) test.signStage(1).answerRest(2);
+  test.answer(answers);
+  expect(test.results).toMatchObject({ outcome: 'fail', samplesPrinted: false });
+  expect(test.results.stages[2].locked).toContain(`Stage ${stage} failed`);
+  expect(blockers(test)).toEqual([]);
+});
+
+test('a clearance that merely stops before its air test cannot be issued', () => {
+  expect(blockers(new Scenario('fourStage').answerRest(1))).toEqual(['No sample slide has been recorded.']);
+});
+
+test('changing an earlier stage locks the later ones again and keeps their data', () => {
+  const test = completeTest('fourStage');
+  expect(verdicts(test.answer({ noDebris: 'no' }))).toEqual(['pass', 'fail', 'locked', 'locked']);
+  expect(verdicts(test.answer({ noDebris: 'yes', stage2Comments: 'Swept' }))).toEqual([
+    'pass',
+    'inconclusive',
+    'locked',
+    'locked',
+  ]);
+  expect(test.results.outcome).toBe('inconclusive');
+  expect(test.signStage(2).results.outcome).toBe('pass');
+});
+
+test('un-signing an earlier stage cannot hide a failing sample', () => {
+  const test = atStage3().answerRest(3);
+  test.sample({ fibres: '60' });
+  expect(test.answer({ stage1Comments: 'Edited' }).results).toMatchObject({ outcome: 'fail', samplesPrinted: true });
+});
+
+test('too few samples for the enclosure is inconclusive', () => {
+  const test = atStage3().answer({ enclosureAreaM2: '200' }).answerRest(3);
+  [1, 2, 3].forEach(() => test.sample());
+  expect(test.signStage(3).results.findings[0].text).toBe('Too few samples: 3 of the 4 needed.');
+  test.sample();
+  expect(verdicts(test.signStage(3))[2]).toBe('pass');
+});
+
+test('an inspection more than 20% from its estimate needs a reason, which prints', () => {
+  const test = completeTest('fourStage');
+  expect(test.answer({ estimatedInspectionMin: '37.5' }).results.asked).not.toContain('inspectionTimeReason');
+  test.answer({ estimatedInspectionMin: '37' }).signStage(1);
+  expect(() => test.signStage(2)).toThrow('differed from the estimate');
+  test.answer({ inspectionTimeReason: 'More pipework' }).signStage(2);
+  expect(test.snapshot().deviations[0]).toContain('45 minutes against an estimate of 37. Reason: More pipework');
+});
+
+test('outdoor work may omit stage 3, with a reason', () => {
+  const test = atStage3().answer({ airTestOmitted: 'yes' });
+  expect(() => test.signStage(3)).toThrow('Not answered');
+  test.answer({ airTestOmittedReason: 'Soffits' }).signStage(3).answerRest(4).signStage(4);
+  expect(test.results.outcome).toBe('pass');
+  expect(blockers(test)).toEqual([]);
+  expect(test.snapshot().deviations[0]).toContain('omitted. Reason: Soffits');
+});
+
+describe('the 80% rule', () => {
+  const evidence = (eightyPercentRule, counts, run = {}) => {
+    const test = atStage3({ eightyPercentRule }).answerRest(3);
+    counts.forEach((fibres, index) => test.sample({ fibres: String(fibres) }, index === 0 ? run : {}));
+    return test.results.stages[2].evidence;
+  };
+
+  test.each([
+    ['is off by default', false, [2, 2, 2, 2, 22], {}, 'fail'],
+    ['passes one raised sample in five', true, [2, 2, 2, 2, 22], {}, 'pass'],
+    ['needs five samples', true, [2, 2, 2, 22], {}, 'fail'],
+    ['needs 80%', true, [2, 2, 2, 22, 22], {}, 'fail'],
+    ['needs all below 0.015', true, [2, 2, 2, 2, 29], {}, 'fail'],
+    ['needs a limit of 0.010 on every sample', true, [2, 2, 2, 2, 22], { minutes: 59 }, 'fail'],
+    ['needs no drift', true, [2, 2, 2, 2, 22], { flowEndLpm: '10', driftComment: 'Surged' }, 'fail'],
+  ])('%s', (_name, on, counts, run, verdict) => {
+    expect(evidence(on, counts, run)).toBe(verdict);
+  });
+});
