@@ -1,6 +1,6 @@
 export * from './counts';
 export * from './equipment';
 export { LIMITS } from './grid';
-export { describeProblem, type Problem } from './row';
-export { checkFileSize, type Table } from './table';
+export { describeProblem, describeWhere, type Problem } from './row';
+export { checkFileSize, SHEET_TYPES, type Table } from './table';
 export * from './write';

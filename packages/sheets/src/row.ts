@@ -16,8 +16,10 @@ export interface Problem extends Place {
 export const describePlace = ({ sheet, line }: Place): string =>
   sheet ? `Sheet "${sheet}", line ${line}` : `Line ${line}`;
 
-export const describeProblem = (problem: Problem): string =>
-  `${describePlace(problem)}${problem.column ? `, column "${problem.column}"` : ''}: ${problem.message}`;
+export const describeWhere = (problem: Problem): string =>
+  `${describePlace(problem)}${problem.column ? `, column "${problem.column}"` : ''}`;
+
+export const describeProblem = (problem: Problem): string => `${describeWhere(problem)}: ${problem.message}`;
 
 /** Terminal colours, control characters and zero-width marks, which come along when text is pasted. */
 // eslint-disable-next-line no-control-regex

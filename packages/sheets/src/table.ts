@@ -3,6 +3,7 @@ import { csvGrid } from './csv';
 import { LIMITS, MB, shownAs, type Grid, type GridRow } from './grid';
 import { headingCount, headingFinder, spelling, type Columns, type HeadingRow } from './headings';
 import { describePlace, Row, tidy, type Place, type Problem } from './row';
+import { WORKBOOK_TYPE } from './write';
 
 export interface TableFormat<K extends string, T> {
   columns: Columns<K>;
@@ -23,6 +24,17 @@ export interface Table<T> {
 
 /** Awaited between batches of rows, which lets a screen draw. */
 export type OnProgress = (done: number, total: number) => void | Promise<void>;
+
+/** For a file picker. Windows and Android each have their own names for a CSV file. */
+export const SHEET_TYPES = [
+  'text/csv',
+  'text/comma-separated-values',
+  'text/tab-separated-values',
+  'text/plain',
+  'application/vnd.ms-excel',
+  'application/vnd.oasis.opendocument.spreadsheet',
+  WORKBOOK_TYPE,
+];
 
 const BATCH_ROWS = 500;
 const ZIP = [0x50, 0x4b, 0x03, 0x04];

@@ -55,3 +55,9 @@ export function planImport(register: readonly WithId<Equipment>[], items: Equipm
   for (const { change } of rows) counts[change] += 1;
   return { rows, counts, writes };
 }
+
+/** `3 new, 1 updated, 20 left as they are`. */
+export function importSummary({ counts }: ImportPlan): string {
+  const { added, recalibrated, corrected, older, unchanged } = counts;
+  return `${added} new, ${recalibrated + corrected} updated, ${older + unchanged} left as they are`;
+}

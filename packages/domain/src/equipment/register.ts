@@ -1,7 +1,8 @@
 import Big from 'big.js';
 import { v5 as uuidV5 } from 'uuid';
 import { parseQuantity, QUANTITIES } from '../method/quantities';
-import { EQUIPMENT_KIND_NAMES, type EquipmentKind } from '../records/kinds';
+import { natural } from '../records/content';
+import { EQUIPMENT_KIND_NAMES, EQUIPMENT_KINDS, type EquipmentKind } from '../records/kinds';
 import type { Calibration, Day, Equipment, WithId } from '../records/types';
 import { Refusal, type Actor, type Write } from '../records/writes';
 import { dayOf, parseDay } from '../time';
@@ -117,4 +118,12 @@ export function recalibrate(
 /** A retired item is no longer offered on site. It stays in the register, for the tests that used it. */
 export function setRetired({ id, retired: _, ...item }: WithId<Equipment>, retired: boolean): Write<'equipment'> {
   return { type: 'equipment', id, data: { ...item, ...(retired && { retired }) } };
+}
+
+/** By kind and then reference, with P-2 before P-10. */
+export function inRegisterOrder<T extends Equipment>(items: readonly T[]): T[] {
+  return items
+    .map((item) => ({ item, rank: `${EQUIPMENT_KINDS.indexOf(item.kind)} ${natural(item.ref)}` }))
+    .sort((a, b) => (a.rank < b.rank ? -1 : 1))
+    .map(({ item }) => item);
 }

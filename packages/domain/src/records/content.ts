@@ -59,7 +59,7 @@ const MAP_PARTS = {
 } as const;
 
 /** Pads runs of digits, so that S2 sorts before S10 alike on every platform. */
-const natural = (label: string): string => label.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(9, '0'));
+export const natural = (label: string): string => label.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(9, '0'));
 
 const ORDER: { [P in ListPart]: (item: TestContent[P][number]) => string | number } = {
   pumps: (pump) => `${Date.parse(pump.startAt)} ${natural(pump.equipmentRef)}`,

@@ -46,8 +46,8 @@ export class LocalStore {
    * Saves all of the writes or none. It rejects with a `Refusal` for what the server would not accept, and with the
    * driver's error when the device cannot save. A write that changes nothing makes no version.
    */
-  async write(writes: readonly Write[]): Promise<void> {
-    const versions = await this.database.transaction((sql) => commitWrites(sql, this.owner, writes));
+  async write(writes: readonly Write[], onProgress?: (stored: number) => void): Promise<void> {
+    const versions = await this.database.transaction((sql) => commitWrites(sql, this.owner, writes, onProgress));
     this.database.announce(versions, 'local');
   }
 

@@ -36,8 +36,15 @@ async function refuseSecondReport(sql: Sql, reportId: string): Promise<void> {
   if (issued.length > 0) throw new Refusal('This test has already been finalised.');
 }
 
+const PROGRESS_EVERY = 500;
+
 /** Stamps the writes and stores them with their outbox entries. Returns the new versions. */
-export async function commitWrites(sql: Sql, owner: StoreOwner, writes: readonly Write[]): Promise<SyncRecord[]> {
+export async function commitWrites(
+  sql: Sql,
+  owner: StoreOwner,
+  writes: readonly Write[],
+  onProgress?: (stored: number) => void,
+): Promise<SyncRecord[]> {
   const { validateRecord } = await import('@airtest/domain/schemas');
   const { user, deviceId } = owner;
   const ids = JSON.stringify([user.id, ...writes.map(({ id }) => id)]);
@@ -73,7 +80,11 @@ export async function commitWrites(sql: Sql, owner: StoreOwner, writes: readonly
     pending.add(key);
     versions.push(version);
   }
-  await putRecords(sql, versions, 'unsent');
-  await enqueue(sql, versions, false);
+  for (let stored = 0; stored < versions.length; stored += PROGRESS_EVERY) {
+    onProgress?.(stored);
+    const batch = versions.slice(stored, stored + PROGRESS_EVERY);
+    await putRecords(sql, batch, 'unsent');
+    await enqueue(sql, batch, false);
+  }
   return versions;
 }
