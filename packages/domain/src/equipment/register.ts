@@ -3,12 +3,13 @@ import { v5 as uuidV5 } from 'uuid';
 import { parseQuantity, QUANTITIES } from '../method/quantities';
 import { natural } from '../records/content';
 import { EQUIPMENT_KIND_NAMES, EQUIPMENT_KINDS, type EquipmentKind } from '../records/kinds';
+import { typedText } from '../records/typed-text';
 import type { Calibration, Day, Equipment, WithId } from '../records/types';
 import { Refusal, type Actor, type Write } from '../records/writes';
 import { dayOf, parseDay } from '../time';
 import { calibrationsOf } from './calibration';
 
-export const EQUIPMENT_TEXT_MAX = { ref: 60, description: 200, certificate: 60 } as const;
+const EQUIPMENT_TEXT_MAX = { ref: 60, description: 200, certificate: 60 } as const;
 
 /** A calibration as it was typed into a form or a sheet. */
 export interface TypedCalibration {
@@ -37,12 +38,8 @@ export function newEquipmentId(item: Equipment, isTaken: (id: string) => boolean
   return isTaken(id) ? actor.newId() : id;
 }
 
-function words(field: keyof typeof EQUIPMENT_TEXT_MAX, typed = ''): string {
-  const text = typed.trim().replace(/\s+/g, ' ').normalize('NFC');
-  if (text.length > EQUIPMENT_TEXT_MAX[field])
-    throw new Refusal(`Use at most ${EQUIPMENT_TEXT_MAX[field]} characters.`, field);
-  return text;
-}
+const words = (field: keyof typeof EQUIPMENT_TEXT_MAX, typed = ''): string =>
+  typedText(typed.replace(/\s+/g, ' '), EQUIPMENT_TEXT_MAX[field], field);
 
 function checkCalibration(kind: EquipmentKind, typed: TypedCalibration, today: Day, readDay: ReadDay): Calibration {
   const quantity = kind === 'graticule' ? QUANTITIES.graticuleDiamUm : QUANTITIES.number;

@@ -1,5 +1,6 @@
 /** An admin's edits to a draft. Each gives the whole new draft, or refuses one that could not be asked on site. */
 import { STAGES, type Stage, type TestType } from '../../records/kinds';
+import { typedText } from '../../records/typed-text';
 import type { PhotoPreset, Question, QuestionDraft } from '../../records/types';
 import { Refusal } from '../../records/writes';
 import { NOT_APPLICABLE, ruleQuestion, ruleQuestionIds, type RuleQuestionId } from '../rule-questions';
@@ -20,11 +21,8 @@ export function fixedAnswers({ kind, options = [] }: Pick<Question, 'kind' | 'op
   return kind === 'yesNo' ? ['yes', 'no'] : kind === 'choice' ? options : [];
 }
 
-function words(text: string | undefined, most: number, field: string): string {
-  const tidy = (text ?? '').trim().replace(/\s+/g, ' ');
-  if (tidy.length > most) throw new Refusal(`Use at most ${most} characters.`, field);
-  return tidy;
-}
+const words = (typed: string | undefined, most: number, field: string): string =>
+  typedText((typed ?? '').replace(/\s+/g, ' '), most, field);
 
 function checkOptions(typed: string[] = []): string[] {
   const options = typed.map((option) => words(option, QUESTION_LIMITS.label, 'options')).filter(Boolean);

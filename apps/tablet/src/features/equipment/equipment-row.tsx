@@ -1,0 +1,57 @@
+import {
+  CALIBRATION_STATUS_NAMES,
+  EQUIPMENT_KIND_NAMES,
+  formatDay,
+  type CalibrationStatus,
+  type Equipment,
+} from '@airtest/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { Chip, Row, Text, useLayout, type ChipProps } from '../../ui';
+
+const LOOKS: Record<CalibrationStatus, Omit<ChipProps, 'label'>> = {
+  expired: { tone: 'fail', icon: 'error' },
+  dueSoon: { tone: 'warn', icon: 'clock' },
+  inDate: { icon: 'check' },
+  retired: { icon: 'cancelled' },
+};
+
+export function CalibrationChip({ status }: { status: CalibrationStatus }): ReactElement {
+  return <Chip label={CALIBRATION_STATUS_NAMES[status]} {...LOOKS[status]} />;
+}
+
+export const diameterText = (kind: Equipment['kind'], value?: string): string | undefined =>
+  kind === 'graticule' && value ? `${value} µm` : undefined;
+
+export const joined = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');
+
+interface EquipmentRowProps {
+  item: Equipment;
+  chip?: ReactNode;
+  onPress?: () => unknown;
+}
+
+export function EquipmentRow({ item, chip, onPress }: EquipmentRowProps): ReactElement {
+  const { phone } = useLayout();
+  const until = `until ${formatDay(item.calibratedUntil)}`;
+  return (
+    <Row
+      title={item.ref}
+      subtitle={joined(
+        EQUIPMENT_KIND_NAMES[item.kind],
+        diameterText(item.kind, item.value),
+        phone ? until : item.description,
+      )}
+      trailing={
+        <>
+          {chip}
+          {!phone && (
+            <Text color="muted" align="right" tabular style={{ minWidth: 140 }}>
+              {until}
+            </Text>
+          )}
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+}

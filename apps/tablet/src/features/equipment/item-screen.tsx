@@ -1,0 +1,81 @@
+import {
+  calibrationsOf,
+  calibrationStatusOn,
+  dayOf,
+  EQUIPMENT_KIND_NAMES,
+  formatDay,
+  setRetired,
+  type Equipment,
+  type WithId,
+} from '@airtest/domain';
+import { useState, type ReactElement } from 'react';
+import { useRecord, useWorkspace } from '../../data';
+import { Button, Column, Empty, Figure, Group, Inline, Loading, Row, Screen, showToast } from '../../ui';
+import { CalibrationChip, diameterText, joined } from './equipment-row';
+import { CalibrationSheet, EquipmentSheet } from './equipment-sheet';
+
+const REGISTER = '/office/equipment';
+
+export function ItemScreen({ id }: { id: string }): ReactElement {
+  const item = useRecord('equipment', id);
+  if (item) return <Item item={item} />;
+  return (
+    <Screen title="Equipment" back={REGISTER}>
+      {item === null ? <Empty icon="equipment" message="This item is not in the register." /> : <Loading />}
+    </Screen>
+  );
+}
+
+function Item({ item }: { item: WithId<Equipment> }): ReactElement {
+  const { store, actor } = useWorkspace();
+  const [sheet, setSheet] = useState<'edit' | 'calibration'>();
+  const close = (): void => setSheet(undefined);
+
+  async function retire(): Promise<void> {
+    await store.write([setRetired(item, true)]);
+    showToast(`${item.ref} retired.`, { undo: () => store.write([setRetired(item, false)]) });
+  }
+
+  return (
+    <Screen
+      title={item.ref}
+      subtitle={joined(EQUIPMENT_KIND_NAMES[item.kind], diameterText(item.kind, item.value), item.description)}
+      back={REGISTER}
+      actions={<Button icon="edit" label="Edit" onPress={() => setSheet('edit')} />}
+    >
+      <Group padded>
+        <Inline wrap>
+          <Column style={{ flexGrow: 1 }}>
+            <Figure label="Calibrated until" value={formatDay(item.calibratedUntil)} />
+          </Column>
+          <CalibrationChip status={calibrationStatusOn(dayOf(actor.now()))(item)} />
+        </Inline>
+        <Button label="Record calibration" variant="primary" onPress={() => setSheet('calibration')} />
+      </Group>
+      <Group title="Calibration history">
+        {calibrationsOf(item)
+          .map(({ calibratedOn, calibratedUntil, recordedOn, certificate, value }, index) => (
+            <Row
+              key={index}
+              title={`${calibratedOn ? `${formatDay(calibratedOn)} to` : 'Until'} ${formatDay(calibratedUntil)}`}
+              subtitle={joined(
+                certificate && `Certificate ${certificate}`,
+                recordedOn && `Entered ${formatDay(recordedOn)}`,
+              )}
+              value={diameterText(item.kind, value)}
+            />
+          ))
+          .reverse()}
+      </Group>
+      <Group note="A retired item is not offered on site. Its history and its tests are kept.">
+        {item.retired ? (
+          <Row title="Put back in use" color="accent" onPress={() => store.write([setRetired(item, false)])} />
+        ) : (
+          <Row title="Retire" color="fail" onPress={retire} />
+        )}
+      </Group>
+      {sheet === 'edit' && <EquipmentSheet item={item} onClose={close} />}
+      {sheet === 'calibration' && <CalibrationSheet item={item} onClose={close} />}
+    </Screen>
+  );
+}
