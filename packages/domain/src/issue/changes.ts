@@ -1,56 +1,14 @@
+import { PHOTO, PUMP, SLIDE, WEARER, type Fields } from '../audit/fields';
 import { formatAnswer } from '../questions/answers';
 import type { TestContent } from '../records/content';
-import {
-  OUTCOME_NAMES,
-  PURPOSE_NAMES,
-  SETUP_FIELDS,
-  SETUP_NAMES,
-  SLIDE_KIND_NAMES,
-  UNSAMPLED_NAMES,
-} from '../records/kinds';
-import type { Photo, Pump, Slide, Wearer, WithId } from '../records/types';
-import { formatInstant } from '../time';
+import { OUTCOME_NAMES, SETUP_FIELDS, SETUP_NAMES } from '../records/kinds';
+import type { WithId } from '../records/types';
 import { digest } from './hashes';
 import type { Snapshot } from './snapshot-types';
 
 /** What a certificate says, as named facts under keys that survive an amendment. */
 type Facts = Map<string, { name: string; value: string }>;
-type Fields<T> = Record<string, (item: T, content: TestContent) => string | number | undefined>;
 type Stated = Omit<Snapshot, 'amendment'>;
-
-const PUMP: Fields<Pump> = {
-  pump: (pump) => pump.equipmentRef,
-  location: (pump) => pump.location,
-  start: (pump) => formatInstant(pump.startAt),
-  end: (pump) => pump.endAt && formatInstant(pump.endAt),
-  'start flow': (pump) => pump.flowStartLpm,
-  'end flow': (pump) => pump.flowEndLpm,
-  'drift comment': (pump) => pump.driftComment,
-  wearer: (pump, { wearers }) => wearers.find(({ id }) => id === pump.wearerId)?.name,
-  task: (pump) => pump.task,
-};
-const SLIDE: Fields<Slide> = {
-  label: (slide) => slide.label,
-  kind: (slide) => SLIDE_KIND_NAMES[slide.kind],
-  pump: (slide, { pumps }) => pumps.find(({ id }) => id === slide.pumpId)?.equipmentRef,
-  fibres: (slide) => slide.fibres,
-  fields: (slide) => slide.fields,
-  comment: (slide) => slide.comment,
-  'void because': (slide) => slide.voidReason,
-  replaces: (slide, { slides }) => slides.find(({ id }) => id === slide.replaces)?.label,
-  pool: (slide) => slide.pool,
-};
-const WEARER: Fields<Wearer> = {
-  name: (wearer) => wearer.name,
-  employer: (wearer) => wearer.employer,
-  tasks: (wearer) => wearer.tasks,
-  material: (wearer) => wearer.material,
-  controls: (wearer) => wearer.controls,
-  respirator: (wearer) => wearer.respirator,
-  purpose: (wearer) => PURPOSE_NAMES[wearer.purpose],
-  'unsampled time': (wearer) => UNSAMPLED_NAMES[wearer.unsampled],
-};
-const PHOTO: Fields<Photo> = { description: (photo) => photo.description, area: (photo) => photo.area };
 
 function factsOf({ job, content, results, equipment }: Stated): Facts {
   const facts: Facts = new Map();
