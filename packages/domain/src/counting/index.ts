@@ -1,0 +1,3 @@
+export * from './daily-fields';
+export * from './stopping-rule';
+export * from './tally';

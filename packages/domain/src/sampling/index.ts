@@ -1,0 +1,3 @@
+export * from './preview';
+export * from './progress';
+export * from './pump-entry';

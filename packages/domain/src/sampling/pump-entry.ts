@@ -1,0 +1,75 @@
+import type { Correctable } from '../actions/failing-counts';
+import { itemOf } from '../actions/items';
+import { savePump, type PumpForm } from '../actions/pumps';
+import type { TestContent } from '../records/content';
+import type { Equipment, Instant, Pump, WithId } from '../records/types';
+import { Refusal, type Actor, type Write } from '../records/writes';
+import { dayOf, endAfter, formatDay, instantAt, minutesBetween, parseDay, typedTime, wholeMinute } from '../time';
+
+/** A pump run as it stands in its form. An empty start is now, an empty end is still running. */
+export interface PumpEntry extends Required<Omit<PumpForm, 'id' | 'correctionReason'>> {
+  id?: string;
+  /** Empty for today. */
+  startDay: string;
+  /** Empty for the start's day, or the next when the run passes midnight. */
+  endDay: string;
+}
+
+/** The end's day needs typing only where the time alone would be read as another. */
+function typedEnd(startAt: Instant, endAt: Instant | Date): Pick<PumpEntry, 'endAt' | 'endDay'> {
+  return { endAt: typedTime(endAt), endDay: dayOf(startAt) === dayOf(endAt) ? '' : formatDay(endAt) };
+}
+
+export function pumpEntry(pump: Partial<WithId<Pump>>): PumpEntry {
+  const { id, startAt, endAt } = pump;
+  return {
+    id,
+    equipmentId: pump.equipmentId ?? '',
+    wearerId: pump.wearerId ?? '',
+    location: pump.location ?? '',
+    task: pump.task ?? '',
+    startAt: startAt ? typedTime(startAt) : '',
+    startDay: startAt ? formatDay(startAt) : '',
+    ...(startAt && endAt ? typedEnd(startAt, endAt) : { endAt: '', endDay: '' }),
+    flowStartLpm: pump.flowStartLpm ?? '',
+    flowEndLpm: pump.flowEndLpm ?? '',
+    driftComment: pump.driftComment ?? '',
+  };
+}
+
+/** A running pump's entry, ending now. */
+export const stoppingEntry = (pump: WithId<Pump>, now: Date): PumpEntry => ({
+  ...pumpEntry(pump),
+  ...typedEnd(pump.startAt, now),
+});
+
+export function entryTimes(entry: PumpEntry, now: Date): Pick<Pump, 'startAt' | 'endAt'> {
+  const [start, end] = [entry.startAt.trim(), entry.endAt.trim()];
+  if (!start && (end || entry.startDay.trim()))
+    throw new Refusal('Give the time at which the pump started.', 'startAt');
+  const day = entry.startDay.trim() ? parseDay(entry.startDay, 'startDay') : dayOf(now);
+  const startAt = start ? instantAt(day, start, 'startAt') : wholeMinute(now);
+  if (!end) {
+    if (entry.flowEndLpm.trim()) throw new Refusal('Give the time at which the pump stopped.', 'endAt');
+    return { startAt };
+  }
+  const endAt = entry.endDay.trim()
+    ? instantAt(parseDay(entry.endDay, 'endDay'), end, 'endAt')
+    : endAfter(startAt, end, 'endAt');
+  return { startAt, endAt };
+}
+
+export function savePumpEntry(
+  content: TestContent,
+  entry: PumpEntry & Correctable,
+  register: WithId<Equipment>[],
+  actor: Actor,
+): Write[] {
+  const { endAt, ...form } = entry;
+  // An edit must not bring back a run that another tablet has deleted.
+  if (entry.id) itemOf(content, 'pump', entry.id);
+  return savePump(content, { ...form, ...entryTimes(entry, actor.now()) }, register, actor);
+}
+
+/** A time that has not come yet is nearly always a wrong date, as when a night's run is typed after midnight. */
+export const isAhead = (at: Instant | undefined, now: Date): boolean => !!at && minutesBetween(now, at) > 1;
