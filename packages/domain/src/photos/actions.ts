@@ -1,11 +1,12 @@
+import { itemOf, itemWrite } from '../actions/items';
+import { defined, optionalText, requiredText } from '../actions/typed-text';
 import type { TestContent } from '../records/content';
 import type { Stage } from '../records/kinds';
-import type { Instant, Photo, PhotoPreset, Picture, WithId } from '../records/types';
-import { childWrite, Refusal, type Actor, type Write } from '../records/writes';
+import type { Instant, Photo, PhotoPreset, Picture } from '../records/types';
+import type { Actor, Write } from '../records/writes';
+import { unusedPresets } from './presets';
 
-export const PHOTO_LIMITS = { descriptionLength: 300, areaLength: 80 } as const;
-
-/** What the next photos are of. It stays the same through a burst. */
+/** What a photo is of. It stays the same through a burst. */
 export interface PhotoSubject {
   preset?: PhotoPreset;
   description: string;
@@ -13,52 +14,46 @@ export interface PhotoSubject {
   area?: string;
 }
 
-export type PhotoCaption = Pick<Photo, 'description' | 'area' | 'presetId'>;
-
-function checkedCaption({ description, area, presetId }: PhotoCaption): PhotoCaption {
-  const { descriptionLength, areaLength } = PHOTO_LIMITS;
-  if (!description.trim()) throw new Refusal('Say what the photo shows.', 'description');
-  if (description.length > descriptionLength)
-    throw new Refusal(`A description has at most ${descriptionLength} characters.`, 'description');
-  if (area && area.length > areaLength) throw new Refusal(`An area has at most ${areaLength} characters.`, 'area');
-  return { description: description.trim(), ...(area?.trim() && { area: area.trim() }), ...(presetId && { presetId }) };
-}
+const captionOf = ({ preset, description, area }: PhotoSubject): Pick<Photo, 'description' | 'area' | 'presetId'> => ({
+  description: requiredText(description, 'description', 'Say what the photo shows.'),
+  area: optionalText(area, 'area'),
+  presetId: preset?.id,
+});
 
 /** Never refuses for want of a description: by now the moment has passed, and the words can be added later. */
 export function addPhoto(
-  { id: testId }: Pick<TestContent, 'id'>,
+  content: TestContent,
   actor: Actor,
   { picture, takenAt }: { picture: Picture; takenAt: Instant | undefined },
-  { preset, description, stage, area }: PhotoSubject,
+  subject: PhotoSubject,
 ): Write[] {
-  return [
-    childWrite(testId, 'photo', actor.newId(), {
-      ...picture,
-      ...checkedCaption({
-        description: (description.trim() || preset?.description || 'Site photo').slice(
-          0,
-          PHOTO_LIMITS.descriptionLength,
-        ),
-        area: area?.slice(0, PHOTO_LIMITS.areaLength),
-        presetId: preset?.id,
-      }),
-      takenAt: takenAt ?? actor.now().toISOString(),
-      ...(!takenAt && { undated: true }),
-      takenBy: actor.userId,
-      ...(stage && { stage }),
+  const photo = {
+    id: actor.newId(),
+    ...picture,
+    ...captionOf({
+      ...subject,
+      description: subject.description.trim() || subject.preset?.description || 'Site photo',
     }),
-  ];
+    stage: subject.stage,
+    takenAt: takenAt ?? actor.now().toISOString(),
+    undated: takenAt ? undefined : true,
+    takenBy: actor.userId,
+  };
+  return [itemWrite(content.id, 'photo', defined(photo))];
 }
 
-export function describePhoto(content: Pick<TestContent, 'id'>, photo: WithId<Photo>, caption: PhotoCaption): Write[] {
-  const { id, area, presetId, ...kept } = photo;
-  return [childWrite(content.id, 'photo', id, { ...kept, ...checkedCaption(caption) })];
+export function describePhoto(content: TestContent, id: string, subject: PhotoSubject): Write[] {
+  return [itemWrite(content.id, 'photo', defined({ ...itemOf(content, 'photo', id), ...captionOf(subject) }))];
 }
 
-export function restorePhoto(content: Pick<TestContent, 'id'>, { id, ...photo }: WithId<Photo>): Write[] {
-  return [childWrite(content.id, 'photo', id, photo)];
-}
+export const subjectOf = (preset: PhotoPreset | undefined, stage?: Stage): PhotoSubject => ({
+  preset,
+  description: preset?.description ?? '',
+  stage,
+});
 
-export function deletePhoto(content: Pick<TestContent, 'id'>, photo: WithId<Photo>): Write[] {
-  return restorePhoto(content, photo).map((write) => ({ ...write, deleted: true }));
+/** The likeliest next photo: the first that is missing, or failing that the first preset not yet used. */
+export function nextSubject(content: TestContent, stage?: Stage): PhotoSubject {
+  const unused = unusedPresets(content, stage);
+  return subjectOf(unused.find((preset) => preset.expected) ?? unused[0], stage);
 }

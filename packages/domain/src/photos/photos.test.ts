@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { itemRemoval, restored } from '../actions/items';
 import { applyRecords, assembleTest } from '../records/content';
 import type { PhotoPreset, QuestionSet, Test } from '../records/types';
-import { addPhoto, deletePhoto, describePhoto, exifInstant, missingPhotos, photoTime, restorePhoto } from '.';
+import { addPhoto, describePhoto, exifInstant, missingPhotos, photoTime } from '.';
 
 const skip: PhotoPreset = { id: 'skip', description: 'Skip and waste route', stage: 1, expected: true };
 const airlock: PhotoPreset = { id: 'airlock', description: 'Airlock', stage: 2, expected: true };
@@ -23,18 +24,19 @@ describe('a photo', () => {
     expect(photo).toMatchObject({ description: 'Skip and waste route', stage: 1, area: 'Yard' });
     const edited = applyRecords(
       content,
-      describePhoto(content, photo, { ...photo, description: ' Locked skip ', area: '' }),
+      describePhoto(content, photo.id, { preset: skip, description: ' Locked skip ', area: '' }),
     );
     expect(edited.photos).toEqual([{ ...photo, description: 'Locked skip', area: undefined }]);
     expect(missingPhotos(edited)).toEqual([airlock]);
-    expect(() => describePhoto(content, photo, { description: ' ' })).toThrow('Say what the photo shows.');
+    expect(() => describePhoto(content, photo.id, { description: ' ' })).toThrow('Say what the photo shows.');
   });
 
   it('is missing again once deleted, and back whole after undo', () => {
     const content = withPhoto();
-    const deleted = applyRecords(content, deletePhoto(content, content.photos[0]!));
+    const removal = [itemRemoval(content, 'photo', 'photo')];
+    const deleted = applyRecords(content, removal);
     expect(missingPhotos(deleted, 1)).toEqual([skip]);
-    expect(applyRecords(deleted, restorePhoto(deleted, content.photos[0]!)).photos).toEqual(content.photos);
+    expect(applyRecords(deleted(deleted, content.photos[0]!)).photos).toEqual(content.photos);
   });
 
   it('says so when all that is known is when it was added', () => {

@@ -9,8 +9,11 @@ export function photoPresets({ questionSet }: PhotoContent, stage?: Stage): Phot
   return questionSet.photoPresets.filter((preset) => !stage || !preset.stage || preset.stage === stage);
 }
 
-/** The expected photos that have not been taken, of every stage. A caller that knows the stages reached filters them. */
-export function missingPhotos(content: PhotoContent, stage?: Stage): PhotoPreset[] {
-  const taken = new Set(content.photos.map((photo) => photo.presetId));
-  return photoPresets(content, stage).filter((preset) => preset.expected && !taken.has(preset.id));
+export function unusedPresets(content: PhotoContent, stage?: Stage): PhotoPreset[] {
+  const used = new Set(content.photos.map((photo) => photo.presetId));
+  return photoPresets(content, stage).filter((preset) => !used.has(preset.id));
 }
+
+/** The expected photos that have not been taken, of one stage or of all. */
+export const missingPhotos = (content: PhotoContent, stage?: Stage): PhotoPreset[] =>
+  unusedPresets(content, stage).filter((preset) => preset.expected);

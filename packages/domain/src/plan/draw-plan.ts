@@ -1,5 +1,5 @@
 import type { TestContent } from '../records/content';
-import { PLAN_STAMPS, STAMP_NAMES } from '../records/kinds';
+import { PLAN_STAMPS, STAMP_NAMES, type PlanStamp } from '../records/kinds';
 import type { Picture, Shape, WithId } from '../records/types';
 import { drawShape, extentOf } from './draw-shape';
 import type { Box, Drawing } from './drawing';
@@ -51,23 +51,27 @@ export function planItems(shapes: readonly WithId<Shape>[], sources: ReadonlyMap
   return [...shapes.filter((shape) => shape.type !== 'marker').map((shape) => ({ shape })), ...markers];
 }
 
-function keyEntry(text: string, shape: Pick<Shape, 'type' | 'stamp' | 'points'>): KeyEntry {
-  return { text, symbol: { bounds: padded(SYMBOL_BOX, 3), marks: drawShape({ ...SYMBOL_BOX, z: 0, ...shape }, '') } };
+function symbolOf(shape: Pick<Shape, 'type' | 'stamp' | 'points'>): Drawing {
+  return { bounds: padded(SYMBOL_BOX, 3), marks: drawShape({ ...SYMBOL_BOX, z: 0, ...shape }, '') };
 }
+
+export const stampSymbol = (stamp: PlanStamp): Drawing => symbolOf({ type: 'stamp', stamp });
+
+const keyEntry = (text: string, symbol: Drawing): KeyEntry => ({ text, symbol });
 
 function keyOf(content: PlanContent, sources: ReadonlyMap<string, MarkerSource>): KeyEntry[] {
   const { shapes } = content;
   const marked = new Set(shapes.map((shape) => sources.get(shape.refId ?? '')?.id));
   return [
     ...PLAN_STAMPS.filter((stamp) => shapes.some((shape) => shape.stamp === stamp)).map((stamp) =>
-      keyEntry(STAMP_NAMES[stamp], { type: 'stamp', stamp }),
+      keyEntry(STAMP_NAMES[stamp], stampSymbol(stamp)),
     ),
     ...(shapes.some((shape) => shape.type === 'route')
-      ? [keyEntry('Transit route', { type: 'route', points: [0, 14, 54, 14] })]
+      ? [keyEntry('Transit route', symbolOf({ type: 'route', points: [0, 14, 54, 14] }))]
       : []),
     ...markerSources(content)
       .filter((source) => marked.has(source.id))
-      .map(({ label, location }) => keyEntry(location ? `${label}: ${location}` : label, { type: 'marker' })),
+      .map(({ label, location }) => keyEntry(location ? `${label}: ${location}` : label, symbolOf({ type: 'marker' }))),
   ];
 }
 

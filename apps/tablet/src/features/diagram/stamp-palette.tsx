@@ -1,0 +1,67 @@
+import { PLAN_COLOURS, PLAN_STAMPS, STAMP_NAMES, stampSymbol, type PlanStamp } from '@airtest/domain';
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { FLOATING_SHADOW, IconButton, Inline, makeStyles, RADIUS, Text, Touchable } from '../../ui';
+import { DrawingView } from '../drawing/marks';
+
+/** Rises from the foot of its parent, and leaves the plan in sight. */
+export function StampPalette({ onPick, onClose }: { onPick(stamp: PlanStamp): void; onClose(): void }): ReactElement {
+  const styles = useStyles();
+  return (
+    <GestureHandlerRootView style={styles.over}>
+      <BottomSheet
+        enablePanDownToClose
+        accessible={false}
+        accessibilityRole="none"
+        handleComponent={null}
+        backgroundComponent={null}
+        onClose={onClose}
+      >
+        <BottomSheetView role="group" aria-label="Stamps" style={styles.sheet}>
+          <Inline style={styles.header}>
+            <Text variant="headline" heading={2}>
+              Stamps
+            </Text>
+            <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
+          </Inline>
+          <Inline wrap gap={0}>
+            {PLAN_STAMPS.map((stamp) => (
+              <Touchable key={stamp} onPress={() => onPick(stamp)} style={styles.stamp}>
+                <View aria-hidden style={styles.symbol}>
+                  <DrawingView drawing={stampSymbol(stamp)} />
+                </View>
+                <Text variant="label" align="center">
+                  {STAMP_NAMES[stamp]}
+                </Text>
+              </Touchable>
+            ))}
+          </Inline>
+        </BottomSheetView>
+      </BottomSheet>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  over: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  sheet: {
+    padding: 8,
+    paddingTop: 4,
+    borderTopLeftRadius: RADIUS.group,
+    borderTopRightRadius: RADIUS.group,
+    backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
+  },
+  header: { justifyContent: 'space-between', paddingLeft: 8 },
+  stamp: {
+    flexGrow: 1,
+    flexBasis: 108,
+    alignItems: 'center',
+    gap: 4,
+    paddingVertical: 8,
+    borderRadius: RADIUS.control,
+  },
+  symbol: { width: 92, height: 56, padding: 6, borderRadius: RADIUS.control, backgroundColor: PLAN_COLOURS.paper },
+}));

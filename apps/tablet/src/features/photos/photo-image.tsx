@@ -1,0 +1,41 @@
+import type { Photo } from '@airtest/domain';
+import type { ReactElement } from 'react';
+import { Image, StyleSheet, View, type ViewProps } from 'react-native';
+import { useFileUri } from '../../data';
+import { Icon, makeStyles, Text } from '../../ui';
+
+interface PhotoImageProps {
+  photo: Photo;
+  fit: 'cover' | 'contain';
+  style: ViewProps['style'];
+}
+
+export function PhotoImage({ photo, fit, style }: PhotoImageProps): ReactElement {
+  const styles = useStyles();
+  const { uri, missing } = useFileUri(photo.file);
+  return (
+    <View style={[styles.frame, style]}>
+      {uri && (
+        <Image
+          source={{ uri }}
+          aria-label={photo.description}
+          resizeMode={fit}
+          resizeMethod="resize"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {missing && (
+        <>
+          <Icon name="warning" color="warn" />
+          <Text variant="caption" color="warn" align="center">
+            This photo is not on this device
+          </Text>
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  frame: { alignItems: 'center', justifyContent: 'center', gap: 4, overflow: 'hidden', backgroundColor: colors.fill },
+}));

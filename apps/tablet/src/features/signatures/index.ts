@@ -1,0 +1,3 @@
+export * from './ink-view';
+export * from './signature-pad';
+export * from './signing-sheet';

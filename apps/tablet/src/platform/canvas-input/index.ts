@@ -1,0 +1,7 @@
+import type { CanvasStyles, UseWheelAndKeys } from './types';
+
+/** React Native gives a view neither wheel nor key events. Every such action also has a button. */
+export const useWheelAndKeys: UseWheelAndKeys = () => {};
+
+/** The responder already holds off scrolling, and each SVG is a layer of its own. */
+export const canvasStyles: CanvasStyles = { surface: {}, inStrip: {}, layer: {} };
