@@ -55,7 +55,10 @@ export const typefaceOf = (template: Template): Typeface =>
 /** Sizes at which the typefaces look equally large. */
 const BODY_PT: Record<Typeface, number> = { sourceSans: 9.5, sourceSerif: 9.25, arimo: 8.5, carlito: 9.5 };
 
-export function designOf({ template, consultancy, accredited }: Snapshot, type: Typesetter): Design {
+export function designOf(
+  { template, consultancy, accredited }: Pick<Snapshot, 'template' | 'consultancy' | 'accredited'>,
+  type: Typesetter,
+): Design {
   const theme = themeOf(template);
   const house = template.kind === 'house' ? template : undefined;
   const { firstTop, top, bottom, left, right } = house?.marginsMm ?? theme.marginsMm;
