@@ -1,3 +1,4 @@
+export * from './avatar';
 export * from './button';
 export * from './calendar';
 export * from './chip';
@@ -26,3 +27,4 @@ export { messageOf, saveFailure, showFailure, showToast } from './toasts';
 export * from './touchable';
 export * from './use-action';
 export * from './use-form';
+export * from './use-leave-guard';

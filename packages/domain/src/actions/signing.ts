@@ -12,10 +12,14 @@ export interface SignatureForm {
   ink: Ink;
 }
 
+export function requiredInk(ink: Ink): Ink {
+  if (!isSignature(ink)) throw new Refusal('Sign in the box. A dot is not a signature.', 'ink');
+  return ink;
+}
+
 function signature(form: SignatureForm, hash: string, actor: Actor): Signature {
   const name = requiredText(form.name, 'name', "Type the signer's name.");
-  if (!isSignature(form.ink)) throw new Refusal('Sign in the box. A dot is not a signature.', 'ink');
-  return { name, ink: form.ink, signedAt: actor.now().toISOString(), hash };
+  return { name, ink: requiredInk(form.ink), signedAt: actor.now().toISOString(), hash };
 }
 
 export function signTest(content: TestContent, job: Job, signer: Signer, form: SignatureForm, actor: Actor): Write[] {

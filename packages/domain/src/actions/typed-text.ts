@@ -1,3 +1,4 @@
+import { typedText } from '../records/typed-text';
 import { Refusal } from '../records/writes';
 
 /** The most characters in a name or label, and in an answer, comment or reason. */
@@ -8,10 +9,7 @@ export function optionalText(
   field: string,
   size: keyof typeof TEXT_LIMITS = 'short',
 ): string | undefined {
-  const text = typed?.trim();
-  const most = TEXT_LIMITS[size];
-  if (text && text.length > most) throw new Refusal(`Use at most ${most} characters; this has ${text.length}.`, field);
-  return text || undefined;
+  return typedText(typed ?? '', TEXT_LIMITS[size], field) || undefined;
 }
 
 export function requiredText(

@@ -1,17 +1,8 @@
+import { defined, optionalText, requiredText } from '../actions/typed-text';
 import type { TestType } from '../records/kinds';
-import { typedText } from '../records/typed-text';
 import type { Appointment, Day, WithId } from '../records/types';
 import { Refusal, type Actor, type Write } from '../records/writes';
 import { dayOf, formatDay, formatTime, instantAt, parseDay, typedTime } from '../time';
-
-export const APPOINTMENT_TEXT_MAX = {
-  siteName: 200,
-  siteAddress: 500,
-  client: 200,
-  jobNumber: 60,
-  siteContact: 200,
-  notes: 4000,
-} as const;
 
 /** A slip in the year would otherwise put a job where nobody looks. */
 const YEARS_EITHER_WAY = 5;
@@ -23,7 +14,13 @@ export interface TypedSlot {
   analystId?: string;
 }
 
-export interface TypedAppointment extends TypedSlot, Record<keyof typeof APPOINTMENT_TEXT_MAX, string> {
+export interface TypedAppointment extends TypedSlot {
+  siteName: string;
+  siteAddress: string;
+  client: string;
+  siteContact: string;
+  jobNumber: string;
+  notes: string;
   testType?: TestType;
   durationMin?: number;
 }
@@ -76,25 +73,18 @@ export function saveAppointment(
   actor: Actor,
   existing?: WithId<Appointment>,
 ): Write<'appointment'> {
-  const text = (field: keyof typeof APPOINTMENT_TEXT_MAX): string =>
-    typedText(typed[field], APPOINTMENT_TEXT_MAX[field], field);
-  const required = {
-    siteName: needed(text('siteName'), 'Enter the name of the site.', 'siteName'),
-    siteAddress: needed(text('siteAddress'), 'Enter the address of the site.', 'siteAddress'),
-    client: needed(text('client'), 'Enter the client.', 'client'),
+  const entered: Appointment = {
+    siteName: requiredText(typed.siteName, 'siteName', 'Enter the name of the site.'),
+    siteAddress: requiredText(typed.siteAddress, 'siteAddress', 'Enter the address of the site.', 'long'),
+    client: requiredText(typed.client, 'client', 'Enter the client.'),
+    siteContact: optionalText(typed.siteContact, 'siteContact'),
     testType: needed(typed.testType, 'Choose the type of test.', 'testType'),
-    ...readSlot(typed, actor.now()),
-  };
-  const optional = {
-    siteContact: text('siteContact'),
-    jobNumber: text('jobNumber'),
-    notes: text('notes'),
     durationMin: typed.durationMin,
+    ...readSlot(typed, actor.now()),
+    jobNumber: optionalText(typed.jobNumber, 'jobNumber'),
+    notes: optionalText(typed.notes, 'notes', 'long'),
   };
-  const { id = actor.newId(), ...before } = existing ?? {};
-  const kept = Object.entries(before).filter(([field]) => !(field in optional));
-  const given = Object.entries(optional).filter(([, value]) => value);
-  return { type: 'appointment', id, data: { ...Object.fromEntries([...kept, ...given]), ...required } };
+  return appointmentWrite(defined({ ...existing, ...entered, id: existing?.id ?? actor.newId() }));
 }
 
 /** The appointment as it stands. Written after a change, it undoes that change. */
@@ -119,17 +109,10 @@ export function setCancelled(
   return appointmentWrite({ ...appointment, ...(cancelled && { cancelled }) });
 }
 
-/** The same visit at the same time on the clock, on each of these days. */
-export function copyAppointment(
-  original: WithId<Appointment>,
-  days: readonly Day[],
-  actor: Actor,
-): Write<'appointment'>[] {
-  if (days.length === 0) throw new Refusal('Choose at least one day.', 'days');
-  return [...new Set(days)].sort().map((day) => {
-    const startsAt = instantAt(day, formatTime(original.startsAt), 'days');
-    return setCancelled({ ...original, id: actor.newId(), startsAt }, false);
-  });
+/** The same visit on another day, at the same time on the clock. */
+export function copyAppointment(original: WithId<Appointment>, day: Day, actor: Actor): Write<'appointment'> {
+  const startsAt = instantAt(day, formatTime(original.startsAt));
+  return setCancelled({ ...original, id: actor.newId(), startsAt }, false);
 }
 
 export function deleteAppointment(appointment: WithId<Appointment>, hasFinalisedTest: boolean): Write<'appointment'> {

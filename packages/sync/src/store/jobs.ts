@@ -65,6 +65,12 @@ async function testsOf(sql: Sql, appointmentIds: string[]): Promise<TestSummary[
     .sort((a, b) => Date.parse(a.test.startedAt) - Date.parse(b.test.startedAt));
 }
 
+/** True of an appointment with no test or with a draft. It spares reading the many jobs that are done. */
+export const LACKS_A_REPORT = `coalesce((
+  SELECT min(EXISTS (SELECT 1 FROM records report WHERE report.type = 'report' AND report.parent = test.id))
+  FROM records test WHERE test.type = 'test' AND test.parent = records.id
+), 0) = 0`;
+
 /** The jobs whose appointment matches, hidden ones included. */
 export async function selectJobs(sql: Sql, where: string, params: SqlValue[]): Promise<Job[]> {
   const appointments = await selectRecords<Appointment>(sql, where, params);

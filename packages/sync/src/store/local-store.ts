@@ -14,7 +14,7 @@ import {
 } from '@airtest/domain';
 import { LocalDatabase, type ChangeListener, type SqlDriver } from './database';
 import { readValue, writeValue } from './device-state';
-import { selectJobs, selectLastPlan, selectTestRecords, type Job } from './jobs';
+import { LACKS_A_REPORT, selectJobs, selectLastPlan, selectTestRecords, type Job } from './jobs';
 import { migrate } from './migrations';
 import { selectRecords } from './records';
 import { commitWrites, type StoreOwner } from './write';
@@ -78,11 +78,19 @@ export class LocalStore {
   }
 
   /** The jobs that start from `from` and before `to`, in time order. Jobs that an analyst has lost are among them. */
-  async diary(from: Instant, to: Instant): Promise<Job[]> {
+  async diary(from: Instant, to: Instant, include = { hidden: false }): Promise<Job[]> {
     const jobs = await this.database.read((sql) =>
       selectJobs(sql, 'starts_at >= ? AND starts_at < ? ORDER BY starts_at', [Date.parse(from), Date.parse(to)]),
     );
-    return jobs.filter(({ hidden }) => !hidden);
+    return jobs.filter(({ hidden }) => include.hidden || !hidden);
+  }
+
+  /** The jobs that should have started before this moment and are not finished, newest first. */
+  async unfinishedBefore(at: Instant): Promise<Job[]> {
+    const jobs = await this.database.read((sql) =>
+      selectJobs(sql, `starts_at < ? AND ${LACKS_A_REPORT} ORDER BY starts_at DESC`, [Date.parse(at)]),
+    );
+    return jobs.filter(({ unfinished }) => unfinished);
   }
 
   /** One job, even if it is hidden. */

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { IconButton, TextField, type TextFieldProps } from '../../ui';
 
-type Props = Omit<TextFieldProps, 'label'>;
+type Props = Omit<TextFieldProps, 'label'> & { label?: string };
 
 export function EmailField(props: Props): ReactElement {
   return (

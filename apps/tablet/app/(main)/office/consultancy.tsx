@@ -1,0 +1,1 @@
+export { ConsultancyScreen as default } from '../../../src/features/consultancy/consultancy-screen';

@@ -1,0 +1,1 @@
+export { OfficeScreen as default } from '../../../src/features/office/office-screen';

@@ -1,0 +1,1 @@
+export { PersonScreen as default } from '../../../../src/features/people/person-screen';

@@ -1,0 +1,109 @@
+import {
+  appointmentWrite,
+  clashesWith,
+  dayOf,
+  endOfVisit,
+  formatDayAs,
+  formatTime,
+  TEST_TYPE_NAMES,
+} from '@airtest/domain';
+import type { Job } from '@airtest/sync';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useWorkspace } from '../../data';
+import { Button, Column, Columns, Detail, Group, Inline, Notice, Screen, Text } from '../../ui';
+import { JobChips } from '../diary/job-chips';
+import { useJob } from '../diary/use-jobs';
+import { useNames } from '../people/use-team';
+import { ClashNotice, useAppointmentsRound } from './clashes';
+import { NoAppointment } from './no-appointment';
+import { OfficeActions } from './office-actions';
+
+export function AppointmentScreen(): ReactElement {
+  const job = useJob(useLocalSearchParams<{ id: string }>().id);
+  return job ? <AppointmentDetail job={job} /> : <NoAppointment loading={job === undefined} />;
+}
+
+function AppointmentDetail({ job }: { job: Job }): ReactElement {
+  const admin = useWorkspace().user.role === 'admin';
+  const nameOf = useNames();
+  const { appointment } = job;
+  const { id, startsAt, siteName, siteAddress, client, siteContact, jobNumber, notes } = appointment;
+  const near = useAppointmentsRound([dayOf(startsAt)]);
+  const editable = admin && !job.hidden;
+  const until = appointment.durationMin ? ` to ${formatTime(endOfVisit(appointment))}` : '';
+
+  return (
+    <Screen
+      title={siteName}
+      back="/"
+      width="wide"
+      actions={
+        editable && (
+          <Button
+            label="Edit"
+            icon="edit"
+            onPress={() => router.push({ pathname: '/appointment/edit', params: { id } })}
+          />
+        )
+      }
+    >
+      <Standing job={job} />
+      {admin && job.unfinished && <ClashNotice clashes={clashesWith(appointment, near)} />}
+      <Columns min={340} gap={24}>
+        <Column gap={24}>
+          <Group title="Visit" padded>
+            <Column gap={2}>
+              <Text variant="figure">{`${formatTime(startsAt)}${until}`}</Text>
+              <Text color="muted">{formatDayAs(startsAt, 'cccc d LLLL yyyy')}</Text>
+            </Column>
+            <Inline wrap>
+              <Text variant="headline" style={{ flexGrow: 1 }}>
+                {TEST_TYPE_NAMES[appointment.testType]}
+              </Text>
+              <JobChips job={job} />
+            </Inline>
+          </Group>
+          {notes && (
+            <Group title="Notes" padded>
+              <Text selectable>{notes}</Text>
+            </Group>
+          )}
+        </Column>
+        <Column gap={24}>
+          <Group title="Site and client">
+            <Detail label="Site address">{siteAddress}</Detail>
+            {siteContact && <Detail label="Site contact">{siteContact}</Detail>}
+            <Detail label="Client">{client}</Detail>
+            {jobNumber && <Detail label="Job number">{jobNumber}</Detail>}
+            <Detail label="Analyst">{nameOf(appointment.analystId)}</Detail>
+          </Group>
+          {editable && <OfficeActions job={job} />}
+        </Column>
+      </Columns>
+    </Screen>
+  );
+}
+
+/** Says so when the office has withdrawn the job, or given it to someone else. */
+function Standing({ job: { appointment, hidden, status } }: { job: Job }): ReactElement | null {
+  const { user, store } = useWorkspace();
+  const nameOf = useNames();
+  const admin = user.role === 'admin';
+  if (hidden)
+    return (
+      <Notice tone="warn" title="The office has deleted this appointment">
+        {admin && <Button label="Restore" icon="undo" onPress={() => store.write([appointmentWrite(appointment)])} />}
+      </Notice>
+    );
+  if (admin) return null;
+  if (appointment.analystId !== user.id)
+    return (
+      <Notice
+        tone="warn"
+        title={`This job is now with ${nameOf(appointment.analystId)}`}
+        message="Anything you recorded is kept, and reaches them when you sync."
+      />
+    );
+  return status === 'cancelled' ? <Notice tone="warn" title="The office has cancelled this appointment" /> : null;
+}

@@ -1,0 +1,97 @@
+import {
+  blankAppointment,
+  dayOf,
+  formatDuration,
+  saveAppointment,
+  TEST_TYPE_NAMES,
+  typedAppointment,
+  type Appointment,
+  type TypedAppointment,
+  type WithId,
+} from '@airtest/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useRecord, useUsers, useWorkspace } from '../../data';
+import {
+  Button,
+  Columns,
+  dayTyped,
+  Group,
+  optionsOf,
+  Screen,
+  Select,
+  TextField,
+  useForm,
+  useLeaveGuard,
+} from '../../ui';
+import { ClashNotice, useClashes } from './clashes';
+import { NoAppointment } from './no-appointment';
+import { SiteFields } from './site-fields';
+import { SlotFields } from './slot-fields';
+
+const DURATIONS_MIN = [30, 60, 90, 120, 180, 240, 300, 360, 480, 600, 720];
+
+export function AppointmentEditScreen(): ReactElement {
+  const { id, day = '', analystId } = useLocalSearchParams<{ id?: string; day?: string; analystId?: string }>();
+  const existing = useRecord('appointment', id ?? '');
+  const active = useUsers()?.filter((user) => user.active);
+  if (existing) return <AppointmentForm key={id} existing={existing} initial={typedAppointment(existing)} />;
+  if (id || !active) return <NoAppointment loading={existing === undefined || !active} />;
+  const onlyPerson = active.length === 1 ? active[0]?.id : undefined;
+  return <AppointmentForm initial={blankAppointment(dayTyped(day) ?? dayOf(new Date()), analystId ?? onlyPerson)} />;
+}
+
+function AppointmentForm({
+  initial,
+  existing,
+}: {
+  initial: TypedAppointment;
+  existing?: WithId<Appointment>;
+}): ReactElement {
+  const { store, actor } = useWorkspace();
+  const form = useForm(initial, async (typed) => {
+    const write = saveAppointment(typed, actor, existing);
+    await store.write([write]);
+    guard.release();
+    const day = dayOf(write.data.startsAt);
+    router.dismissTo({ pathname: '/', params: day === dayOf(actor.now()) ? {} : { day } });
+  });
+  const guard = useLeaveGuard(form.dirty);
+  const clashes = useClashes(form.values, { ...existing, durationMin: form.values.durationMin });
+  const durations = [...new Set([undefined, ...DURATIONS_MIN, initial.durationMin])].map((value) => ({
+    value,
+    label: value ? formatDuration(value) : 'Not set',
+  }));
+
+  return (
+    <Screen
+      title={existing ? 'Edit appointment' : 'New appointment'}
+      back="/"
+      footer={
+        <Button
+          label={clashes.length > 0 ? 'Save with a clash' : 'Save appointment'}
+          variant="primary"
+          busy={form.busy}
+          onPress={form.submit}
+        />
+      }
+    >
+      <Group title="Site and client" padded>
+        <SiteFields form={form} autoFocus={!existing} />
+      </Group>
+      <Group title="Visit" padded>
+        <Columns>
+          <Select label="Test type" options={optionsOf(TEST_TYPE_NAMES)} {...form.choice('testType')} />
+          <Select label="Duration" options={durations} {...form.choice('durationMin')} />
+        </Columns>
+        <SlotFields form={form} />
+        <ClashNotice clashes={clashes} />
+      </Group>
+      <Group title="Optional" padded>
+        <TextField label="Job number" autoComplete="off" autoCapitalize="characters" {...form.field('jobNumber')} />
+        <TextField label="Notes" multiline placeholder="Access, parking, what to bring" {...form.field('notes')} />
+      </Group>
+      {guard.question}
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import type { TypedSlot } from '@airtest/domain';
+import type { ReactElement } from 'react';
+import { Columns, DateField, Select, TimeField, type Form } from '../../ui';
+import { useTeamOptions } from '../people/use-team';
+
+export function SlotFields({ form }: { form: Pick<Form<TypedSlot>, 'field' | 'choice' | 'values'> }): ReactElement {
+  return (
+    <>
+      <Columns min={150}>
+        <DateField label="Date" {...form.field('date')} />
+        <TimeField label="Time" now={false} {...form.field('time')} />
+      </Columns>
+      <Select label="Analyst" options={useTeamOptions(form.values.analystId)} {...form.choice('analystId')} />
+    </>
+  );
+}

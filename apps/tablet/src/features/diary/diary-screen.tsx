@@ -1,0 +1,102 @@
+import { formatDayAs, mondayOf, type Day } from '@airtest/domain';
+import type { Job } from '@airtest/sync';
+import { router, useLocalSearchParams } from 'expo-router';
+import { lazy, Suspense, useMemo, useState, type ReactElement } from 'react';
+import { useStoreQuery, useWorkspace } from '../../data';
+import { Button, dayTyped, Empty, IconButton, Loading, Screen, useLayout } from '../../ui';
+import { dayHeading, weekHeading, weekOf } from './days';
+import { DiaryToolbar, type DiaryView } from './diary-toolbar';
+import { JobGroup } from './job-group';
+import { useJobs, useUnfinishedBefore } from './use-jobs';
+import { useToday } from './use-today';
+import { WeekStrip } from './week-strip';
+
+const TeamBoard = lazy(async () => ({ default: (await import('../team-board/team-board')).TeamBoard }));
+
+const VIEW_KEY = 'diaryView';
+const UNFINISHED_SHOWN = 3;
+
+export function DiaryScreen(): ReactElement {
+  const { user, store, sync } = useWorkspace();
+  const { phone } = useLayout();
+  const admin = user.role === 'admin';
+  const today = useToday();
+  const day = dayTyped(useLocalSearchParams<{ day?: string }>().day ?? today) ?? today;
+  const [analystId, setAnalystId] = useState<string>();
+  const [chosenView, setView] = useState<DiaryView>();
+  const lastView = useStoreQuery(
+    [VIEW_KEY],
+    async ({ device }) => (await device.get<DiaryView>(VIEW_KEY)) ?? 'day',
+    [],
+  );
+  const wanted = chosenView ?? lastView ?? 'day';
+  const view = wanted === 'team' && !admin ? 'week' : wanted;
+
+  const monday = mondayOf(day);
+  const jobs = useJobs(monday, 7);
+  const unfinished = useUnfinishedBefore(today) ?? [];
+  const whose = view === 'team' ? undefined : analystId;
+  const week = useMemo(() => {
+    // An analyst keeps sight of a job that has gone to a colleague only once there is work on it.
+    const inSight = (job: Job): boolean => (admin ? isFor(whose, job) : isFor(user.id, job) || job.tests.length > 0);
+    return weekOf(monday, jobs?.filter(inSight) ?? []);
+  }, [monday, jobs, admin, whose, user.id]);
+  const shown = week.filter((other) => view !== 'day' || other.day === day);
+  const listed = new Set(shown.flatMap((other) => other.jobs.map(({ appointment }) => appointment.id)));
+  const overdue = unfinished.filter((job) => isFor(admin ? whose : user.id, job) && !listed.has(job.appointment.id));
+  const deleted = shown.flatMap((other) => other.deleted).filter((job) => admin || job.tests.length > 0);
+
+  const goTo = (next: Day): void => router.setParams({ day: next === today ? undefined : next });
+  const add = (): void => router.push({ pathname: '/appointment/edit', params: { day, analystId: whose } });
+  function show(next: DiaryView): Promise<void> {
+    setView(next);
+    return store.device.set(VIEW_KEY, next);
+  }
+
+  return (
+    <Screen
+      title="Diary"
+      subtitle={view === 'day' ? formatDayAs(day, phone ? 'LLLL yyyy' : 'cccc d LLLL yyyy') : weekHeading(day)}
+      width={view === 'team' ? 'full' : 'wide'}
+      scroll={view !== 'team'}
+      onRefresh={() => sync.syncNow()}
+      actions={
+        <>
+          <IconButton icon="sync" label="Sync now" onPress={() => sync.syncNow()} />
+          {admin &&
+            (phone ? (
+              <IconButton icon="add" label="Add appointment" variant="primary" onPress={add} />
+            ) : (
+              <Button icon="add" label="Add appointment" variant="primary" large={false} onPress={add} />
+            ))}
+        </>
+      }
+      toolbar={
+        <DiaryToolbar {...{ admin, view, day, today, analystId }} onView={show} onDay={goTo} onAnalyst={setAnalystId} />
+      }
+    >
+      {view === 'day' && <WeekStrip week={week} selected={day} today={today} onPick={goTo} />}
+      {!jobs || !lastView ? (
+        <Loading />
+      ) : view === 'team' ? (
+        <Suspense fallback={<Loading />}>
+          <TeamBoard week={week} today={today} />
+        </Suspense>
+      ) : (
+        <>
+          {shown.some((other) => other.day === today) && (
+            <JobGroup title="Unfinished from earlier days" jobs={overdue} dated first={UNFINISHED_SHOWN} />
+          )}
+          {shown.map((other) => (
+            <JobGroup key={other.day} title={dayHeading(other.day, today)} jobs={other.jobs} />
+          ))}
+          {listed.size === 0 && <Empty message="No appointments. Ask your office or add one." />}
+          <JobGroup key={`deleted ${day}`} title="Deleted" jobs={deleted} dated first={0} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const isFor = (analystId: string | undefined, job: Job): boolean =>
+  !analystId || job.appointment.analystId === analystId;

@@ -1,0 +1,76 @@
+import { addDays, type Day } from '@airtest/domain';
+import { useState, type ReactElement } from 'react';
+import { Button, Column, DaySheet, IconButton, Inline, OptionSheet, optionsOf, Segmented, useLayout } from '../../ui';
+import { useTeamOptions } from '../people/use-team';
+
+const VIEW_NAMES = { day: 'Day', week: 'Week', team: 'Team' };
+export type DiaryView = keyof typeof VIEW_NAMES;
+
+interface DiaryToolbarProps {
+  admin: boolean;
+  view: DiaryView;
+  day: Day;
+  today: Day;
+  analystId?: string;
+  onView(view: DiaryView): unknown;
+  onDay(day: Day): void;
+  onAnalyst(id: string | undefined): void;
+}
+
+export function DiaryToolbar({
+  admin,
+  view,
+  day,
+  today,
+  analystId,
+  onView,
+  onDay,
+  onAnalyst,
+}: DiaryToolbarProps): ReactElement {
+  const { phone } = useLayout();
+  const [sheet, setSheet] = useState<'day' | 'analyst'>();
+  const people = [{ value: undefined, label: 'Everyone' }, ...useTeamOptions()];
+  const [unit, days] = view === 'day' ? ['day', 1] : ['week', 7];
+  const close = (): void => setSheet(undefined);
+  const whose = people.find(({ value }) => value === analystId)?.label ?? 'Everyone';
+
+  return (
+    <Inline wrap>
+      <Segmented
+        label="View"
+        hideLabel
+        options={optionsOf(VIEW_NAMES).filter(({ value }) => admin || value !== 'team')}
+        value={view}
+        onChange={onView}
+        style={phone && { width: '100%' }}
+      />
+      <Inline gap={0} grow>
+        {admin && view !== 'team' && (
+          <Button
+            label={whose}
+            name={`Whose appointments: ${whose}`}
+            icon="people"
+            variant="plain"
+            onPress={() => setSheet('analyst')}
+            style={{ flexShrink: 1 }}
+          />
+        )}
+        <Column grow />
+        <IconButton icon="back" label={`Previous ${unit}`} onPress={() => onDay(addDays(day, -days))} />
+        <Button label="Today" variant="plain" onPress={() => onDay(today)} />
+        <IconButton icon="forward" label={`Next ${unit}`} onPress={() => onDay(addDays(day, days))} />
+        <IconButton icon="calendar" label="Go to a date" onPress={() => setSheet('day')} />
+      </Inline>
+      {sheet === 'day' && <DaySheet title="Go to a date" day={day} onPick={onDay} onClose={close} />}
+      {sheet === 'analyst' && (
+        <OptionSheet
+          label="Whose appointments"
+          options={people}
+          value={analystId}
+          onChange={onAnalyst}
+          onClose={close}
+        />
+      )}
+    </Inline>
+  );
+}

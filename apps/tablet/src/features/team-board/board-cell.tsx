@@ -1,0 +1,85 @@
+import { clashesWith, type Appointment, type WithId } from '@airtest/domain';
+import type { Job } from '@airtest/sync';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, makeStyles, RADIUS, SIZE, Text, Touchable } from '../../ui';
+import { JobCard } from './job-card';
+import type { Moving, Place } from './use-moving';
+
+interface BoardCellProps {
+  place: Place;
+  /** The analyst and the day, in words. */
+  name: string;
+  width: number;
+  jobs: Job[];
+  /** All of this analyst's appointments in and round the week. */
+  theirs: WithId<Appointment>[];
+  /** False for a leaver, who can be given nothing more. */
+  open: boolean;
+  moving: Moving;
+}
+
+export function BoardCell({ place, name, width, jobs, theirs, open, moving }: BoardCellProps): ReactElement {
+  const styles = useStyles();
+  const [pointed, setPointed] = useState(false);
+  const { held } = moving;
+  const home = jobs.some(({ appointment }) => appointment.id === held?.appointment.id);
+  const underMouse = held?.over?.day === place.day && held.over.analystId === place.analystId;
+  const target = held && !home && (!held.over || underMouse);
+
+  return (
+    <View
+      role="group"
+      aria-label={name}
+      style={[styles.cell, { width }]}
+      onPointerEnter={({ nativeEvent }) => moving.dragOver(place, nativeEvent.buttons)}
+      onPointerUp={() => moving.release(open ? place : undefined)}
+    >
+      {jobs.map((job) => (
+        <JobCard
+          key={job.appointment.id}
+          job={job}
+          clash={job.unfinished && clashesWith(job.appointment, theirs).length > 0}
+          lifted={job.appointment.id === held?.appointment.id}
+          onLift={moving.lift}
+          onGrab={moving.grab}
+        />
+      ))}
+      {open && (
+        <Touchable
+          aria-label={`${target ? 'Move to' : 'Book'} ${name}`}
+          feedback={target ? 'dim' : 'fill'}
+          onPointerEnter={() => setPointed(true)}
+          onPointerLeave={() => setPointed(false)}
+          onFocus={() => setPointed(true)}
+          onBlur={() => setPointed(false)}
+          onPress={() =>
+            held ? moving.put(place) : router.push({ pathname: '/appointment/edit', params: { ...place } })
+          }
+          style={[styles.space, target && styles.target]}
+        >
+          {target ? (
+            <Text variant="label" color="accent" selectable={false}>
+              Move here
+            </Text>
+          ) : (
+            pointed && !held && <Icon name="add" color="accent" />
+          )}
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  cell: { gap: 6, paddingHorizontal: 4, paddingBottom: 4 },
+  space: {
+    flexGrow: 1,
+    minHeight: SIZE.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+  },
+  target: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.accent, backgroundColor: colors.accentSoft },
+}));

@@ -1,0 +1,120 @@
+import { formatDayAs, type Day } from '@airtest/domain';
+import { useState, type ReactElement } from 'react';
+import { Animated, ScrollView, View } from 'react-native';
+import { Avatar, Button, Column, FLOATING_SHADOW, Inline, makeStyles, RADIUS, Text } from '../../ui';
+import { useAppointmentsRound } from '../appointments/clashes';
+import { MoveSheet } from '../appointments/move-sheet';
+import { dayHeading, type DiaryDay } from '../diary/days';
+import { useTeam } from '../people/use-team';
+import { BoardCell } from './board-cell';
+import { useMoving } from './use-moving';
+
+const COLUMN_PX = { min: 200, max: 360 };
+
+/** The week, with a column for each analyst and a band for each day. */
+export function TeamBoard({ week, today }: { week: DiaryDay[]; today: Day }): ReactElement {
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  const [scrolledPx] = useState(() => new Animated.Value(0));
+  const near = useAppointmentsRound([week[0]!.day, week.at(-1)!.day]);
+  const moving = useMoving(near);
+  const columns = useTeam()
+    .map((person) => ({
+      person,
+      theirs: near.filter(({ analystId }) => analystId === person.id),
+      booked: week
+        .flatMap(({ jobs }) => jobs)
+        .filter(({ appointment }) => appointment.analystId === person.id && !appointment.cancelled).length,
+    }))
+    .filter(({ person, theirs }) => person.active || theirs.length > 0);
+  const columnPx = Math.min(COLUMN_PX.max, Math.max(COLUMN_PX.min, Math.floor(width / columns.length)));
+
+  return (
+    <View
+      style={styles.board}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onPointerLeave={() => moving.release()}
+    >
+      <ScrollView
+        horizontal
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => scrolledPx.setValue(nativeEvent.contentOffset.x)}
+      >
+        <View style={{ minWidth: width }}>
+          <Inline gap={0}>
+            {columns.map(({ person, booked }) => (
+              <Inline key={person.id} style={[styles.person, { width: columnPx }]}>
+                <Avatar name={person.name} />
+                <Column gap={0} grow>
+                  <Text variant="label" heading={2} numberOfLines={1}>
+                    {person.name}
+                  </Text>
+                  <Text variant="caption" color="muted" numberOfLines={1}>
+                    {person.active ? `${booked} booked` : 'Deactivated'}
+                  </Text>
+                </Column>
+              </Inline>
+            ))}
+          </Inline>
+          <ScrollView style={styles.days} showsVerticalScrollIndicator={false} contentContainerStyle={styles.lastDay}>
+            {week.map(({ day, jobs }) => {
+              const dayName = formatDayAs(day, 'cccc d LLLL');
+              return (
+                <View key={day} style={styles.day}>
+                  <Animated.View style={[styles.dayName, { transform: [{ translateX: scrolledPx }] }]}>
+                    <Text variant="label" color={day === today ? 'accent' : 'muted'}>
+                      {dayHeading(day, today)}
+                    </Text>
+                  </Animated.View>
+                  <View style={styles.cells}>
+                    {columns.map(({ person, theirs }) => (
+                      <BoardCell
+                        key={person.id}
+                        place={{ day, analystId: person.id }}
+                        name={`${person.name}, ${dayName}`}
+                        width={columnPx}
+                        jobs={jobs.filter(({ appointment }) => appointment.analystId === person.id)}
+                        theirs={theirs}
+                        open={person.active}
+                        moving={moving}
+                      />
+                    ))}
+                  </View>
+                </View>
+              );
+            })}
+          </ScrollView>
+        </View>
+      </ScrollView>
+      {moving.held && !moving.held.over && (
+        <Inline wrap role="status" style={styles.banner}>
+          <Text style={styles.prompt}>{`Choose where to move ${moving.held.appointment.siteName}`}</Text>
+          <Button label="Change the time" onPress={moving.ask} />
+          <Button label="Leave it" variant="plain" onPress={moving.stop} />
+        </Inline>
+      )}
+      {moving.asking && <MoveSheet {...moving.asking} onClose={moving.stop} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  board: { flex: 1, minHeight: 0, marginHorizontal: -4 },
+  person: { paddingHorizontal: 8, paddingBottom: 12 },
+  days: { flex: 1, borderTopWidth: 1, borderTopColor: colors.line },
+  lastDay: { paddingBottom: 96 },
+  day: { borderBottomWidth: 1, borderBottomColor: colors.line },
+  dayName: { alignSelf: 'flex-start', padding: 8, userSelect: 'none' },
+  cells: { flexDirection: 'row' },
+  banner: {
+    position: 'absolute',
+    bottom: 16,
+    alignSelf: 'center',
+    maxWidth: '100%',
+    padding: 8,
+    borderRadius: RADIUS.group,
+    backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
+  },
+  prompt: { flexShrink: 1, padding: 8 },
+}));
