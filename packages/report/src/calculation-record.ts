@@ -41,7 +41,7 @@ function casesTable(cases: CheckedCase[]): Block {
       { title: 'Case' },
       { title: 'Inputs', kind: 'prose' },
       { title: 'Expected', kind: 'prose' },
-      { title: 'This software gave', kind: 'prose' },
+      { title: 'Result', kind: 'prose' },
       { title: 'Agrees' },
     ],
     rows: cases.map(({ name, inputs, expected, found, agrees }) => ({

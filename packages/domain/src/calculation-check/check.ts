@@ -26,8 +26,10 @@ function checked(name: string, inputs: string, expected: string, found: string):
   return { name, inputs, expected, found, agrees: expected === found };
 }
 
-const runText = ({ flowStartLpm, flowEndLpm, minutes, fibres, fields }: CountedRun): string =>
-  `${flowStartLpm} to ${flowEndLpm} l/min for ${minutes} min, ${fibres} ${fibres === '1' ? 'fibre' : 'fibres'} in ${fields} fields`;
+function runText({ flowStartLpm, flowEndLpm, minutes, fibres, fields }: CountedRun): string {
+  const flow = flowStartLpm === flowEndLpm ? flowStartLpm : `${flowStartLpm} to ${flowEndLpm}`;
+  return `${flow} l/min for ${minutes} min, ${fibres} ${fibres === '1' ? 'fibre' : 'fibres'} in ${fields} fields`;
+}
 
 const resultText = ({ volumeL, calculated, limit, reported, verdict }: Measurement): string =>
   `${volumeL} l, calculated ${calculated}, limit ${limit}, reported ${reported}, ${verdict}`;
