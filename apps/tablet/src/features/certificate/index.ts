@@ -1,0 +1,2 @@
+export { loadEngine, missingGlyphs, renderSnapshot } from './load-engine';
+export { PdfPage, PdfViewer } from './pdf-viewer';
