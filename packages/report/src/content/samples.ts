@@ -97,8 +97,7 @@ export function sampleBlocks(snapshot: Snapshot): Block[] {
     const text = samplesPrinted ? 'No air samples were taken.' : 'No air test forms part of this certificate.';
     return [{ kind: 'prose', text }];
   }
-  const needed =
-    (samplesNeeded ?? 0) > 1 && `Samples needed: ${samplesNeeded}. Valid samples: ${samplesTaken}.`;
+  const needed = (samplesNeeded ?? 0) > 1 && `Samples needed: ${samplesNeeded}. Valid samples: ${samplesTaken}.`;
   const times = zones.length > 0 && `Times are UK time (${zones.join(' and ')}).`;
   const key = 'f/ml is fibres per millilitre of air. A result with < is below the limit shown.';
   return [

@@ -1,10 +1,16 @@
 import type { Font } from '@cantoo/fontkit';
-import { TextDecoder as FullTextDecoder } from '@exodus/bytes/encoding-lite.js';
 
-/** fontkit asks for an ASCII `TextDecoder` as it loads and as it opens a font, and Hermes has only UTF-8. */
-async function withFullDecoder<T>(work: () => Promise<T>): Promise<T> {
+/**
+ * fontkit asks for an ASCII `TextDecoder` as it loads and as it opens a font. Hermes has only UTF-8, of which ASCII is
+ * a part.
+ */
+async function withAsciiDecoder<T>(work: () => Promise<T>): Promise<T> {
   const own = globalThis.TextDecoder;
-  globalThis.TextDecoder = FullTextDecoder;
+  globalThis.TextDecoder = class extends own {
+    constructor(label?: string, options?: TextDecoderOptions) {
+      super(label === 'ascii' ? 'utf-8' : label, options);
+    }
+  };
   try {
     return await work();
   } finally {
@@ -17,6 +23,6 @@ let queue: Promise<unknown> = Promise.resolve();
 /** One at a time, so that each puts back the decoder that the platform came with. */
 export function parseFont(bytes: Uint8Array): Promise<Font> {
   const parse = (): Promise<Font> =>
-    withFullDecoder(async () => (await import('@cantoo/fontkit')).create(bytes) as Font);
+    withAsciiDecoder(async () => (await import('@cantoo/fontkit')).create(bytes) as Font);
   return (queue = queue.then(parse, parse));
 }
