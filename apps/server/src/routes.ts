@@ -5,6 +5,7 @@ import { authRoutes } from './auth/routes';
 import { healthRoute } from './health';
 import type { Route } from './http/route';
 import { openApiRoute } from './openapi';
+import { syncRoutes } from './sync/routes';
 
 /** The whole API. */
 export const ROUTES: Route[] = [
@@ -14,4 +15,5 @@ export const ROUTES: Route[] = [
   ...linkRoutes,
   ...peopleRoutes,
   ...deviceRoutes,
+  ...syncRoutes,
 ];

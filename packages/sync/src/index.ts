@@ -7,6 +7,7 @@ export { unsentCount, type SyncProblem, type SyncStatus } from './engine/status'
 export { MissingFile, type Files, type Sha256 } from './media/files';
 export * from './media/media-store';
 export * from './protocol/jobs';
+export * from './protocol/late-edits';
 export * from './protocol/merge';
 export * from './protocol/password';
 export * from './protocol/rules';
@@ -16,7 +17,7 @@ export * from './replica';
 export { Api } from './session/api';
 export { request, ServerError, type Fetch } from './session/http';
 export * from './session/sessions';
-export type { ChangeListener, SqlDriver, SqlValue } from './store/database';
+export { batches, type ChangeListener, type SqlDriver, type SqlValue } from './store/database';
 export { planOf, type Job, type TestSummary } from './store/jobs';
 export { LocalStore, type StoredTest } from './store/local-store';
 export type { ReportBrief } from './store/records';

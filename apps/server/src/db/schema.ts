@@ -1,9 +1,10 @@
 import type { Instant, Role } from '@airtest/domain';
+import type { SyncTables } from '../sync/tables';
 
 /** SQLite has no booleans, so both databases store 0 or 1. */
 export type Flag = 0 | 1;
 
-export interface Tables {
+export interface Tables extends SyncTables {
   consultancies: { id: string; createdAt: Instant };
   accounts: {
     id: string;

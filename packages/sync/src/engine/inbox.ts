@@ -27,26 +27,25 @@ async function noteLostJobs(sql: Sql, owner: StoreOwner, replacing: SyncRecord[]
   await updatePosition(sql, { lostJobs: [...(await readPosition(sql)).lostJobs, ...lost] });
 }
 
-async function noteChangeOfRole(sql: Sql, owner: StoreOwner, replacing: SyncRecord[]): Promise<void> {
-  const me = replacing.find(({ type, id }) => type === 'user' && id === owner.user.id);
-  if (!me || (me.data as User).role === 'admin') return;
-  const [before] = await selectRecords<User>(sql, "id = ? AND type = 'user'", [me.id]);
-  if (before?.data.role === 'admin') await dropColleaguesJobs(sql, me.id);
+/** When a user's own record changes, perhaps in role, the server sends their working set again from the start. */
+async function noteChangeOfUser(sql: Sql, owner: StoreOwner, records: SyncRecord[]): Promise<void> {
+  const me = records.find(({ type, id }) => type === 'user' && id === owner.user.id);
+  const [before] = me ? await selectRecords(sql, "id = ? AND type = 'user'", [me.id]) : [];
+  if (!me || !before || before.stamp === me.stamp) return;
+  if ((me.data as User).role !== 'admin') await dropColleaguesJobs(sql, me.id);
+  await updatePosition(sql, { refetchOld: true });
 }
 
 /** Stores those of the records that are news, and returns them. A record with an unsent edit is left as it is. */
 export async function receive(sql: Sql, owner: StoreOwner, records: SyncRecord[]): Promise<SyncRecord[]> {
   if (records.length === 0) return [];
   const ids = JSON.stringify(records.map(({ id }) => id));
-  const heldStamps = async (): Promise<Map<string, { stamp: string }>> => {
-    const rows = await sql.all<Pick<SyncRecord, 'type' | 'id' | 'stamp'>>(
-      `SELECT type, id, stamp FROM records WHERE id IN ${LIST}`,
-      [ids],
-    );
-    return new Map(rows.map((row) => [keyOf(row), row]));
-  };
-  await noteChangeOfRole(sql, owner, records);
-  const held = await heldStamps();
+  await noteChangeOfUser(sql, owner, records);
+  const stamps = await sql.all<Pick<SyncRecord, 'type' | 'id' | 'stamp'>>(
+    `SELECT type, id, stamp FROM records WHERE id IN ${LIST}`,
+    [ids],
+  );
+  const held = new Map(stamps.map((row) => [keyOf(row), row]));
   const pending = await selectPending(sql, ids);
 
   const news = records.filter((record) => {

@@ -5,7 +5,7 @@ import { versionKeyOf, type Rejection } from '../protocol/wire';
 import { LIST, type Sql } from '../store/database';
 import { selectRecords } from '../store/records';
 import { enqueue } from '../store/write';
-import { FIRST_CURSOR, updatePosition } from './position';
+import { FROM_THE_START, updatePosition } from './position';
 
 export interface Batch {
   resend: boolean;
@@ -80,7 +80,7 @@ export async function withdrawRejected(sql: Sql, { type, id }: SyncRecord): Prom
     [id, type, id, type],
   );
   await sql.run('DELETE FROM outbox WHERE id = ? AND type = ? AND rejection IS NOT NULL', [id, type]);
-  await updatePosition(sql, { cursor: FIRST_CURSOR });
+  await updatePosition(sql, FROM_THE_START);
 }
 
 const RESEND_PAGE = 2000;
@@ -99,5 +99,5 @@ export async function requeueEverything(sql: Sql): Promise<void> {
     );
   }
   await sql.run("UPDATE files SET state = 'check' WHERE state = 'stored'", []);
-  await updatePosition(sql, { head: null, cursor: FIRST_CURSOR });
+  await updatePosition(sql, { head: null, ...FROM_THE_START });
 }

@@ -16,9 +16,12 @@ export interface Position {
   prunedAt?: Instant;
   /** Old jobs opened online since the last pruning, which spares them once. */
   opened: string[];
+  /** A pull from the start leaves out old jobs, so those that this device holds must be fetched one by one. */
+  refetchOld?: boolean;
 }
 
 export const FIRST_CURSOR = '0';
+export const FROM_THE_START = { cursor: FIRST_CURSOR, refetchOld: true };
 const KEY = 'sync.position';
 
 export async function readPosition(sql: Sql): Promise<Position> {

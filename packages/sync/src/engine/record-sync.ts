@@ -1,4 +1,5 @@
 import type { Instant, SyncRecord } from '@airtest/domain';
+import { horizonAt } from '../protocol/jobs';
 import { PROTOCOL, SYNC_LIMITS, type PushRequest } from '../protocol/wire';
 import type { Api } from '../session/api';
 import { checked, ServerError } from '../session/http';
@@ -44,8 +45,9 @@ export class RecordSync {
     const { database, owner } = this.store;
     const sent = await this.push();
     const { received, serverTime } = await this.pull();
+    await this.refetchOldJobs(new Date(serverTime));
     await database.transaction(async (sql) => {
-      await updatePosition(sql, { lastSyncAt: owner.now().toISOString() });
+      await updatePosition(sql, { lastSyncAt: owner.now().toISOString(), refetchOld: false });
       if (sent + received > 0) await appendLog(sql, owner.now(), { kind: 'synced', sent, received });
       await pruneOldJobs(sql, new Date(serverTime));
     });
@@ -68,7 +70,8 @@ export class RecordSync {
       const reply = await checked('push', await this.api.post('/sync/push', request));
       await this.apply([...reply.conflicts, ...reply.current], async (sql) => {
         await settleBatch(sql, batch, reply.rejected);
-        await updatePosition(sql, { head: reply.head });
+        const { cursor } = await readPosition(sql);
+        await updatePosition(sql, { head: reply.head, cursor: cursor === reply.skip?.from ? reply.skip.to : cursor });
       });
       sent += batch.entries.length - reply.rejected.length;
     }
@@ -91,13 +94,25 @@ export class RecordSync {
     }
   }
 
+  private async refetchOldJobs(serverTime: Date): Promise<void> {
+    const { database } = this.store;
+    if (!(await database.read(readPosition)).refetchOld) return;
+    const old = await database.read((sql) =>
+      sql.all<{ id: string }>('SELECT id FROM records WHERE starts_at < ?', [horizonAt(serverTime)]),
+    );
+    for (const { id } of old)
+      await this.fetchJob(id).catch((error: unknown) => {
+        if (!(error instanceof ServerError && error.code === 'not_found')) throw error;
+      });
+  }
+
   /** Brings a job that is outside the working set onto the device, for a day or so. */
   async fetchJob(appointmentId: string): Promise<void> {
     const { head } = await this.store.database.read(readPosition);
     const seen = head === null ? '' : `?seen=${encodeURIComponent(head)}`;
-    const { records } = await checked('job', await this.api.get(`/sync/jobs/${appointmentId}${seen}`));
-    await this.apply(records, async (sql) =>
-      updatePosition(sql, { opened: [...(await readPosition(sql)).opened, appointmentId] }),
+    const reply = await checked('job', await this.api.get(`/sync/jobs/${appointmentId}${seen}`));
+    await this.apply(reply.records, async (sql) =>
+      updatePosition(sql, { head: reply.head, opened: [...(await readPosition(sql)).opened, appointmentId] }),
     );
   }
 

@@ -36,6 +36,8 @@ export interface PushReply {
   conflicts: SyncRecord<Conflict>[];
   current: SyncRecord[];
   rejected: Rejection[];
+  /** A device whose cursor is `from` may move it to `to`: between them there is only what it has just sent. */
+  skip?: { from: string; to: string };
 }
 
 export interface PullReply {

@@ -1,8 +1,10 @@
 import type { Kysely } from 'kysely';
 import type { Engine } from '../database';
 import * as accounts from './accounts';
+import * as sync from './sync';
 
 /** Run in order of name. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, (db: Kysely<unknown>, engine: Engine) => Promise<void>> = {
   '001-accounts': accounts.up,
+  '002-sync': sync.up,
 };

@@ -1,0 +1,90 @@
+/** Who may read a job, and who may use a file. */
+import { DIAGRAM_KEY, type FileRef } from '@airtest/domain';
+import type { Db } from '../db/database';
+import type { Session } from '../http/route';
+
+type Caller = Pick<Session, 'consultancyId' | 'userId' | 'role'>;
+
+/** An admin reads every job, and an analyst those that are or were theirs. */
+export async function mayReadJob(db: Db, { consultancyId, userId, role }: Caller, jobId: string): Promise<boolean> {
+  if (role === 'admin') return true;
+  const member = await db
+    .selectFrom('members')
+    .select('jobId')
+    .where('consultancyId', '=', consultancyId)
+    .where('userId', '=', userId)
+    .where('jobId', '=', jobId)
+    .executeTakeFirst();
+  return member !== undefined;
+}
+
+const ownerOf = (ref: FileRef): string => ref.slice(0, ref.indexOf('/'));
+
+function testOwning(db: Db, { consultancyId }: Caller, ref: FileRef): Promise<{ appointmentId: string } | undefined> {
+  return db
+    .selectFrom('tests')
+    .select('appointmentId')
+    .where('consultancyId', '=', consultancyId)
+    .where('id', '=', ownerOf(ref))
+    .executeTakeFirst();
+}
+
+async function hasUploaded(db: Db, { consultancyId, userId }: Caller, ref: FileRef): Promise<boolean> {
+  const upload = await db
+    .selectFrom('uploads')
+    .select('ref')
+    .where('consultancyId', '=', consultancyId)
+    .where('ref', '=', ref)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return upload !== undefined;
+}
+
+/** Whether the file is part of a plan, drawn at a site where the caller also has a job. */
+async function isPlanOfOwnSite(db: Db, caller: Caller, ref: FileRef, jobId: string): Promise<boolean> {
+  const { consultancyId, userId } = caller;
+  const ownVisit = await db
+    .selectFrom('jobs as earlier')
+    .innerJoin('jobs as own', (join) =>
+      join.onRef('own.consultancyId', '=', 'earlier.consultancyId').onRef('own.siteKey', '=', 'earlier.siteKey'),
+    )
+    .innerJoin('members', (join) =>
+      join.onRef('members.consultancyId', '=', 'own.consultancyId').onRef('members.jobId', '=', 'own.id'),
+    )
+    .select('own.id')
+    .where('earlier.consultancyId', '=', consultancyId)
+    .where('earlier.id', '=', jobId)
+    .where('members.userId', '=', userId)
+    .limit(1)
+    .executeTakeFirst();
+  if (!ownVisit) return false;
+  const diagrams = await db
+    .selectFrom('history')
+    .select('body')
+    .where('consultancyId', '=', consultancyId)
+    .where('id', '=', `${ownerOf(ref)}/diagram/${DIAGRAM_KEY}`)
+    .execute();
+  return diagrams.some(({ body }) => body.includes(`"${ref}"`));
+}
+
+/** `ref` is a media key of the caller's own consultancy, without that first part. */
+export async function mayUseMedia(db: Db, caller: Caller, ref: FileRef, use: 'read' | 'write'): Promise<boolean> {
+  if (ownerOf(ref) === 'branding') return use === 'read' || caller.role === 'admin';
+  if (ownerOf(ref) === 'users') return use === 'write' || hasUploaded(db, caller, ref);
+  if (caller.role === 'admin') return true;
+  const test = await testOwning(db, caller, ref);
+  // A file may arrive before its test.
+  if (!test) return use === 'write' || hasUploaded(db, caller, ref);
+  if (await mayReadJob(db, caller, test.appointmentId)) return true;
+  return use === 'read' && isPlanOfOwnSite(db, caller, ref, test.appointmentId);
+}
+
+/** Call once the caller has sent a file's bytes. A file that belongs to no known test is read by its sender alone. */
+export async function noteUpload(db: Db, caller: Caller, ref: FileRef): Promise<void> {
+  if (ownerOf(ref) === 'branding' || (await testOwning(db, caller, ref))) return;
+  await db
+    .insertInto('uploads')
+    .values({ consultancyId: caller.consultancyId, ref, userId: caller.userId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}

@@ -1,0 +1,4 @@
+export { mayReadJob, mayUseMedia, noteUpload } from './access';
+export { factsOf, UNFINISHED } from './jobs';
+export { writeServerRecords } from './ledger';
+export { listReference, parseBody, readJobRecords, readRecord } from './records';

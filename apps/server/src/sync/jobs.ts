@@ -1,0 +1,157 @@
+/** Keeps `jobs`, `members` and `tests` in step with the records, and sends a job whole when it enters a working set. */
+import type { Appointment, Test } from '@airtest/domain';
+import { horizonAt, isUnfinished, siteKeyOf, type JobFacts } from '@airtest/sync';
+import { sql } from 'kysely';
+import type { Tx } from '../db/database';
+import type { Tables } from '../db/schema';
+import type { Admitted, Stored } from './admission';
+import { insertRows } from './insert-rows';
+import { among } from './known';
+import { isJobScope } from './records';
+
+export type JobRow = Tables['jobs'];
+
+export const UNFINISHED = Number.MAX_SAFE_INTEGER;
+
+/** A device may have pruned a job a moment before this write began, so a job near the horizon counts as beyond it. */
+const HORIZON_MARGIN_MS = 86_400_000;
+
+export const factsOf = ({ deleted, cancelled, drafts, finalised }: JobRow): JobFacts => ({
+  deleted: deleted === 1,
+  cancelled: cancelled === 1,
+  drafts,
+  finalised,
+});
+
+async function indexTests(tx: Tx, consultancyId: string, changed: Stored[]): Promise<Tables['tests'][]> {
+  const tests = changed.filter(({ version }) => version.type === 'test');
+  const reports = changed.filter(({ version }) => version.type === 'report');
+  await insertRows(
+    tx,
+    'tests',
+    tests.map(({ version: { id, data, deleted }, scope }) => ({
+      consultancyId,
+      id,
+      appointmentId: scope,
+      testType: (data as Test).testType,
+      startedAt: new Date((data as Test).startedAt).toISOString(),
+      deleted: deleted ? 1 : 0,
+      finalised: 0,
+    })),
+    { key: ['id'], update: ['startedAt', 'deleted'] },
+  );
+  await among(
+    reports.map(({ testId }) => testId!),
+    (ids) =>
+      tx
+        .updateTable('tests')
+        .set({ finalised: 1 })
+        .where('consultancyId', '=', consultancyId)
+        .where('id', 'in', ids)
+        .execute(),
+  );
+  return among(
+    [...tests, ...reports].map(({ scope }) => scope),
+    (ids) =>
+      tx
+        .selectFrom('tests')
+        .selectAll()
+        .where('consultancyId', '=', consultancyId)
+        .where('appointmentId', 'in', ids)
+        .execute(),
+  );
+}
+
+function bookingOf({ version: { data, deleted } }: Stored): Pick<JobRow, (typeof BOOKING)[number]> {
+  const appointment = data as Appointment;
+  return {
+    analystId: appointment.analystId,
+    startsAtMs: Date.parse(appointment.startsAt),
+    siteKey: siteKeyOf(appointment),
+    deleted: deleted ? 1 : 0,
+    cancelled: appointment.cancelled ? 1 : 0,
+  };
+}
+const BOOKING = ['analystId', 'startsAtMs', 'siteKey', 'deleted', 'cancelled'] as const;
+
+/** Returns the jobs that changed, as they now are. */
+export async function indexJobs(
+  tx: Tx,
+  consultancyId: string,
+  before: Map<string, JobRow>,
+  changed: Stored[],
+): Promise<Map<string, JobRow>> {
+  const jobs = new Map<string, JobRow>();
+  for (const record of changed.filter(({ version }) => version.type === 'appointment')) {
+    const fresh = {
+      consultancyId,
+      id: record.scope,
+      drafts: 0,
+      finalised: 0,
+      keepUntilMs: 0,
+      seq: 0,
+      planTestId: null,
+    };
+    jobs.set(record.scope, { ...(before.get(record.scope) ?? fresh), ...bookingOf(record) });
+  }
+  for (const { scope, seq, testId, version } of changed.filter((record) => isJobScope(record.scope))) {
+    const job = jobs.get(scope) ?? { ...before.get(scope)! };
+    job.seq = Math.max(job.seq, seq);
+    if (version.type === 'shape' || version.type === 'diagram') job.planTestId = testId;
+    jobs.set(scope, job);
+  }
+  const tests = await indexTests(tx, consultancyId, changed);
+  for (const { appointmentId } of tests) Object.assign(jobs.get(appointmentId)!, { drafts: 0, finalised: 0 });
+  for (const { appointmentId, deleted, finalised } of tests) {
+    if (finalised) jobs.get(appointmentId)!.finalised += 1;
+    else if (!deleted) jobs.get(appointmentId)!.drafts += 1;
+  }
+  for (const job of jobs.values()) job.keepUntilMs = isUnfinished(factsOf(job)) ? UNFINISHED : job.startsAtMs;
+  await insertRows(tx, 'jobs', [...jobs.values()], {
+    key: ['id'],
+    update: [...BOOKING, 'drafts', 'finalised', 'keepUntilMs', 'seq', 'planTestId'],
+  });
+  return jobs;
+}
+
+/** The jobs that some device needs and may not hold: those newly assigned, and old ones that have changed. */
+export function jobsEntering(
+  before: Map<string, JobRow>,
+  after: Map<string, JobRow>,
+  { members }: Admitted,
+  now: Date,
+): string[] {
+  const reassigned = members.filter(
+    ({ jobId, userId }) => before.has(jobId) && before.get(jobId)!.analystId !== userId,
+  );
+  const horizon = horizonAt(now) + HORIZON_MARGIN_MS;
+  const old = [...after.keys()].filter((id) => before.has(id) && before.get(id)!.keepUntilMs < horizon);
+  return [...new Set([...reassigned.map(({ jobId }) => jobId), ...old])];
+}
+
+/** Gives these jobs' records new counter values, in the same order, so that every pull brings all of them. */
+export async function resend(tx: Tx, consultancyId: string, jobIds: string[], seq: number): Promise<number> {
+  if (jobIds.length === 0) return seq;
+  const renumbered = tx
+    .selectFrom('records')
+    .select(['id', 'type', sql<number>`${sql.lit(seq)} + row_number() over (order by seq)`.as('next')])
+    .where('consultancyId', '=', consultancyId)
+    .where('scope', 'in', jobIds)
+    .as('renumbered');
+  const { numUpdatedRows } = await tx
+    .updateTable('records')
+    .from(renumbered)
+    .set((eb) => ({ seq: eb.ref('renumbered.next') }))
+    .where('records.consultancyId', '=', consultancyId)
+    .whereRef('records.id', '=', 'renumbered.id')
+    .whereRef('records.type', '=', 'renumbered.type')
+    .executeTakeFirstOrThrow();
+  const last = seq + Number(numUpdatedRows);
+  await tx
+    .updateTable('jobs')
+    .set({ seq: last })
+    .where('consultancyId', '=', consultancyId)
+    .where('id', 'in', jobIds)
+    .execute();
+  return last;
+}

@@ -1,0 +1,125 @@
+/** What the database holds that bears on a batch of arrivals, read in a few queries. */
+import { testIdOf, type Report, type SyncRecord, type Test } from '@airtest/domain';
+import { isTestChildType, keyOf, versionKeyOf } from '@airtest/sync';
+import type { Tx } from '../db/database';
+import type { Tables } from '../db/schema';
+import { conflictIdOf, type Arrival } from './arrival';
+import { parseBody } from './records';
+
+export interface Current {
+  version: SyncRecord;
+  scope: string;
+  testId: string | null;
+}
+
+export interface Known {
+  /** By `keyOf`. */
+  current: Map<string, Current>;
+  /** By `versionKeyOf`: the versions that have been received before. */
+  received: Set<string>;
+  /** The appointment of each test. */
+  jobOfTest: Map<string, string>;
+  jobs: Map<string, Tables['jobs']>;
+  /** By `memberKey`. */
+  members: Set<string>;
+  /** The ids and numbers of certificates. */
+  issued: Set<string>;
+}
+
+export const memberKey = (userId: string, jobId: string): string => `${userId} ${jobId}`;
+
+/** Runs the query only if there is something to look for, since Postgres has no empty list. */
+export async function among<Row>(values: Iterable<string>, query: (list: string[]) => Promise<Row[]>): Promise<Row[]> {
+  const list = [...new Set(values)];
+  return list.length === 0 ? [] : query(list);
+}
+
+export async function readKnown(tx: Tx, consultancyId: string, arrivals: Arrival[]): Promise<Known> {
+  const versions = arrivals.map(({ version }) => version);
+  const ofType = <Data extends object>(wanted: string): SyncRecord<Data>[] =>
+    versions.filter(({ type }) => type === wanted) as SyncRecord<Data>[];
+  const records = (ids: string[]): Promise<Pick<Tables['records'], 'body' | 'scope' | 'testId'>[]> =>
+    tx
+      .selectFrom('records')
+      .select(['body', 'scope', 'testId'])
+      .where('consultancyId', '=', consultancyId)
+      .where('id', 'in', ids)
+      .execute();
+
+  const rows = await among(
+    versions.map(({ id }) => id),
+    records,
+  );
+  const held = rows.map((row): Current => ({ version: parseBody(row), scope: row.scope, testId: row.testId }));
+  const history = await among(
+    held.map(({ version }) => version.id),
+    (ids) =>
+      tx
+        .selectFrom('history')
+        .select(['type', 'id', 'stamp'])
+        .where('consultancyId', '=', consultancyId)
+        .where('id', 'in', ids)
+        .execute(),
+  );
+  const received = new Set(history.map(versionKeyOf));
+  const replays = versions.filter((version) => received.has(versionKeyOf(version)));
+  for (const row of await among(replays.map(conflictIdOf), records))
+    held.push({ version: parseBody(row), scope: row.scope, testId: row.testId });
+
+  const testIds = versions.filter(({ type }) => isTestChildType(type)).map(({ id }) => testIdOf(id));
+  const tests = await among(testIds, (ids) =>
+    tx
+      .selectFrom('tests')
+      .select(['id', 'appointmentId'])
+      .where('consultancyId', '=', consultancyId)
+      .where('id', 'in', ids)
+      .execute(),
+  );
+
+  const jobIds = [
+    ...held.map(({ scope }) => scope),
+    ...tests.map(({ appointmentId }) => appointmentId),
+    ...ofType<Test>('test').map(({ data }) => data.appointmentId),
+    ...ofType('sitePlan').map(({ id }) => id),
+  ];
+  const jobs = await among(jobIds, (ids) =>
+    tx.selectFrom('jobs').selectAll().where('consultancyId', '=', consultancyId).where('id', 'in', ids).execute(),
+  );
+  const people = new Set(arrivals.flatMap(({ userId, version }) => [userId, version.author]));
+  const members = await among(
+    jobs.map(({ id }) => id),
+    (ids) =>
+      tx
+        .selectFrom('members')
+        .select(['userId', 'jobId'])
+        .where('consultancyId', '=', consultancyId)
+        .where('userId', 'in', [...people])
+        .where('jobId', 'in', ids)
+        .execute(),
+  );
+
+  const reports = ofType<Report>('report').map(({ data }) => data);
+  const issued: string[] = [];
+  for (const column of ['reportId', 'number'] as const) {
+    const found = await among(
+      reports.map((report) => report[column]),
+      (values) =>
+        tx
+          .selectFrom('certificates')
+          .select(column)
+          .where('consultancyId', '=', consultancyId)
+          .where(column, 'in', values)
+          .execute(),
+    );
+    issued.push(...found.map((row) => row[column]));
+  }
+
+  return {
+    current: new Map(held.map((current) => [keyOf(current.version), current])),
+    received,
+    jobOfTest: new Map(tests.map(({ id, appointmentId }) => [id, appointmentId])),
+    jobs: new Map(jobs.map((job) => [job.id, job])),
+    members: new Set(members.map(({ userId, jobId }) => memberKey(userId, jobId))),
+    issued: new Set(issued),
+  };
+}

@@ -1,0 +1,117 @@
+import type { Instant, Outcome, Role, TestType } from '@airtest/domain';
+import type { FlagKind, Standing } from '@airtest/sync/api';
+import type { Flag } from '../db/schema';
+
+interface Version {
+  consultancyId: string;
+  id: string;
+  type: string;
+  stamp: string;
+  /** The whole `SyncRecord`, as JSON. */
+  body: string;
+}
+
+/** `records` and `history` are the truth. The tables from `jobs` to `flags` are worked out from them as they arrive. */
+export interface SyncTables {
+  /** Locked first by every write, so that counter values are committed in order. */
+  counters: { consultancyId: string; seq: number; head: string };
+  /** Every head ever given out. One that is not here comes from before a restore. */
+  heads: { consultancyId: string; head: string };
+  /** The version in force of each record. */
+  records: Version & {
+    /** Who may read it: `''` everyone, `user/<id>` that user, or the id of its appointment. */
+    scope: string;
+    testId: string | null;
+    seq: number;
+    deleted: Flag;
+    size: number;
+  };
+  /** The audit trail: every version ever received. */
+  history: Version & {
+    testId: string | null;
+    /** The order of arrival. */
+    seq: number;
+    /** 0 when it was outranked on arrival, and so was never in force. */
+    won: Flag;
+    /** The session's user. It differs from the record's author only for work that an admin loaded or accepted. */
+    userId: string;
+    receivedAt: Instant;
+  };
+  /** Versions that are on disk but not in force: they wait for their parent, or for an admin. */
+  held: Version & {
+    reason: 'parent' | 'admin' | 'declined';
+    parentId: string | null;
+    seq: number;
+    /** Whose rights apply to it. `trusted` needs none. */
+    rights: Role | 'trusted';
+    userId: string;
+    receivedAt: Instant;
+  };
+  jobs: {
+    consultancyId: string;
+    id: string;
+    analystId: string;
+    startsAtMs: number;
+    siteKey: string;
+    deleted: Flag;
+    cancelled: Flag;
+    /** How many of its tests have no report, and how many have one. */
+    drafts: number;
+    finalised: number;
+    /** It is in the working set until the horizon passes this: its start, or never while it is unfinished. */
+    keepUntilMs: number;
+    /** The counter at its last change. */
+    seq: number;
+    /** The test on which a plan was last drawn. */
+    planTestId: string | null;
+  };
+  /** Everyone to whom a job is or was assigned. */
+  members: { consultancyId: string; userId: string; jobId: string };
+  tests: {
+    consultancyId: string;
+    id: string;
+    appointmentId: string;
+    testType: TestType;
+    startedAt: Instant;
+    deleted: Flag;
+    finalised: Flag;
+  };
+  /** One for each report. Its record's id is `<testId>/report/<reportId>`. */
+  certificates: {
+    consultancyId: string;
+    reportId: string;
+    testId: string;
+    appointmentId: string;
+    number: string;
+    revision: number;
+    testType: TestType;
+    outcome: Outcome;
+    /** In UTC, so that it sorts. */
+    issuedAt: Instant;
+    issuedBy: string;
+    siteName: string;
+    siteAddress: string;
+    client: string;
+    jobNumber: string | null;
+    pdfSha256: string;
+    resultsMatch: Flag;
+    standing: Standing;
+    /** The id of the report that amends it. */
+    replacedBy: string | null;
+  };
+  /** What is raised with an admin. */
+  flags: {
+    consultancyId: string;
+    testId: string;
+    kind: FlagKind;
+    appointmentId: string;
+    /** Changes when there is something new to look at, which raises the flag again. */
+    digest: string;
+    raisedAt: Instant;
+    reviewedBy: string | null;
+  };
+  /** The furthest that any of a user's devices has confirmed pulling. */
+  receipts: { consultancyId: string; userId: string; seq: number };
+  /** Who sent a file that belongs to no known test, and so may read it. */
+  uploads: { consultancyId: string; ref: string; userId: string };
+}

@@ -1,0 +1,26 @@
+import { contentWrites, digest, type Diagram, type Report, type SyncRecord, type Value } from '@airtest/domain';
+import { isTestChildType } from './rules';
+
+/** What a record says, as a certificate would see it. A cleared value says nothing, and nor does a plan's picture. */
+function meaning({ type, data, deleted }: { type: string; data: object; deleted?: boolean }): string | undefined {
+  if (deleted || (data as Value).value === '') return undefined;
+  if (type !== 'diagram') return digest(data);
+  const { background } = data as Diagram;
+  return background && digest(background);
+}
+
+/** Of one test's records, those that say something which none of its certificates does. A draft has none. */
+export function lateEdits(records: SyncRecord[]): SyncRecord[] {
+  const issued = records
+    .filter(({ type }) => type === 'report')
+    .map(({ data }) => {
+      const { content } = (data as Report).snapshot;
+      return new Map(contentWrites(content.id, content).map((write) => [write.id, meaning(write)]));
+    });
+  if (issued.length === 0) return [];
+  return records.filter((record) => {
+    if (!isTestChildType(record.type) || record.type === 'report') return false;
+    const said = meaning(record);
+    return issued.every((certificate) => certificate.get(record.id) !== said);
+  });
+}
