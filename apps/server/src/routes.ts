@@ -4,6 +4,7 @@ import { peopleRoutes } from './accounts/people-routes';
 import { authRoutes } from './auth/routes';
 import { healthRoute } from './health';
 import type { Route } from './http/route';
+import { mediaRoutes } from './media/routes';
 import { openApiRoute } from './openapi';
 import { syncRoutes } from './sync/routes';
 
@@ -12,6 +13,7 @@ export const ROUTES: Route[] = [
   healthRoute,
   openApiRoute(() => ROUTES),
   ...authRoutes,
+  ...mediaRoutes,
   ...linkRoutes,
   ...peopleRoutes,
   ...deviceRoutes,

@@ -1,8 +1,10 @@
+import type { User } from '@airtest/domain';
 import type { NewPerson, PersonChange, SessionUser } from '@airtest/sync/api';
 import type { Db, Tx } from '../db/database';
 import type { Tables } from '../db/schema';
 import type { Deps } from '../deps';
 import { fail } from '../errors';
+import { writeServerRecords } from '../sync';
 
 export type Account = Tables['accounts'];
 
@@ -26,6 +28,11 @@ export async function accountOf(db: Db, consultancyId: string, id: string): Prom
   return account ?? fail('not_found', { message: 'There is no such person.' });
 }
 
+/** Devices learn of people from their `user` records, which change in the same transaction as the account. */
+function publish(tx: Tx, deps: Deps, { consultancyId, userId }: Author, id: string, data: User): Promise<void> {
+  return writeServerRecords(tx, deps, { consultancyId, authorId: userId }, [{ type: 'user', id, data }]);
+}
+
 export async function addAccount(
   tx: Tx,
   deps: Deps,
@@ -40,6 +47,7 @@ export async function addAccount(
     .returning('id')
     .executeTakeFirst();
   if (!added) fail('email_taken', { field: 'email' });
+  await publish(tx, deps, author, id, { name, email, role, active: true });
   return user;
 }
 
@@ -93,6 +101,7 @@ export async function changeAccount(
     .where('id', '=', id)
     .execute();
   if (!active) await endAccess(tx, id);
+  await publish(tx, deps, author, id, { name, email, role, active });
 }
 
 /** Whoever knew the old password is signed out with it. */

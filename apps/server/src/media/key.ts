@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
+import type { FileRef } from '@airtest/domain';
 import { fail } from '../errors';
 import { LIMITS } from '../limits';
 
 const UUID = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
 /** The whole key is matched, since a check of its start alone lets `a/..%2Fb/…` through. */
-const KEY = new RegExp(`^(${UUID})/(${UUID}|branding|users)/([0-9a-f]{64})\\.(jpg|png|pdf)$`);
+const KEY = new RegExp(`^(${UUID})/((?:${UUID}|branding|users)/([0-9a-f]{64})\\.(jpg|png|pdf))$`);
 
 export const MEDIA_KINDS = {
   jpg: { contentType: 'image/jpeg', maxBytes: LIMITS.imageBytes },
@@ -14,8 +15,7 @@ export const MEDIA_KINDS = {
 
 export interface MediaKey {
   consultancyId: string;
-  /** A test's id, `branding` or `users`. */
-  owner: string;
+  ref: FileRef;
   sha256: string;
   extension: keyof typeof MEDIA_KINDS;
 }
@@ -23,8 +23,8 @@ export interface MediaKey {
 export const isMediaKey = (key: string): boolean => KEY.test(key);
 
 export function parseKey(key: string): MediaKey {
-  const [, consultancyId, owner, sha256, extension] = KEY.exec(key) ?? fail('bad_key');
-  return { consultancyId, owner, sha256, extension } as MediaKey;
+  const [, consultancyId, ref, sha256, extension] = KEY.exec(key) ?? fail('bad_key');
+  return { consultancyId, ref, sha256, extension } as MediaKey;
 }
 
 /** The same chunks, ending in an error if they are not the file that the hash names. */

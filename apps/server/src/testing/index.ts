@@ -2,3 +2,4 @@ export * from './client';
 export * from './server';
 export * from './storage';
 export * from './command';
+export * from './records';
