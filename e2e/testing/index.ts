@@ -14,11 +14,14 @@ export * from './tablet';
 export async function startServer() {
   const storage = await testStorage();
   const running = await serveProcess(storage.env);
+  const orphaned = () => void running.stop();
+  process.once('exit', orphaned);
   return {
     url: running.url,
     env: storage.env,
     setUpLink: async () => `${running.url}/setup#${await running.setUpToken()}`,
     async stop() {
+      process.off('exit', orphaned);
       await running.stop();
       await storage.remove();
     },

@@ -56,13 +56,13 @@ export class Tablet {
   }
 
   /** Signs in through the screen, and returns on the diary with the app saved for working offline. */
-  async signIn({ email, password }: { email: string; password: string }) {
+  async signIn({ email, password }: { email: string; password: string }, wait?: { timeout: number }) {
     const { page } = this;
     if (!page.url().endsWith('/sign-in')) await page.goto('/sign-in');
     await page.getByLabel('E-mail').fill(email);
     await page.getByLabel('Password', { exact: true }).fill(password);
     await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-    await expect(page).toHaveURL('/');
+    await expect(page).toHaveURL('/', wait);
     await this.saved();
   }
 
@@ -92,10 +92,15 @@ export class Tablet {
     return this.page;
   }
 
-  /** Closes the whole browser, then opens the app as its icon does. */
-  async restart() {
+  /** Closes the whole browser, and opens it on a blank page. */
+  async relaunch() {
     await this.context.close();
     await this.start();
+  }
+
+  /** Closes the whole browser, then opens the app as its icon does. */
+  async restart() {
+    await this.relaunch();
     await this.page.goto('/');
     return this.page;
   }

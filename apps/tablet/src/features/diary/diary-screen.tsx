@@ -4,6 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { lazy, Suspense, useMemo, useState, type ReactElement } from 'react';
 import { useStoreQuery, useWorkspace } from '../../data';
 import { Button, dayTyped, Empty, IconButton, Loading, Screen, useLayout } from '../../ui';
+import { AppNotices } from '../session/app-notices';
 import { dayHeading, weekHeading, weekOf } from './days';
 import { DiaryToolbar, type DiaryView } from './diary-toolbar';
 import { JobGroup } from './job-group';
@@ -75,6 +76,7 @@ export function DiaryScreen(): ReactElement {
         <DiaryToolbar {...{ admin, view, day, today, analystId }} onView={show} onDay={goTo} onAnalyst={setAnalystId} />
       }
     >
+      <AppNotices />
       {view === 'day' && <WeekStrip week={week} selected={day} today={today} onPick={goTo} />}
       {!jobs || !lastView ? (
         <Loading />
