@@ -36,7 +36,7 @@ describe('a photo', () => {
     const removal = [itemRemoval(content, 'photo', 'photo')];
     const deleted = applyRecords(content, removal);
     expect(missingPhotos(deleted, 1)).toEqual([skip]);
-    expect(applyRecords(deleted(deleted, content.photos[0]!)).photos).toEqual(content.photos);
+    expect(applyRecords(deleted, restored(removal)).photos).toEqual(content.photos);
   });
 
   it('says so when all that is known is when it was added', () => {

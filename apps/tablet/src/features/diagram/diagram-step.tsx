@@ -83,6 +83,7 @@ export function DiagramStep({ content: stored, readOnly, save }: StepProps): Rea
   async function saveDiagram(): Promise<void> {
     const plan = drawPlan(content);
     if (!plan) throw new Refusal('There is nothing on the plan yet.');
+    if (plan.background && !background.uri) throw new Refusal('The traced photo is not on this device.');
     take(SELECT);
     const file = await files.add(content.id, await png.capture(plan, background.uri), 'png');
     await act((latest) => savePlanPicture(latest, file));
