@@ -2,6 +2,8 @@ import { deviceRoutes } from './accounts/devices';
 import { linkRoutes } from './accounts/link-routes';
 import { peopleRoutes } from './accounts/people-routes';
 import { authRoutes } from './auth/routes';
+import { calendarRoutes } from './diary/calendar-routes';
+import { earlierSitesRoute } from './diary/earlier-sites';
 import { healthRoute } from './health';
 import type { Route } from './http/route';
 import { mediaRoutes } from './media/routes';
@@ -18,4 +20,6 @@ export const ROUTES: Route[] = [
   ...peopleRoutes,
   ...deviceRoutes,
   ...syncRoutes,
+  ...calendarRoutes,
+  earlierSitesRoute,
 ];

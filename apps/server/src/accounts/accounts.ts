@@ -100,7 +100,10 @@ export async function changeAccount(
     .set({ name, email, role, active: active ? 1 : 0 })
     .where('id', '=', id)
     .execute();
-  if (!active) await endAccess(tx, id);
+  if (!active) {
+    await endAccess(tx, id);
+    await tx.deleteFrom('calendarFeeds').where('userId', '=', id).execute();
+  }
   await publish(tx, deps, author, id, { name, email, role, active });
 }
 

@@ -32,5 +32,6 @@ export interface Tables extends SyncTables {
   accessTokens: { hash: string; sessionId: string; expiresAt: Instant };
   /** One-time links. One with no user sets up the first consultancy. */
   links: { hash: string; userId: string | null; expiresAt: Instant };
+  calendarFeeds: { userId: string; hash: string; createdAt: Instant };
   signInFailures: { key: string; count: number; expiresAt: Instant };
 }

@@ -93,6 +93,14 @@ export class LocalStore {
     return jobs.filter(({ unfinished }) => unfinished);
   }
 
+  /** The records of a type that have a version which the server has yet to accept. */
+  async unsentIds(type: RecordType): Promise<string[]> {
+    const rows = await this.database.read((sql) =>
+      sql.all<{ id: string }>('SELECT DISTINCT id FROM outbox WHERE type = ?', [type]),
+    );
+    return rows.map(({ id }) => id);
+  }
+
   /** One job, even if it is hidden. */
   async job(appointmentId: string): Promise<Job | undefined> {
     const jobs = await this.database.read((sql) => selectJobs(sql, "id = ? AND type = 'appointment'", [appointmentId]));

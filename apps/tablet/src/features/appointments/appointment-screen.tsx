@@ -11,7 +11,8 @@ import type { Job } from '@airtest/sync';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWorkspace } from '../../data';
-import { Button, Column, Columns, Detail, Group, Inline, Notice, Screen, Text } from '../../ui';
+import { Button, Column, Columns, Detail, Group, Inline, Notice, Row, Screen, Text } from '../../ui';
+import { DELIVERIES, useDeliveries } from '../diary/delivery';
 import { JobChips } from '../diary/job-chips';
 import { useJob } from '../diary/use-jobs';
 import { useNames } from '../people/use-team';
@@ -30,6 +31,7 @@ function AppointmentDetail({ job }: { job: Job }): ReactElement {
   const { appointment } = job;
   const { id, startsAt, siteName, siteAddress, client, siteContact, jobNumber, notes } = appointment;
   const near = useAppointmentsRound([dayOf(startsAt)]);
+  const delivery = useDeliveries()(job);
   const editable = admin && !job.hidden;
   const until = appointment.durationMin ? ` to ${formatTime(endOfVisit(appointment))}` : '';
 
@@ -77,6 +79,13 @@ function AppointmentDetail({ job }: { job: Job }): ReactElement {
             <Detail label="Client">{client}</Detail>
             {jobNumber && <Detail label="Job number">{jobNumber}</Detail>}
             <Detail label="Analyst">{nameOf(appointment.analystId)}</Detail>
+            {delivery && (
+              <Row
+                title={DELIVERIES[delivery].full}
+                icon={DELIVERIES[delivery].icon}
+                iconColor={delivery === 'received' ? 'muted' : 'warn'}
+              />
+            )}
           </Group>
           {editable && <OfficeActions job={job} />}
         </Column>

@@ -1,21 +1,17 @@
 import { suggestClients, suggestSites, type Site, type TypedAppointment } from '@airtest/domain';
-import { useMemo, useState, type ReactElement } from 'react';
-import { useRecords } from '../../data';
+import { useState, type ReactElement } from 'react';
 import { Chip, Column, Columns, Inline, TextField, type Form } from '../../ui';
+import { useEarlierSites } from './use-earlier-sites';
 
 /** The site and client, with earlier ones offered as they are typed. */
 export function SiteFields({ form, autoFocus }: { form: Form<TypedAppointment>; autoFocus: boolean }): ReactElement {
-  const appointments = useRecords('appointment');
-  const earlier = useMemo(
-    () => [...(appointments ?? [])].sort((a, b) => Date.parse(b.startsAt) - Date.parse(a.startsAt)),
-    [appointments],
-  );
   // Suggestions stay until they are used or the next field is typed in, so that nothing moves under a finger.
-  const [typedIn, setTypedIn] = useState<keyof Site>();
+  const [typedIn, setTypedIn] = useState<'siteName' | 'client'>();
+  const earlier = useEarlierSites(typedIn, typedIn ? form.values[typedIn] : '');
   const field = (name: keyof Site): ReturnType<typeof form.field> => ({
     ...form.field(name),
     onChangeText(text) {
-      setTypedIn(name);
+      setTypedIn(name === 'siteName' || name === 'client' ? name : undefined);
       form.set({ [name]: text });
     },
   });

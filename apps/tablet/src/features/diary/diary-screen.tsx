@@ -6,6 +6,7 @@ import { useStoreQuery, useWorkspace } from '../../data';
 import { Button, dayTyped, Empty, IconButton, Loading, Screen, useLayout } from '../../ui';
 import { AppNotices } from '../session/app-notices';
 import { dayHeading, weekHeading, weekOf } from './days';
+import { useDeliveries } from './delivery';
 import { DiaryToolbar, type DiaryView } from './diary-toolbar';
 import { JobGroup } from './job-group';
 import { useJobs, useUnfinishedBefore } from './use-jobs';
@@ -33,6 +34,7 @@ export function DiaryScreen(): ReactElement {
   const wanted = chosenView ?? lastView ?? 'day';
   const view = wanted === 'team' && !admin ? 'week' : wanted;
 
+  const deliveryOf = useDeliveries();
   const monday = mondayOf(day);
   const jobs = useJobs(monday, 7);
   const unfinished = useUnfinishedBefore(today) ?? [];
@@ -82,18 +84,24 @@ export function DiaryScreen(): ReactElement {
         <Loading />
       ) : view === 'team' ? (
         <Suspense fallback={<Loading />}>
-          <TeamBoard week={week} today={today} />
+          <TeamBoard deliveryOf={deliveryOf} week={week} today={today} />
         </Suspense>
       ) : (
         <>
           {shown.some((other) => other.day === today) && (
-            <JobGroup title="Unfinished from earlier days" jobs={overdue} dated first={UNFINISHED_SHOWN} />
+            <JobGroup
+              deliveryOf={deliveryOf}
+              title="Unfinished from earlier days"
+              jobs={overdue}
+              dated
+              first={UNFINISHED_SHOWN}
+            />
           )}
           {shown.map((other) => (
-            <JobGroup key={other.day} title={dayHeading(other.day, today)} jobs={other.jobs} />
+            <JobGroup deliveryOf={deliveryOf} key={other.day} title={dayHeading(other.day, today)} jobs={other.jobs} />
           ))}
           {listed.size === 0 && <Empty message="No appointments. Ask your office or add one." />}
-          <JobGroup key={`deleted ${day}`} title="Deleted" jobs={deleted} dated first={0} />
+          <JobGroup deliveryOf={deliveryOf} key={`deleted ${day}`} title="Deleted" jobs={deleted} dated first={0} />
         </>
       )}
     </Screen>

@@ -3,19 +3,21 @@ import { useState, type ReactElement } from 'react';
 import { useWorkspace } from '../../data';
 import { Group, Row } from '../../ui';
 import { useNames } from '../people/use-team';
+import type { DeliveryOf } from './delivery';
 import { JobRow } from './job-row';
 
 interface JobGroupProps {
   title: string;
   jobs: Job[];
   dated?: boolean;
+  deliveryOf: DeliveryOf;
   /** How many to show until more are asked for. */
   first?: number;
 }
 
 const PAGE = 30;
 
-export function JobGroup({ title, jobs, dated, first = PAGE }: JobGroupProps): ReactElement | null {
+export function JobGroup({ title, jobs, dated, deliveryOf, first = PAGE }: JobGroupProps): ReactElement | null {
   const admin = useWorkspace().user.role === 'admin';
   const nameOf = useNames();
   const [shown, setShown] = useState(first);
@@ -28,6 +30,7 @@ export function JobGroup({ title, jobs, dated, first = PAGE }: JobGroupProps): R
           key={job.appointment.id}
           job={job}
           dated={dated}
+          delivery={deliveryOf(job)}
           analyst={admin ? nameOf(job.appointment.analystId) : undefined}
         />
       ))}

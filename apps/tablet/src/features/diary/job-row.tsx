@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Icon, Inline, Text, Touchable, useLayout } from '../../ui';
+import { DeliveryMark, type Delivery } from './delivery';
 import { JobChips } from './job-chips';
 
 interface JobRowProps {
@@ -12,9 +13,10 @@ interface JobRowProps {
   analyst?: string;
   /** Given where the list holds more than one day's jobs. */
   dated?: boolean;
+  delivery?: Delivery;
 }
 
-export const JobRow = memo(function JobRow({ job, analyst, dated }: JobRowProps): ReactElement {
+export const JobRow = memo(function JobRow({ job, analyst, dated, delivery }: JobRowProps): ReactElement {
   const { phone } = useLayout();
   const { id, startsAt, durationMin, siteName, testType, client } = job.appointment;
   const off = job.hidden || job.status === 'cancelled';
@@ -42,6 +44,7 @@ export const JobRow = memo(function JobRow({ job, analyst, dated }: JobRowProps)
         <Text variant="caption" color="muted" numberOfLines={2}>
           {[TEST_TYPE_NAMES[testType], client, analyst].filter(Boolean).join(' · ')}
         </Text>
+        <DeliveryMark delivery={delivery} />
         {phone && chips}
       </Column>
       {!phone && chips}

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, makeStyles, RADIUS, SIZE, Text, Touchable } from '../../ui';
+import type { DeliveryOf } from '../diary/delivery';
 import { JobCard } from './job-card';
 import type { Moving, Place } from './use-moving';
 
@@ -18,9 +19,19 @@ interface BoardCellProps {
   /** False for a leaver, who can be given nothing more. */
   open: boolean;
   moving: Moving;
+  deliveryOf: DeliveryOf;
 }
 
-export function BoardCell({ place, name, width, jobs, theirs, open, moving }: BoardCellProps): ReactElement {
+export function BoardCell({
+  place,
+  name,
+  width,
+  jobs,
+  theirs,
+  open,
+  moving,
+  deliveryOf,
+}: BoardCellProps): ReactElement {
   const styles = useStyles();
   const [pointed, setPointed] = useState(false);
   const { held } = moving;
@@ -40,6 +51,7 @@ export function BoardCell({ place, name, width, jobs, theirs, open, moving }: Bo
         <JobCard
           key={job.appointment.id}
           job={job}
+          delivery={deliveryOf(job)}
           clash={job.unfinished && clashesWith(job.appointment, theirs).length > 0}
           lifted={job.appointment.id === held?.appointment.id}
           onLift={moving.lift}

@@ -5,11 +5,13 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip, IconButton, Inline, makeStyles, RADIUS, Text, Touchable } from '../../ui';
+import { DeliveryMark, type Delivery } from '../diary/delivery';
 import { JobChips } from '../diary/job-chips';
 
 interface JobCardProps {
   job: Job;
   clash: boolean;
+  delivery?: Delivery;
   lifted: boolean;
   /** The Move button was pressed. */
   onLift(job: Job): void;
@@ -17,7 +19,14 @@ interface JobCardProps {
   onGrab(job: Job): void;
 }
 
-export const JobCard = memo(function JobCard({ job, clash, lifted, onLift, onGrab }: JobCardProps): ReactElement {
+export const JobCard = memo(function JobCard({
+  job,
+  clash,
+  delivery,
+  lifted,
+  onLift,
+  onGrab,
+}: JobCardProps): ReactElement {
   const styles = useStyles();
   const { id, startsAt, durationMin, siteName, testType } = job.appointment;
   const cancelled = job.status === 'cancelled';
@@ -45,6 +54,7 @@ export const JobCard = memo(function JobCard({ job, clash, lifted, onLift, onGra
         <Text variant="caption" color="muted" numberOfLines={1}>
           {TEST_TYPE_NAMES[testType]}
         </Text>
+        <DeliveryMark delivery={delivery} />
         {(clash || job.status !== 'scheduled') && (
           <Inline gap={4} wrap style={styles.chips}>
             {job.status !== 'scheduled' && <JobChips job={job} />}

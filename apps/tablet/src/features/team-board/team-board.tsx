@@ -5,14 +5,21 @@ import { Avatar, Button, Column, FLOATING_SHADOW, Inline, makeStyles, RADIUS, Te
 import { useAppointmentsRound } from '../appointments/clashes';
 import { MoveSheet } from '../appointments/move-sheet';
 import { dayHeading, type DiaryDay } from '../diary/days';
+import type { DeliveryOf } from '../diary/delivery';
 import { useTeam } from '../people/use-team';
 import { BoardCell } from './board-cell';
 import { useMoving } from './use-moving';
 
 const COLUMN_PX = { min: 200, max: 360 };
 
+interface TeamBoardProps {
+  week: DiaryDay[];
+  today: Day;
+  deliveryOf: DeliveryOf;
+}
+
 /** The week, with a column for each analyst and a band for each day. */
-export function TeamBoard({ week, today }: { week: DiaryDay[]; today: Day }): ReactElement {
+export function TeamBoard({ week, today, deliveryOf }: TeamBoardProps): ReactElement {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const [scrolledPx] = useState(() => new Animated.Value(0));
@@ -77,6 +84,7 @@ export function TeamBoard({ week, today }: { week: DiaryDay[]; today: Day }): Re
                         theirs={theirs}
                         open={person.active}
                         moving={moving}
+                        deliveryOf={deliveryOf}
                       />
                     ))}
                   </View>

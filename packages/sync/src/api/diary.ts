@@ -7,3 +7,5 @@ export type CalendarFeed = typeof CalendarFeed.infer;
 /** `path` follows the server's address. */
 export const CalendarFeedLink = type({ path: 'string' });
 export type CalendarFeedLink = typeof CalendarFeedLink.infer;
+
+export const EarlierSite = type({ siteName: 'string', siteAddress: 'string', client: 'string' });
