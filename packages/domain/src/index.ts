@@ -35,6 +35,7 @@ export * from './photos';
 export * from './plan';
 export * from './questions/answers';
 export * from './questions/rule-questions';
+export * from './questions/sections';
 export * from './records/content';
 export * from './records/files';
 export * from './records/kinds';

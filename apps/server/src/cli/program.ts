@@ -47,3 +47,14 @@ program
   .description("Replace the records with a backup's, keeping a copy of what is replaced, and sign everyone out")
   .argument('<file>', 'a file made by backup')
   .action(async (file) => (await import('./commands/restore')).restore(file));
+
+program
+  .command('equipment')
+  .description('Manage the equipment register')
+  .command('import')
+  .description('Add or update equipment from a CSV or Excel file: all of its rows or none')
+  .argument('<file>', 'columns: ref, kind, value, calibratedUntil')
+  .option('--dry-run', 'check the file and save nothing')
+  .option('--json', 'print an array of the items')
+  .option('--consultancy <name>', 'its name or id, on a server that holds several')
+  .action(async (file, options) => (await import('./commands/equipment-import')).equipmentImport(file, options));
