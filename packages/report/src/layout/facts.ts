@@ -57,12 +57,12 @@ export function answers(design: Design, facts: Fact[]): Slab[] {
   const gutter = isBoxed(design) ? 0 : GUTTER_PT;
   const split = width * 0.64;
   return facts.flatMap(({ label, value, tone }) => {
-    const answer = { ...body, colour: toneColour(tone), bold: tone !== undefined || value.length <= 40 };
+    const answer = { ...body, colour: toneColour(tone), bold: true };
     if (type.width(value, answer) < (width - split) * 3.6)
       return row(type, [cell(0, split - gutter, label, body), cell(split, width - split, value, answer)], style);
     const runs = [
       { text: label, style: { ...body, colour: MUTED } },
-      { text: value, style: answer },
+      { text: value, style: { ...answer, bold: tone !== undefined } },
     ];
     return row(type, [{ x: 0, w: width, runs }], style);
   });

@@ -1,0 +1,4 @@
+export * from './files';
+export * from './paper';
+export * from './read-pdf';
+export * from './snapshots';
