@@ -165,6 +165,7 @@ export class Scenario {
   }
 
   photo(picture: Picture, preset?: PhotoPreset): this {
+    this.actor.wait(0.25);
     const subject = { preset, description: preset?.description ?? 'Sample photo', stage: preset?.stage };
     return this.apply(
       addPhoto(this.content, this.actor, { picture, takenAt: this.actor.now().toISOString() }, subject),
