@@ -8,6 +8,7 @@ import { healthRoute } from './health';
 import type { Route } from './http/route';
 import { mediaRoutes } from './media/routes';
 import { openApiRoute } from './openapi';
+import { reviewRoutes } from './sync/review-routes';
 import { syncRoutes } from './sync/routes';
 
 /** The whole API. */
@@ -20,6 +21,7 @@ export const ROUTES: Route[] = [
   ...peopleRoutes,
   ...deviceRoutes,
   ...syncRoutes,
+  ...reviewRoutes,
   ...calendarRoutes,
   earlierSitesRoute,
 ];

@@ -104,7 +104,7 @@ export class Admission {
 
   private senderObjection(arrival: Arrival): Objection | undefined {
     if (arrival.rights === 'trusted') return undefined;
-    if (arrival.version.author !== arrival.userId && !arrival.loaded)
+    if (arrival.authorId !== undefined && arrival.authorId !== arrival.version.author)
       return { code: 'wrong_author', message: 'The record’s author is not the person who is signed in.' };
     return roleObjection(arrival.version, this.writerOf(arrival));
   }

@@ -17,8 +17,8 @@ export interface Arrival {
   rights: Role | 'trusted';
   /** Hold it for an admin if its sender may not write it, where otherwise it would be rejected. */
   holdIfRefused?: boolean;
-  /** Its sender need not be its author: an admin has loaded it from a file, or it was checked before it was held. */
-  loaded?: boolean;
+  /** Who must have written it. Absent when that has been settled already. */
+  authorId?: string;
 }
 
 /** Leaves room for later edits to outrank any stamp that is accepted. */

@@ -29,7 +29,6 @@ export const arrivalOf = (row: Tables['held']): Arrival => ({
   userId: row.userId,
   receivedAt: row.receivedAt,
   rights: row.rights,
-  loaded: true,
   holdIfRefused: true,
 });
 

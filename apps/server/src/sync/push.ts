@@ -11,18 +11,28 @@ export interface Push {
   resend?: boolean;
 }
 
-/** Every change that the reply does not list as rejected is on disk before the reply is made. */
+/**
+ * Every change that the reply does not list as rejected is on disk before the reply is made. `author` is whose work it
+ * must be: the caller's own, unless an admin is loading a colleague's.
+ */
 export async function push(
   deps: Deps,
   { consultancyId, userId, role }: Session,
   { seen, changes, resend }: Push,
-  origin: Partial<Arrival> = {},
+  author = { id: userId, role },
 ): Promise<PushReply> {
   const receivedAt = deps.now().toISOString();
   const read = changes.map(readChange);
   const arrivals = read
     .filter((change) => 'version' in change)
-    .map((change): Arrival => ({ ...change, userId, receivedAt, rights: role, holdIfRefused: resend, ...origin }));
+    .map((change): Arrival => ({
+      ...change,
+      userId,
+      receivedAt,
+      rights: author.role,
+      authorId: author.id,
+      holdIfRefused: resend,
+    }));
 
   return deps.database.write(async (tx) => {
     const ledger = await Ledger.open(tx, deps, consultancyId);

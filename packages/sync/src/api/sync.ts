@@ -23,3 +23,27 @@ export type Standing = 'genuine' | 'replaced' | 'underReview';
 
 const FlagKind = type("'lateEdits' | 'twoCertificates' | 'resultsDiffer'");
 export type FlagKind = typeof FlagKind.infer;
+
+export const FlagReview = type({ testId: Uuid, kind: FlagKind, digest: '/^[0-9a-f]{64}$/' });
+const RaisedFlag = FlagReview.merge({
+  appointmentId: Uuid,
+  raisedAt: Instant,
+  siteName: 'string',
+  numbers: 'string[]',
+});
+export type RaisedFlag = typeof RaisedFlag.infer;
+
+/** `upToSeq` keeps a decision to what the admin was shown. */
+const Sender = type({ sentBy: Uuid, upToSeq: '0 <= number.integer <= 9007199254740991' });
+export const HeldDecision = Sender.merge({ accept: 'boolean' });
+const HeldWork = Sender.merge({ count: 'number', first: SyncRecord.array() });
+export type HeldWork = typeof HeldWork.infer;
+
+export const Review = type({
+  flags: RaisedFlag.array(),
+  /** What tablets sent to a restored server that their users did not write. */
+  held: HeldWork.array(),
+  /** How many versions are waiting for their appointment or test to arrive. */
+  waiting: 'number',
+});
+export type Review = typeof Review.infer;

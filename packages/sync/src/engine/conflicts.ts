@@ -1,8 +1,11 @@
-import type { Conflict, SyncRecord, Write } from '@airtest/domain';
+import { guardFailingCounts, testIdOf, type Actor, type Conflict, type SyncRecord, type Write } from '@airtest/domain';
+import { roleObjection } from '../protocol/rules';
 import { deviceOf } from '../protocol/stamp';
 import { keyOf } from '../protocol/wire';
 import { LIST, type Sql } from '../store/database';
+import type { LocalStore } from '../store/local-store';
 import { selectRecords } from '../store/records';
+import { readWriter, type StoreOwner } from '../store/write';
 
 export interface OpenConflict {
   /** Several when one device lost a run of edits to the record. Only its last is worth restoring. */
@@ -15,13 +18,15 @@ export interface OpenConflict {
 const sameValue = (a: SyncRecord, b: SyncRecord): boolean =>
   a.deleted === b.deleted && (a.deleted || JSON.stringify(a.data) === JSON.stringify(b.data));
 
-/** The conflicts that nobody has dealt with and whose two values differ, newest first. */
-export async function selectConflicts(sql: Sql): Promise<OpenConflict[]> {
+/** The conflicts that this user could settle, that nobody has, and whose two values differ. Newest first. */
+export async function selectConflicts(sql: Sql, owner: StoreOwner): Promise<OpenConflict[]> {
   const conflicts = await selectRecords<Conflict>(
     sql,
     "type = 'conflict' AND NOT EXISTS (SELECT 1 FROM records r WHERE r.id = records.id AND r.type = 'resolution') ORDER BY stamp DESC",
     [],
   );
+  if (conflicts.length === 0) return [];
+  const writer = await readWriter(sql, owner);
   const ids = JSON.stringify(conflicts.map(({ data }) => data.lost.id));
   const current = new Map((await selectRecords(sql, `id IN ${LIST}`, [ids])).map((record) => [keyOf(record), record]));
 
@@ -31,7 +36,7 @@ export async function selectConflicts(sql: Sql): Promise<OpenConflict[]> {
     const kept = current.get(keyOf(data.lost));
     if (kept && !open.get(run)?.ids.push(id)) open.set(run, { ids: [id], lost: data.lost, kept });
   }
-  return [...open.values()].filter(({ lost, kept }) => !sameValue(lost, kept));
+  return [...open.values()].filter(({ lost, kept }) => !sameValue(lost, kept) && !roleObjection(lost, writer));
 }
 
 function resolutions({ ids, lost }: OpenConflict, restored: boolean): Write[] {
@@ -40,8 +45,12 @@ function resolutions({ ids, lost }: OpenConflict, restored: boolean): Write[] {
 
 export const keepCurrent = (conflict: OpenConflict): Write[] => resolutions(conflict, false);
 
-/** The losing value becomes a new edit, so the history keeps both. */
-export function restoreLost(conflict: OpenConflict): Write[] {
+const RESTORED = { correctionReason: 'Restored the value that was entered on another device at the same time.' };
+
+/** The losing value becomes a new edit, so the history keeps both. Like any edit, it cannot quietly undo a failure. */
+export async function restoreLost(store: LocalStore, conflict: OpenConflict, actor: Actor): Promise<Write[]> {
   const { type, id, data, deleted } = conflict.lost;
-  return [{ type, id, data, deleted } as Write, ...resolutions(conflict, true)];
+  const edit = [{ type, id, data, deleted } as Write];
+  const test = await store.test(testIdOf(id));
+  return [...(test ? guardFailingCounts(test.content, edit, RESTORED, actor) : edit), ...resolutions(conflict, true)];
 }

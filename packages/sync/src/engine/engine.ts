@@ -60,10 +60,12 @@ export class SyncEngine {
 
   /** Reads the counts again, and returns them. */
   readonly refreshStatus = oneAtATime(async (): Promise<SyncStatus> => {
-    const stored = await this.store.database.read(readStatus).catch((error: unknown) => {
-      this.problems.records ??= problemOf(error);
-      return this.current;
-    });
+    const stored = await this.store.database
+      .read((sql) => readStatus(sql, this.store.owner))
+      .catch((error: unknown) => {
+        this.problems.records ??= problemOf(error);
+        return this.current;
+      });
     const status = { ...stored, syncing: this.running > 0, problem: this.problems.records ?? this.problems.files };
     if (JSON.stringify(status) !== JSON.stringify(this.current)) {
       this.current = status;
@@ -90,7 +92,7 @@ export class SyncEngine {
 
   report(): Promise<SyncReport> {
     return this.store.database.read(async (sql) => ({
-      conflicts: await selectConflicts(sql),
+      conflicts: await selectConflicts(sql, this.store.owner),
       rejected: await selectRejected(sql),
       failedFiles: await sql.all<FailedFile>(
         "SELECT ref, problem FROM files WHERE state IN ('missing', 'refused')",

@@ -1,6 +1,7 @@
 import type { Instant } from '@airtest/domain';
 import { ServerError } from '../session/http';
 import type { Sql } from '../store/database';
+import type { StoreOwner } from '../store/write';
 import { selectConflicts } from './conflicts';
 import type { LostJob } from './log';
 import { readPosition } from './position';
@@ -60,7 +61,7 @@ export function problemOf(error: unknown): SyncProblem {
 
 type Counts = Pick<SyncStatus, 'pendingChanges' | 'rejectedChanges' | 'pendingPhotos' | 'pendingFiles' | 'failedFiles'>;
 
-export async function readStatus(sql: Sql): Promise<Omit<SyncStatus, 'syncing' | 'problem'>> {
+export async function readStatus(sql: Sql, owner: StoreOwner): Promise<Omit<SyncStatus, 'syncing' | 'problem'>> {
   const { lastSyncAt, lostJobs, clockAheadMs } = await readPosition(sql);
   const waiting = "FROM files WHERE state IN ('unsent', 'check') AND ref";
   const [counts] = await sql.all<Counts>(
@@ -76,7 +77,7 @@ export async function readStatus(sql: Sql): Promise<Omit<SyncStatus, 'syncing' |
     ...counts!,
     lastSyncAt,
     lostJobs,
-    conflicts: (await selectConflicts(sql)).length,
+    conflicts: (await selectConflicts(sql, owner)).length,
     clockAheadMs: Math.abs(clockAheadMs) > CLOCK_TOLERANCE_MS ? clockAheadMs : undefined,
   };
 }

@@ -28,7 +28,7 @@ const oneOf = (types: readonly string[]): ((type: string) => boolean) => {
 export const isReferenceType = oneOf(REFERENCE_TYPES);
 export const isTestChildType = oneOf(TEST_CHILD_TYPES);
 export const isServerType = oneOf(SERVER_TYPES);
-const isWriteOnce = oneOf(WRITE_ONCE_TYPES);
+export const isWriteOnceType = oneOf(WRITE_ONCE_TYPES);
 
 export const forbidden = (message: string): Objection => ({ code: 'forbidden', message });
 
@@ -54,7 +54,7 @@ function testObjection(next: Test, held: Test | undefined, { role }: Writer): Ob
 
 /** Whether this valid version may follow the one that is held. */
 export function changeObjection(next: SyncRecord, held: SyncRecord | undefined, writer: Writer): Objection | undefined {
-  if (isWriteOnce(next.type) && (held || next.deleted))
+  if (isWriteOnceType(next.type) && (held || next.deleted))
     return { code: 'write_once', message: 'An issued certificate or a published question set cannot be changed.' };
   return next.type === 'test' ? testObjection(next.data as Test, held?.data as Test | undefined, writer) : undefined;
 }

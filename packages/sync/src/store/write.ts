@@ -29,6 +29,12 @@ export async function selectPending(sql: Sql, ids: string): Promise<Set<string>>
   return new Set(rows.map(keyOf));
 }
 
+/** The user with their present role, which may have changed since they signed in. */
+export async function readWriter(sql: Sql, { user }: StoreOwner): Promise<Writer> {
+  const [record] = await selectRecords<User>(sql, "id = ? AND type = 'user'", [user.id]);
+  return { userId: user.id, role: record?.data.role ?? user.role, consultancyId: user.consultancyId };
+}
+
 async function refuseSecondReport(sql: Sql, reportId: string): Promise<void> {
   const issued = await sql.all("SELECT 1 FROM records WHERE type = 'report' AND parent = ? AND deleted = 0", [
     testIdOf(reportId),
@@ -47,11 +53,10 @@ export async function commitWrites(
 ): Promise<SyncRecord[]> {
   const { validateRecord } = await import('@airtest/domain/schemas');
   const { user, deviceId } = owner;
-  const ids = JSON.stringify([user.id, ...writes.map(({ id }) => id)]);
+  const ids = JSON.stringify(writes.map(({ id }) => id));
   const held = new Map((await selectRecords(sql, `id IN ${LIST}`, [ids])).map((record) => [keyOf(record), record]));
   const pending = await selectPending(sql, ids);
-  const role = (held.get(keyOf({ type: 'user', id: user.id }))?.data as User | undefined)?.role ?? user.role;
-  const writer: Writer = { userId: user.id, role, consultancyId: user.consultancyId };
+  const writer = await readWriter(sql, owner);
   const now = owner.now();
 
   const versions: SyncRecord[] = [];

@@ -5,6 +5,8 @@ import { lazy, Suspense, useMemo, useState, type ReactElement } from 'react';
 import { useStoreQuery, useWorkspace } from '../../data';
 import { Button, dayTyped, Empty, IconButton, Loading, Screen, useLayout } from '../../ui';
 import { AppNotices } from '../session/app-notices';
+import { SyncBadge } from '../sync/sync-badge';
+import { SyncNotices } from '../sync/sync-notices';
 import { dayHeading, weekHeading, weekOf } from './days';
 import { useDeliveries } from './delivery';
 import { DiaryToolbar, type DiaryView } from './diary-toolbar';
@@ -65,6 +67,7 @@ export function DiaryScreen(): ReactElement {
       onRefresh={() => sync.syncNow()}
       actions={
         <>
+          <SyncBadge />
           <IconButton icon="sync" label="Sync now" onPress={() => sync.syncNow()} />
           {admin &&
             (phone ? (
@@ -79,6 +82,7 @@ export function DiaryScreen(): ReactElement {
       }
     >
       <AppNotices />
+      <SyncNotices />
       {view === 'day' && <WeekStrip week={week} selected={day} today={today} onPick={goTo} />}
       {!jobs || !lastView ? (
         <Loading />
