@@ -4,6 +4,7 @@ import type { Pace } from '../pace';
 import type { Faces } from './face';
 import { Painter } from './painter';
 import { Pictures, type ReadFile } from './pictures';
+import { save } from './save';
 
 export interface Manuscript {
   pages: Page[];
@@ -78,7 +79,7 @@ export async function writePdf(manuscript: Manuscript, readFile: ReadFile, pace:
   await describe(document, manuscript);
   if (pictures.archival) document.convertToPDFA({ conformance: '3B' });
   await pace('saving', 0);
-  const bytes = await document.save({ useObjectStreams: false, objectsPerTick: 400 });
+  const bytes = await save(document);
   await pace('saving', 1);
   return bytes;
 }

@@ -37,7 +37,8 @@ export class Painter {
     // Items measure downwards from the top left.
     const stream = `1 0 0 -1 0 ${pt(h)} cm\n${this.all(items)}`;
     return {
-      contents: context.register(context.flateStream(stream)),
+      // Compressing would save about 10 kB a page, and take longer than all the rest of the work.
+      contents: context.register(context.stream(new TextEncoder().encode(stream))),
       resources: context.register(context.obj({ Font: this.fontsRef, XObject: this.drawn, ExtGState: this.opacities })),
     };
   }
