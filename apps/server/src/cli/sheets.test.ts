@@ -57,7 +57,7 @@ test('F16: an import is all or nothing, adds nothing twice, and goes to the cons
   expect(await run(`${text}P-1,pump,,soon`)).toMatchObject({ code: 1, stderr: expect.stringContaining('Line 3') });
   expect(await register(first)).toEqual([]);
   expect((await run(Buffer.from(text, 'latin1'))).stdout).toContain('1 new');
-  expect((await run(`\uFEFF${text}`)).stdout).toContain('0 new, 0 updated');
+  expect((await run(`\uFEFF${text}`)).stdout).toContain('Imported: 1 unchanged');
   expect(await register(first)).toEqual([
     { ref: '007', kind: 'graticule', value: '100', calibratedUntil: '2027-04-03' },
   ]);

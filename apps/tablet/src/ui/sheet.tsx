@@ -73,6 +73,7 @@ export function Sheet({
             </Inline>
             {scroll ? (
               <ScrollView
+                tabIndex={0}
                 style={styles.body}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[styles.content, padding]}

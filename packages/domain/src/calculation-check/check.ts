@@ -91,7 +91,7 @@ export function runCalculationCheck(sampleCases = SAMPLE_CASES): CalculationChec
       method,
       cases: sampleCases.map((each) => sampleCase(each, method)),
     })),
-    { title: 'Samples needed, personal averages and times', cases: otherCases() },
+    { title: 'Samples needed, averages and times', cases: otherCases() },
   ];
   const all = groups.flatMap(({ cases }) => cases);
   return { groups, total: all.length, disagreements: all.filter(({ agrees }) => !agrees).length };

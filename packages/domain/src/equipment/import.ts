@@ -56,8 +56,10 @@ export function planImport(register: readonly WithId<Equipment>[], items: Equipm
   return { rows, counts, writes };
 }
 
-/** `3 new, 1 updated, 20 left as they are`. */
+/** `3 new, 1 updated, 20 unchanged`. */
 export function importSummary({ counts }: ImportPlan): string {
   const { added, recalibrated, corrected, older, unchanged } = counts;
-  return `${added} new, ${recalibrated + corrected} updated, ${older + unchanged} left as they are`;
+  return Object.entries({ new: added, updated: recalibrated + corrected, unchanged: older + unchanged })
+    .flatMap(([name, count]) => (count > 0 ? `${count} ${name}` : []))
+    .join(', ');
 }

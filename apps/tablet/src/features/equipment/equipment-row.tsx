@@ -8,6 +8,8 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { Chip, Row, Text, useLayout, type ChipProps } from '../../ui';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const LOOKS: Record<CalibrationStatus, Omit<ChipProps, 'label'>> = {
   expired: { tone: 'fail', icon: 'error' },
   dueSoon: { tone: 'warn', icon: 'clock' },
@@ -32,7 +34,7 @@ interface EquipmentRowProps {
 
 export function EquipmentRow({ item, chip, onPress }: EquipmentRowProps): ReactElement {
   const { phone } = useLayout();
-  const until = `until ${formatDay(item.calibratedUntil)}`;
+  const until = `until ${formatDay(item.calibratedUntil)}`.replaceAll(' ', NO_BREAK_SPACE);
   return (
     <Row
       title={item.ref}

@@ -144,7 +144,7 @@ function Preview({ table, plan, failure }: Extract<ImportStep, { name: 'previewi
             <Columns min={80}>
               <Figure label="New" value={count(added)} />
               <Figure label="Updated" value={count(recalibrated + corrected)} />
-              <Figure label="Left as they are" value={count(unchanged + older)} />
+              <Figure label="Unchanged" value={count(unchanged + older)} />
             </Columns>
           </Group>
           {notes}

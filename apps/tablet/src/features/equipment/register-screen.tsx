@@ -1,6 +1,5 @@
 import {
   calibrationStatusOn,
-  dayOf,
   DUE_SOON_DAYS,
   EQUIPMENT_KIND_NAMES,
   inRegisterOrder,
@@ -10,7 +9,7 @@ import {
 } from '@airtest/domain';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useEquipment, useWorkspace } from '../../data';
+import { useEquipment } from '../../data';
 import { shareFile } from '../../platform/share';
 import {
   Button,
@@ -26,6 +25,7 @@ import {
   useLayout,
 } from '../../ui';
 import { LongList } from '../../ui/long-list';
+import { useToday } from '../diary/use-today';
 import { CalibrationChip, EquipmentRow } from './equipment-row';
 import { EquipmentSheet } from './equipment-sheet';
 
@@ -45,7 +45,7 @@ async function exportItems(items: Equipment[]): Promise<void> {
 }
 
 export function RegisterScreen(): ReactElement {
-  const today = dayOf(useWorkspace().actor.now());
+  const today = useToday();
   const { phone } = useLayout();
   const equipment = useEquipment();
   const [view, setView] = useState<View>('inUse');
@@ -76,11 +76,13 @@ export function RegisterScreen(): ReactElement {
 
   const actions = phone ? (
     <>
+      <IconButton icon="download" label="Export" onPress={() => exportItems(shown)} />
       <IconButton icon="upload" label="Import" onPress={startImport} />
       <IconButton icon="add" label="Add equipment" variant="primary" onPress={add} />
     </>
   ) : (
     <>
+      <Button icon="download" label="Export" variant="plain" onPress={() => exportItems(shown)} />
       <Button icon="upload" label="Import" onPress={startImport} />
       <Button icon="add" label="Add equipment" variant="primary" large={false} onPress={add} />
     </>
@@ -126,16 +128,6 @@ export function RegisterScreen(): ReactElement {
             />
           )}
           empty={<Empty icon="search" message={wanted || kind ? 'Nothing here matches.' : VIEWS[view].empty} />}
-          footer={
-            shown.length > 0 ? (
-              <Button
-                icon="download"
-                label="Export this list to Excel"
-                variant="plain"
-                onPress={() => exportItems(shown)}
-              />
-            ) : undefined
-          }
         />
       )}
       {adding && <EquipmentSheet kind={kind} onClose={() => setAdding(false)} />}

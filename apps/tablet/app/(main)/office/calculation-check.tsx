@@ -1,0 +1,1 @@
+export { CalculationCheckScreen as default } from '../../../src/features/calculation-check/calculation-check-screen';

@@ -1,0 +1,97 @@
+import { downloaded, expect, expectAccessible, screenshots, test } from './testing';
+
+const ukDay = (days: number) => new Date(Date.now() + days * 86_400_000).toLocaleDateString('en-GB');
+
+test('F16: an admin keeps the register by hand and by import', async ({ consultancy, openTablet }) => {
+  const { page } = await openTablet(consultancy.admin, { size: 'desktop' });
+  const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
+  const field = (name: string) => page.getByRole('textbox', { name, exact: true });
+  async function choose(buffer: Buffer, name = 'register.csv') {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(/^Choose/).click()]);
+    await chooser.setFiles({ name, mimeType: 'text/csv', buffer });
+  }
+  await page.getByRole('link', { name: 'Office' }).click();
+  await button('Equipment').click();
+  await expect(page.getByText('No equipment yet')).toBeVisible();
+  await screenshots(page, 'equipment-empty');
+
+  await test.step('adds a graticule, whose diameter must be in range', async () => {
+    await button('Add equipment').click();
+    await page.getByRole('combobox', { name: 'Kind', exact: true }).click();
+    await page.getByRole('radio', { name: 'Graticule' }).click();
+    await field('Reference').fill('G-1');
+    await field('Calibrated until').fill(ukDay(10));
+    await field('Graticule diameter').fill('110');
+    await button('Save').click();
+    await expect(page.getByText('Graticule diameter must be from 98 to 102 µm.')).toBeVisible();
+    await screenshots(page, 'equipment-add');
+    await expectAccessible(page);
+    await field('Graticule diameter').fill('100,5');
+    await button('Save').click();
+    await expect(button(/^G-1/)).toContainText(/100\.5 µm.*Due soon/);
+  });
+
+  const lines = ['Ref,Kind,Value,Calibrated until,Description', '007,graticule,100 µm,03/04/2027,'];
+  const pumps = [`P-10,pump,,${ukDay(200)},Static pump`, `P-2,pump,,${ukDay(-3)},Personal pump`];
+
+  await test.step('a bad row stops the whole import', async () => {
+    await button('Import').click();
+    await expect(page.getByText('Columns, in any order')).toBeVisible();
+    await screenshots(page, 'import-guide');
+    await choose(Buffer.from([...lines, 'P-1,pump,,31/02/2027,', 'K-1,kettle,,1/1/2028,'].join('\r\n')));
+    await expect(page.getByText('Line 3, column "Calibrated until"')).toBeVisible();
+    await expect(button(/^Import \d/)).toBeHidden();
+    await screenshots(page, 'import-problems');
+    await expectAccessible(page);
+  });
+
+  await test.step('the same rows in two encodings are imported once', async () => {
+    const text = [...lines, ...pumps].join('\r\n');
+    await choose(Buffer.from(text, 'latin1'));
+    await expect(page.getByRole('group', { name: 'New' })).toContainText('3');
+    await screenshots(page, 'import-preview');
+    await expectAccessible(page);
+    await button('Import 3 items').click();
+    await expect(button(/^007/)).toContainText(/100 µm.*3\sApr\s2027/);
+    await screenshots(page, 'equipment');
+    await expectAccessible(page);
+    const workbook = await downloaded(page, () => button('Export').click());
+
+    await button('Import').click();
+    await choose(Buffer.from(`\uFEFF${text}`));
+    await expect(page.getByRole('group', { name: 'Unchanged' })).toContainText('3');
+    await choose(Buffer.from(workbook.bytes), 'Equipment.xlsx');
+    await expect(page.getByRole('group', { name: 'Unchanged' })).toContainText('4');
+    await expect(button(/^Import \d/)).toBeHidden();
+    await button('Back').click();
+  });
+
+  await test.step('an expired pump leaves the due list when it is calibrated, and keeps its history', async () => {
+    await page.getByRole('radio', { name: /^Due in 30 days/ }).click();
+    await expect(button(/^P-10/)).toBeHidden();
+    await button(/^P-2.*Expired/).click();
+    await button('Record calibration').click();
+    await field('Calibrated until').fill(ukDay(365));
+    await field('Certificate number').fill('C-204');
+    await button('Save').click();
+    await expect(page.getByText('Certificate C-204')).toBeVisible();
+    await expect(page.getByText(/^Until \d/)).toBeVisible();
+    await screenshots(page, 'equipment-item');
+    await expectAccessible(page);
+    await button('Retire').click();
+    await expect(button('Put back in use')).toBeVisible();
+    await button('Back').click();
+    await expect(button(/^P-2/)).toBeHidden();
+    await page.getByRole('radio', { name: 'Retired' }).click();
+    await expect(button(/^P-2/)).toBeVisible();
+  });
+
+  await expect
+    .poll(async () => (await consultancy.admin.office()).equipment.map(({ ref, retired }) => [ref, retired ?? false]))
+    .toEqual([
+      ['007', false],
+      ['G-1', false],
+      ['P-10', false],
+      ['P-2', true],
+    ]);
+});
