@@ -1,4 +1,5 @@
 /** How a certificate looks. A template can move and rename what a certificate carries, but has no way to remove it. */
+import type { Quantity } from '../method/quantities';
 import { keysOf, type TestType } from './kinds';
 import type { FileRef } from './types';
 
@@ -65,6 +66,10 @@ export const COLUMN_NAMES = {
 export type ColumnId = keyof typeof COLUMN_NAMES;
 export const COLUMN_IDS = keysOf(COLUMN_NAMES);
 
+export const PT_PER_MM = 72 / 25.4;
+
+export const COLOUR_PATTERN = /^#[0-9a-f]{6}$/i;
+
 export const TEMPLATE_LIMITS = {
   uploadBytes: 5_000_000,
   formPages: 8,
@@ -75,10 +80,20 @@ export const TEMPLATE_LIMITS = {
   titleLength: 80,
   footerLength: 240,
   wordingLength: 3000,
-  /** In millimetres. Even the widest margins leave room for a table and a photograph. */
-  margins: { side: [5, 40], top: [5, 100], bottom: [5, 60] },
-  textSizePt: [5, 24],
 } as const;
+
+const mm = (name: string, max: string): Quantity => ({ name, unit: 'mm', min: '5', max });
+
+/** Even the widest margins leave room for a table and a photograph. */
+export const MARGIN_RANGES: Record<keyof Margins, Quantity> = {
+  firstTop: mm('Top of the first page', '100'),
+  top: mm('Top of following pages', '80'),
+  bottom: mm('Bottom', '60'),
+  left: mm('Left', '40'),
+  right: mm('Right', '40'),
+};
+
+export const TEXT_SIZE_RANGE: Quantity = { name: 'Text size', unit: 'pt', min: '6', max: '24' };
 
 export interface Titled<Id> {
   id: Id;

@@ -28,17 +28,17 @@ export function jobBlocks({
   );
   const { accreditationNo } = consultancy;
   const facts = [
-    fact('client', 'Client', job.client),
     fact('site', 'Site', job.siteName),
     fact('siteAddress', 'Site address', oneLine(job.siteAddress)),
-    { ...fact('testType', 'Test', TEST_TYPE_NAMES[test.testType]), raw: test.testType },
+    fact('client', 'Client', job.client),
     fact('jobNumber', 'Job number', job.jobNumber),
+    { ...fact('testType', 'Test', TEST_TYPE_NAMES[test.testType]), raw: test.testType },
     fact('previousAttempt', 'Follows the earlier attempt', test.previousAttempt?.number),
     fact('analyst', analysts.length > 1 ? 'Analysts' : 'Analyst', analysts.join(', ')),
-    fact('authorisedBy', 'Authorised by', signer ?? (issue ? people[issue.issuedBy] : 'Not yet signed')),
     fact('sampledOn', sampled ? 'Date of sampling' : 'Date of inspection', sampled ?? formatDay(test.startedAt)),
     fact('countedOn', 'Date of counting', countedOn),
     fact('issuedOn', 'Date of issue', issue ? formatInstant(issue.issuedAt) : 'Not yet issued'),
+    fact('authorisedBy', 'Authorised by', signer ?? (issue ? people[issue.issuedBy] : 'Not yet signed')),
     fact('consultancy', 'Issued by', consultancy.name),
     fact('consultancyAddress', 'Address of issuer', oneLine(consultancy.address)),
     fact('contact', 'Contact', joined([consultancy.phone, consultancy.email], ' · ')),

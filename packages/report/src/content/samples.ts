@@ -51,6 +51,7 @@ function noteOf({ slides }: TestContent, slide: Slide, result: SlideResult): str
     [
       pooled.length > 1 && `Pooled: ${pooled.join(', ')} are one measurement${total ?? ''}.`,
       replaced && `Replaces ${replaced.label}.`,
+      result.state === 'uncountable' && 'Too dirty to count.',
       sentence(result.note),
       slide.comment,
     ],

@@ -76,11 +76,12 @@ export function leadOf({ results, amendment }: Snapshot): Block[] {
     ...fact(`finding:${i}`, '', text),
     tone: verdict,
   }));
+  const replaces = replaced && `This amended certificate replaces ${replaced}.`;
+  const heading: Block[] =
+    findings.length > 0 ? [{ kind: 'subheading', text: 'Reasons for this outcome', minor: true }] : [];
   return [
+    { kind: 'list', facts: [fact('replaces', 'Replaces', replaces)] },
+    ...heading,
     { kind: 'list', facts: findings },
-    {
-      kind: 'list',
-      facts: [fact('replaces', 'Replaces', replaced && `This amended certificate replaces ${replaced}.`)],
-    },
   ];
 }

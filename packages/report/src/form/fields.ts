@@ -2,7 +2,7 @@
 import { blocksOf, fact, factsOf, joined, type Certificate, type Fact } from '../content/certificate';
 
 /** The lists, each of which one box can hold whole. */
-const LISTS = { finding: 'Reasons for the outcome', deviation: 'Deviations', change: 'What changed' };
+export const LISTS = { finding: 'Reasons for the outcome', deviation: 'Deviations', change: 'What changed' };
 
 /** A value, with the ids of the facts that printing it takes off the continuation pages. */
 export interface Field extends Fact {

@@ -1,6 +1,7 @@
 /** A template, resolved into the measurements and styles that the layout reads. */
 import {
   DEFAULT_COLUMNS,
+  PT_PER_MM as MM,
   type ColumnId,
   type FileRef,
   type Layout,
@@ -12,7 +13,7 @@ import {
 } from '@airtest/domain';
 import { joined } from '../content/certificate';
 import { INK, legible, MUTED } from './colours';
-import { A4, MM, type TextStyle } from './items';
+import { A4, type TextStyle } from './items';
 import { boxed } from './themes/boxed';
 import { classic } from './themes/classic';
 import { modern } from './themes/modern';

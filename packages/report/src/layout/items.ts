@@ -55,7 +55,6 @@ export interface Stack {
 }
 
 export const A4 = { w: 595.28, h: 841.89 };
-export const MM = 72 / 25.4;
 
 const SHARE: Record<Align, number> = { left: 0, centre: 0.5, right: 1 };
 

@@ -42,10 +42,11 @@ function titleOf(design: Design, certificate: Certificate): Stack {
 function verdictOf(design: Design, { verdict, verifyUrl }: Certificate): Stack {
   const { theme, type, width, label } = design;
   if (!verifyUrl) return theme.verdict(design, verdict, width);
-  const panel = theme.verdict(design, verdict, width - QR_PT - 14);
+  const left = width - theme.codeInset - QR_PT;
+  const panel = theme.verdict(design, verdict, left - 14);
   const h = Math.max(panel.h, QR_PT);
   const address = type.paragraph(`Check that this certificate is genuine: ${verifyUrl}`, label, width);
-  return stacked({ h, items: [...panel.items, moved(width - QR_PT, (h - QR_PT) / 2, qrCode(verifyUrl, QR_PT))] }, 5, {
+  return stacked({ h, items: [...panel.items, moved(left, (h - QR_PT) / 2, qrCode(verifyUrl, QR_PT))] }, 5, {
     h: address.h,
     items: [...address.items, { kind: 'link', url: verifyUrl, x: 0, y: 0, w: width, h: address.h }],
   });

@@ -13,8 +13,16 @@ const total = (values: number[]): number => values.reduce((sum, value) => sum + 
 const WIDEST_WORD_PT = 84;
 const SMALLEST_SCALE = 0.62;
 const GUTTER_PT = 10;
+const EXTRA_GUTTER_PT = 7;
 /** A table of no more rows than this is not split across pages. */
 const SHORT_TABLE = 5;
+
+/** Words that start just after a column of figures would seem to belong to it. */
+const followsFigures = (columns: Column[], i: number): boolean =>
+  columns[i - 1]?.kind === 'figure' && columns[i]!.kind !== 'figure';
+
+/** A unit goes on a line of its own. */
+const titleLines = ({ title }: Column): string[] => title.split(/ (?=\([^)]*\)$)/);
 
 interface Fit {
   widths: number[];
@@ -31,8 +39,13 @@ function fit({ type, width, body, label }: Design, columns: Column[], rows: Tabl
       type.widestWord(column.title, heading),
       ...texts.map((text) => type.widestWord(text, style)),
     );
-    const least = Math.min(words, WIDEST_WORD_PT) + GUTTER_PT;
-    return { least, most: Math.max(least, ...texts.map((text) => type.width(text, style) + GUTTER_PT)) };
+    const gutter = GUTTER_PT + (followsFigures(columns, i) ? EXTRA_GUTTER_PT : 0);
+    const least = Math.min(words, WIDEST_WORD_PT) + gutter;
+    const widest = Math.max(
+      type.width(titleLines(column)[0]!, heading),
+      ...texts.map((text) => type.width(text, style)),
+    );
+    return { least, most: Math.max(least, widest + gutter) };
   });
   const [least, most] = [total(needs.map((need) => need.least)), total(needs.map((need) => need.most))];
   if (least >= width) {
@@ -67,12 +80,15 @@ export function table(design: Design, columns: Column[], rows: TableRow[]): Slab
       const style = styleOf(i);
       const align = kind === 'figure' ? 'right' : 'left';
       // Without boxes the outer columns line up with the page's margins.
-      const [before, after] = boxes ? [0, 0] : [i === 0 ? 0 : gutter / 2, i === columns.length - 1 ? 0 : gutter / 2];
+      const extra = followsFigures(columns, i) ? EXTRA_GUTTER_PT * scale : 0;
+      const [before, after] = boxes
+        ? [0, 0]
+        : [i === 0 ? 0 : gutter / 2 + extra, i === columns.length - 1 ? 0 : gutter / 2];
       const runs = [{ text: texts[i]!, style: { ...style, size: style.size * scale, align } as const }];
       return { x: total(widths.slice(0, i)) + before, w: widths[i]! - before - after, runs, fill };
     });
 
-  const titles = columns.map(({ title }) => title);
+  const titles = columns.map((column) => titleLines(column).join('\n'));
   const titleStyle = { ...label, bold: true, colour: theme.ruling === 'hairlines' ? MUTED : INK };
   const titleRow = { ...base, leading: label.size * 1.25, padY: 3.5, toFoot: true, under: boxes ? undefined : MUTED };
   const heading = stacked(

@@ -36,6 +36,18 @@ export async function embedPaperPage(document: PDFDocument, page: PDFPage): Prom
   return { ref: embedded.ref, w, h, matrix: upright[quarters]! };
 }
 
+/** The producer of a PDF that holds only a picture, and so nothing that PDF/A forbids. */
+export const PICTURE_PAPER = 'airtest letterhead';
+
+/** Wraps a PNG letterhead as a PDF. Decoding it takes seconds on a tablet, and this way it is done only once. */
+export async function paperOfPng(bytes: Uint8Array): Promise<Uint8Array> {
+  const paper = await PDFDocument.create({ updateMetadata: false });
+  paper.setProducer(PICTURE_PAPER);
+  const picture = await paper.embedPng(bytes);
+  paper.addPage([picture.width, picture.height]).drawImage(picture);
+  return paper.save();
+}
+
 const PAGE_SIDE_PT = { min: 280, max: 1200 };
 
 async function pageSizes(bytes: Uint8Array): Promise<{ w: number; h: number }[]> {

@@ -1,7 +1,7 @@
 import { Refusal, type FileRef } from '@airtest/domain';
 import { JpegEmbedder, type PDFDocument } from '@cantoo/pdf-lib';
 import type { PictureItem } from '../layout/items';
-import { embedPaperPage, openPaper, type Embedded } from './paper';
+import { embedPaperPage, openPaper, PICTURE_PAPER, type Embedded } from './paper';
 
 export type ReadFile = (file: FileRef) => Promise<Uint8Array>;
 
@@ -41,8 +41,9 @@ export class Pictures {
 
   private async embed({ file, page = 0 }: PictureItem, bytes: Uint8Array): Promise<Embedded> {
     if (file.endsWith('.pdf')) {
-      this.archival = false;
-      return embedPaperPage(this.document, (await openPaper(bytes)).getPage(page));
+      const paper = await openPaper(bytes);
+      if (paper.getProducer() !== PICTURE_PAPER) this.archival = false;
+      return embedPaperPage(this.document, paper.getPage(page));
     }
     if (file.endsWith('.png')) {
       const { ref, width, height } = await this.document.embedPng(bytes);

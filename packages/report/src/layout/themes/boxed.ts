@@ -10,6 +10,7 @@ export const boxed: Theme = {
   photosAcross: 3,
   ruling: 'boxes',
   labels: 'beside',
+  codeInset: 0,
 
   ornament: () => [],
 

@@ -18,6 +18,7 @@ export const classic: Theme = {
   photosAcross: 2,
   ruling: 'open',
   labels: 'beside',
+  codeInset: 14,
 
   ornament: ({ brand }) => [
     rect(inset(22, A4.w, A4.h), { stroke: brand, width: 1.4 }),
@@ -46,16 +47,18 @@ export const classic: Theme = {
     );
   },
 
-  verdict({ type, body }, { outcome, word, statement, detail }, width) {
+  verdict({ type, body, width }, { outcome, word, statement, detail }, free) {
     const { strong } = TONES[outcome];
-    const inner = width - 36;
+    // The frame takes in the QR code, so that the verdict stays in the middle of the page.
+    const side = Math.max(18, width - free);
+    const inner = width - 2 * side;
     const words = stacked(
-      11,
-      type.paragraph(word, { size: 22, colour: strong, bold: true, align: 'centre', leading: 27 }, inner, 18),
-      type.paragraph(statement, { size: body.size + 1.25, colour: INK, bold: true, align: 'centre' }, inner, 18),
+      13,
+      type.paragraph(word, { size: 22, colour: strong, bold: true, align: 'centre', leading: 27 }, inner, side),
+      type.paragraph(statement, { size: body.size + 1.25, colour: INK, bold: true, align: 'centre' }, inner, side),
       1,
-      type.paragraph(detail, { ...body, align: 'centre' }, inner, 18),
-      14,
+      type.paragraph(detail, { ...body, align: 'centre' }, inner, side),
+      17,
     );
     const frame = [
       rect(inset(0.8, width, words.h), { stroke: strong, width: 1.6 }),

@@ -26,6 +26,7 @@ export const modern: Theme = {
   photosAcross: 2,
   ruling: 'hairlines',
   labels: 'above',
+  codeInset: 0,
 
   ornament: ({ brand }) => [rect({ x: 0, y: 0, w: A4.w, h: 7 }, { fill: brand })],
 

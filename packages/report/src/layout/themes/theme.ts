@@ -20,6 +20,8 @@ export interface Theme {
   ruling: 'hairlines' | 'open' | 'boxes';
   /** Short facts have their label above them or beside them. */
   labels: 'above' | 'beside';
+  /** How far the QR code sits in from the right margin. */
+  codeInset: number;
   /** Drawn on every page that has no letterhead. */
   ornament(design: Design): Item[];
   masthead(design: Design, issuer: Issuer): Stack;
