@@ -1,6 +1,6 @@
 /** The closed lists of the trade, each with the words that people see. */
 
-export const keysOf = <K extends string>(names: Record<K, string>): K[] => Object.keys(names) as K[];
+export const keysOf = <K extends string>(names: Record<K, unknown>): K[] => Object.keys(names) as K[];
 
 export const TEST_TYPE_NAMES = {
   fourStage: 'Four-stage clearance',
