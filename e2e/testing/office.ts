@@ -10,7 +10,7 @@ export const openSection = (page: Page, name: 'Diary' | 'Records' | 'Office' | '
 
 export async function openOfficePage(page: Page, name: string) {
   await openSection(page, 'Office');
-  await button(page, name).click();
+  await button(page, new RegExp(`^${name}`)).click();
   await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
 }
 

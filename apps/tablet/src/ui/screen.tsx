@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
+import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
@@ -38,6 +38,7 @@ export function Screen(props: ScreenProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { gutter, phone } = useLayout();
+  const [scrolled, setScrolled] = useState(false);
   const refresh = useAction(onRefresh);
   const column = [
     styles.column,
@@ -64,7 +65,9 @@ export function Screen(props: ScreenProps): ReactElement {
           <ScrollView
             ref={props.scrollRef}
             tabIndex={0}
-            style={styles.scroller}
+            style={[styles.scroller, scrolled && styles.scrolled]}
+            scrollEventThrottle={100}
+            onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.content, { paddingBottom: 32 + foot }]}
             refreshControl={
@@ -117,7 +120,8 @@ function TitleBar({ title, subtitle, back, actions }: ScreenProps): ReactElement
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   fill: { flex: 1, minHeight: 0 },
-  scroller: { outlineColor: colors.accent, outlineOffset: -2 },
+  scroller: { outlineColor: colors.accent, outlineOffset: -2, borderTopWidth: 1, borderTopColor: 'transparent' },
+  scrolled: { borderTopColor: colors.line },
   column: { width: '100%', alignSelf: 'center' },
   header: { gap: 12, paddingBottom: 8 },
   titleBar: { minHeight: SIZE.target },

@@ -3,6 +3,7 @@ import { StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 
 const light = {
   ground: '#F2F3F6',
   surface: '#FFFFFF',
+  raised: '#FFFFFF',
   fill: '#E8EAEF',
   line: '#D5D8DF',
   text: '#111318',
@@ -24,6 +25,7 @@ export type ColorName = keyof Colors;
 const dark: Colors = {
   ground: '#0B0C0F',
   surface: '#1B1D22',
+  raised: '#33373F',
   fill: '#2B2E35',
   line: '#383C45',
   text: '#F4F5F7',

@@ -4,13 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
-import { FLOATING_SHADOW, makeStyles, RADIUS } from './theme';
+import { FLOATING_SHADOW, makeStyles, RADIUS, useLayout } from './theme';
 import { changeToasts, subscribeToToasts, toastState } from './toasts';
 
 const SHOWN_MS = 4000;
 const UNDO_SHOWN_MS = 12_000;
 /** Clears a tab bar and a pinned main action. */
-const ABOVE_BARS_PX = 148;
+const ABOVE_BARS_PX = { phone: 156, wide: 92 };
 
 const dismiss = (): void => changeToasts({ toast: undefined });
 
@@ -18,11 +18,14 @@ const dismiss = (): void => changeToasts({ toast: undefined });
 export function Toaster(): ReactElement | null {
   const id = useId();
   const styles = useStyles();
+  const { phone } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const { toast, hosts } = useSyncExternalStore(subscribeToToasts, toastState, toastState);
 
   useEffect(() => {
-    changeToasts({ hosts: [...toastState().hosts, id] });
+    // News of the last task would only cover the new one.
+    const { hosts, toast } = toastState();
+    changeToasts({ hosts: [...hosts, id], toast: toast?.failed ? toast : undefined });
     return () => changeToasts({ hosts: toastState().hosts.filter((host) => host !== id) });
   }, [id]);
 
@@ -38,7 +41,7 @@ export function Toaster(): ReactElement | null {
     return toast.undo?.();
   };
   return (
-    <View style={[styles.host, { bottom: bottom + ABOVE_BARS_PX }]}>
+    <View style={[styles.host, { bottom: bottom + ABOVE_BARS_PX[phone ? 'phone' : 'wide'] }]}>
       <View
         role={toast.failed ? 'alert' : 'status'}
         aria-live="polite"
@@ -74,7 +77,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: RADIUS.group,
     borderWidth: 1,
     borderColor: colors.line,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.raised,
     boxShadow: FLOATING_SHADOW,
   },
   failed: { backgroundColor: colors.failSoft, borderColor: colors.fail },

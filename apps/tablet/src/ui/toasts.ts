@@ -39,6 +39,9 @@ export const saveFailure = (error: unknown): string => {
   return error instanceof Refusal || message.startsWith('Not saved') ? message : `Not saved. ${message}`;
 };
 
-export function showFailure(error: unknown): void {
-  changeToasts({ toast: { message: messageOf(error), failed: true } });
+/** Returns how to withdraw it, for when the same thing is tried again. */
+export function showFailure(error: unknown): () => void {
+  const toast = { message: messageOf(error), failed: true };
+  changeToasts({ toast });
+  return () => state.toast === toast && changeToasts({ toast: undefined });
 }

@@ -31,7 +31,7 @@ export function useForm<Values extends object>(initial: Values, save: (values: V
   const [values, setValues] = useState(initial);
   const [refused, setRefused] = useState<{ field: string; message: string; attempt: number }>();
   const [busy, setBusy] = useState(false);
-  const progress = useRef({ running: false, attempts: 0 }).current;
+  const progress = useRef({ running: false, attempts: 0, withdrawFailure: () => {} }).current;
 
   function set(change: Partial<Values>): void {
     setValues((current) => ({ ...current, ...change }));
@@ -47,6 +47,7 @@ export function useForm<Values extends object>(initial: Values, save: (values: V
   async function submit(): Promise<boolean> {
     if (progress.running) return false;
     progress.running = true;
+    progress.withdrawFailure();
     setBusy(true);
     try {
       await save(values);
@@ -58,7 +59,7 @@ export function useForm<Values extends object>(initial: Values, save: (values: V
       const message = saveFailure(error);
       const beside = field && shown.has(field);
       setRefused(field ? { field, message, attempt: ++progress.attempts } : undefined);
-      if (!beside) showFailure(message);
+      if (!beside) progress.withdrawFailure = showFailure(message);
       return false;
     } finally {
       progress.running = false;

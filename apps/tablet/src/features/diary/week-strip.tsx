@@ -21,7 +21,7 @@ export function WeekStrip({ week, selected, today, onPick }: WeekStripProps): Re
         return (
           <Touchable
             key={day}
-            aria-label={`${formatDayAs(day, 'cccc d LLLL')}, ${jobs.length} booked`}
+            aria-label={`${formatDayAs(day, 'ccc d LLLL')}, ${jobs.length} booked`}
             {...{ 'aria-pressed': chosen }}
             feedback={chosen ? 'dim' : 'fill'}
             onPress={() => onPick(day)}

@@ -23,7 +23,7 @@ export function OfficeScreen(): ReactElement {
           {pages.map(([title, subtitle, icon, path]) => (
             <Row
               key={path}
-              name={title}
+
               {...{ title, subtitle, icon }}
               onPress={() => router.push(`/office/${path}`)}
             />

@@ -3,7 +3,7 @@ import type { OneTimeLink, Person } from '@airtest/sync/api';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useWorkspace } from '../../data';
-import { Button, Empty, Group, Loaded, Notice, Row, Screen, Sheet, showToast, Text } from '../../ui';
+import { Button, Detail, Empty, Group, Loaded, Notice, Row, Screen, Sheet, showToast, Text } from '../../ui';
 import { CalendarFeedGroup } from '../calendar-feed/calendar-feed-group';
 import { DeviceGroup } from './device-group';
 import { PasswordLinkSheet } from './password-link-sheet';
@@ -18,7 +18,6 @@ export function PersonScreen(): ReactElement {
   return (
     <Screen
       title={person?.name ?? 'Person'}
-      subtitle={person && `${ROLE_NAMES[person.role]} · ${person.email}`}
       back="/office/people"
       actions={person && <Button label="Edit" icon="edit" onPress={() => setEditing(true)} />}
     >
@@ -73,6 +72,10 @@ function Access({ person, send }: { person: Person; send: People['send'] }): Rea
     );
   return (
     <>
+      <Group>
+        <Detail label="E-mail">{person.email}</Detail>
+        <Detail label="Role">{ROLE_NAMES[person.role]}</Detail>
+      </Group>
       {!person.joined && <Notice title="Invited" message="They have not yet opened their link to choose a password." />}
       <DeviceGroup devices={person.devices} onRevoke={(id) => send('DELETE', `/api/devices/${id}`)} />
       <CalendarFeedGroup userId={person.id} />

@@ -30,7 +30,7 @@ export function SettingsScreen(): ReactElement {
           title={user.name}
           subtitle={`${ROLE_NAMES[user.role]} · ${user.email}`}
           leading={<Avatar name={user.name} />}
-          name="Change name"
+
           onPress={() => setSheet('name')}
         />
         <Row title="Change password" icon="key" onPress={() => setSheet('password')} />

@@ -60,8 +60,7 @@ export function BoardCell({
       ))}
       {open && (
         <Touchable
-          aria-label={`${target ? 'Move to' : 'Book'} ${name}`}
-          feedback={target ? 'dim' : 'fill'}
+          aria-label={`${target ? 'Move here:' : 'Book'} ${name}`}
           onPointerEnter={() => setPointed(true)}
           onPointerLeave={() => setPointed(false)}
           onFocus={() => setPointed(true)}
@@ -69,7 +68,7 @@ export function BoardCell({
           onPress={() =>
             held ? moving.put(place) : router.push({ pathname: '/appointment/edit', params: { ...place } })
           }
-          style={[styles.space, target && styles.target]}
+          style={[styles.space, target && styles.target, underMouse && target && styles.underMouse]}
         >
           {target ? (
             <Text variant="label" color="accent" selectable={false}>
@@ -85,7 +84,7 @@ export function BoardCell({
 }
 
 const useStyles = makeStyles((colors) => ({
-  cell: { gap: 6, paddingHorizontal: 4, paddingBottom: 4 },
+  cell: { gap: 6, padding: 6, borderRightWidth: 1, borderRightColor: colors.line },
   space: {
     flexGrow: 1,
     minHeight: SIZE.target,
@@ -93,5 +92,6 @@ const useStyles = makeStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.control,
   },
-  target: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.accent, backgroundColor: colors.accentSoft },
+  target: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.accent },
+  underMouse: { backgroundColor: colors.accentSoft },
 }));

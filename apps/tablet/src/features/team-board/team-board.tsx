@@ -10,7 +10,7 @@ import { useTeam } from '../people/use-team';
 import { BoardCell } from './board-cell';
 import { useMoving } from './use-moving';
 
-const COLUMN_PX = { min: 200, max: 360 };
+const LEAST_COLUMN_PX = 200;
 
 interface TeamBoardProps {
   week: DiaryDay[];
@@ -34,7 +34,7 @@ export function TeamBoard({ week, today, deliveryOf }: TeamBoardProps): ReactEle
         .filter(({ appointment }) => appointment.analystId === person.id && !appointment.cancelled).length,
     }))
     .filter(({ person, theirs }) => person.active || theirs.length > 0);
-  const columnPx = Math.min(COLUMN_PX.max, Math.max(COLUMN_PX.min, Math.floor(width / columns.length)));
+  const columnPx = Math.max(LEAST_COLUMN_PX, Math.floor(width / Math.max(1, columns.length)));
 
   return (
     <View
@@ -47,7 +47,7 @@ export function TeamBoard({ week, today, deliveryOf }: TeamBoardProps): ReactEle
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => scrolledPx.setValue(nativeEvent.contentOffset.x)}
       >
-        <View style={{ minWidth: width }}>
+        <View>
           <Inline gap={0}>
             {columns.map(({ person, booked }) => (
               <Inline key={person.id} style={[styles.person, { width: columnPx }]}>
@@ -67,12 +67,14 @@ export function TeamBoard({ week, today, deliveryOf }: TeamBoardProps): ReactEle
             {week.map(({ day, jobs }) => {
               const dayName = formatDayAs(day, 'cccc d LLLL');
               return (
-                <View key={day} style={styles.day}>
-                  <Animated.View style={[styles.dayName, { transform: [{ translateX: scrolledPx }] }]}>
-                    <Text variant="label" color={day === today ? 'accent' : 'muted'}>
-                      {dayHeading(day, today)}
-                    </Text>
-                  </Animated.View>
+                <View key={day}>
+                  <View style={[styles.band, day === today && styles.today]}>
+                    <Animated.View style={[styles.dayName, { transform: [{ translateX: scrolledPx }] }]}>
+                      <Text variant="label" color={day === today ? 'accent' : 'muted'}>
+                        {dayHeading(day, today)}
+                      </Text>
+                    </Animated.View>
+                  </View>
                   <View style={styles.cells}>
                     {columns.map(({ person, theirs }) => (
                       <BoardCell
@@ -107,13 +109,14 @@ export function TeamBoard({ week, today, deliveryOf }: TeamBoardProps): ReactEle
 }
 
 const useStyles = makeStyles((colors) => ({
-  board: { flex: 1, minHeight: 0, marginHorizontal: -4 },
+  board: { flex: 1, minHeight: 0 },
   person: { paddingHorizontal: 8, paddingBottom: 12 },
-  days: { flex: 1, borderTopWidth: 1, borderTopColor: colors.line },
+  days: { flex: 1 },
   lastDay: { paddingBottom: 96 },
-  day: { borderBottomWidth: 1, borderBottomColor: colors.line },
-  dayName: { alignSelf: 'flex-start', padding: 8, userSelect: 'none' },
-  cells: { flexDirection: 'row' },
+  band: { backgroundColor: colors.fill },
+  today: { backgroundColor: colors.accentSoft },
+  dayName: { alignSelf: 'flex-start', paddingHorizontal: 12, paddingVertical: 5, userSelect: 'none' },
+  cells: { flexDirection: 'row', borderLeftWidth: 1, borderLeftColor: colors.line, marginRight: -1 },
   banner: {
     position: 'absolute',
     bottom: 16,
@@ -121,7 +124,7 @@ const useStyles = makeStyles((colors) => ({
     maxWidth: '100%',
     padding: 8,
     borderRadius: RADIUS.group,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.raised,
     boxShadow: FLOATING_SHADOW,
   },
   prompt: { flexShrink: 1, padding: 8 },

@@ -1,0 +1,121 @@
+import { expect, expectAccessible, screenshots, signInPerson, test } from './testing';
+import { button, invitePerson, openOfficePage, openSection, takeLink, textbox } from './testing/office';
+
+test('an admin adds a person, revokes their tablet and feed, and cannot remove the last admin', async ({
+  server,
+  consultancy,
+  openTablet,
+  request,
+}) => {
+  const analyst = await consultancy.addPerson();
+  await consultancy.book(analyst, 'leak', { siteName: 'Sample Depot' });
+  const { page } = await openTablet(consultancy.admin);
+
+  expect(await invitePerson(page, 'Second Analyst', 'second@example.com')).toContain(`${server.url}/join#`);
+  await expect(button(page, /Second Analyst/)).toContainText('Invited');
+  await button(page, 'Add person').click();
+  await textbox(page, 'Name').fill('Twin');
+  await textbox(page, 'E-mail').fill('Second@example.com');
+  await button(page, 'Add and get link').click();
+  await expect(page.getByRole('alert')).toHaveText('Someone already uses that e-mail address.');
+  await expectAccessible(page);
+  await screenshots(page, 'person-add', ['phone', 'tablet']);
+  await page.keyboard.press('Escape');
+  await button(page, 'Discard').click();
+  await screenshots(page, 'people');
+
+  await button(page, /Sample Analyst/).click();
+  await button(page, 'Make a calendar feed').click();
+  await expect(button(page, 'Copy link')).toBeVisible();
+  await screenshots(page, 'link', ['phone', 'tablet']);
+  const feed = await takeLink(page);
+  expect(await (await request.get(feed)).text()).toContain('SUMMARY:Leak test: Sample Depot');
+  await expectAccessible(page);
+  await screenshots(page, 'person');
+  await button(page, 'Revoke calendar feed').click();
+  await expect(button(page, 'Make a calendar feed')).toBeVisible();
+  expect((await request.get(feed)).status()).toBe(404);
+
+  await button(page, /^Revoke/).click();
+  await expect(page.getByText('Not signed in anywhere')).toBeVisible();
+  await expect(analyst.sync()).rejects.toThrow('signIn');
+  await button(page, 'Deactivate').click();
+  await expect(button(page, 'Reactivate')).toBeVisible();
+  await expect(signInPerson(server.url, analyst.email)).rejects.toThrow('is wrong');
+
+  await button(page, 'Back').click();
+  await button(page, /Sample Admin/).click();
+  await button(page, 'Deactivate').click();
+  await expect(page.getByRole('alert')).toContainText('This is the last admin');
+});
+
+test("the consultancy's settings, and a user's own", async ({ server, consultancy, openTablet }) => {
+  const { admin } = consultancy;
+  const { page } = await openTablet(admin);
+
+  await openSection(page, 'Office');
+  await expect(button(page, /^Consultancy/)).toBeVisible();
+  await expectAccessible(page);
+  await screenshots(page, 'office');
+  await openOfficePage(page, 'Consultancy');
+  await page.getByRole('checkbox', { name: 'Leak test' }).press('Space');
+  await page.getByRole('radio', { name: /^Fixed limit/ }).click();
+  await page.getByRole('switch', { name: /^80% rule/ }).click();
+  await textbox(page, 'Public address').fill('reports.example.com');
+  await button(page, 'Save consultancy').click();
+  await expect(textbox(page, 'Accreditation number')).toBeFocused();
+  await expectAccessible(page);
+  await screenshots(page, 'consultancy');
+  await textbox(page, 'Accreditation number').fill('0000');
+  await page.keyboard.press('Enter');
+  await expect
+    .poll(async () => (await admin.office()).consultancy)
+    .toMatchObject({
+      method: 'fixedLimit',
+      eightyPercentRule: true,
+      accreditedTypes: ['leak'],
+      publicUrl: 'https://reports.example.com',
+    });
+
+  await openSection(page, 'Settings');
+  await textbox(page, 'Job title').fill('Technical manager');
+  await textbox(page, 'Phone').fill('0113 496 0000');
+  await button(page, 'Add a signature').click();
+  await button(page, 'Save signature').click();
+  await expect(page.getByRole('alert')).toContainText('Sign in the box');
+  const pad = (await page
+    .getByRole('dialog')
+    .getByLabel(/Signature pad/i)
+    .boundingBox())!;
+  await page.mouse.move(pad.x + 60, pad.y + 120);
+  await page.mouse.down();
+  for (const [x, y] of [
+    [110, 40],
+    [150, 130],
+    [210, 60],
+    [330, 110],
+  ])
+    await page.mouse.move(pad.x + x, pad.y + y, { steps: 4 });
+  await page.mouse.up();
+  await button(page, 'Save signature').click();
+  await expect(button(page, 'Replace signature')).toBeVisible();
+  await page.reload();
+  await expect(textbox(page, 'Job title')).toHaveValue('Technical manager');
+  await expect(textbox(page, 'Phone')).toHaveValue('0113 496 0000');
+  await expect(page.getByLabel('Your signature on file')).toBeVisible();
+  await expectAccessible(page);
+  await screenshots(page, 'settings');
+
+  await button(page, 'Change password').click();
+  await textbox(page, 'Current password').fill('not my password');
+  await textbox(page, 'New password').fill('a brand new password');
+  await button(page, 'Save password').click();
+  await expect(page.getByRole('alert')).toHaveText('That is not your current password.');
+  await textbox(page, 'Current password').fill(admin.password);
+  await button(page, 'Save password').click();
+  await expect(page.getByText('Password changed')).toBeVisible();
+  await signInPerson(server.url, admin.email, 'a brand new password');
+
+  await button(page, 'Sign out').click();
+  await expect(page).toHaveURL('/sign-in');
+});
