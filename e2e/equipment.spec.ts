@@ -11,7 +11,7 @@ test('F16: an admin keeps the register by hand and by import', async ({ consulta
     await chooser.setFiles({ name, mimeType: 'text/csv', buffer });
   }
   await page.getByRole('link', { name: 'Office' }).click();
-  await button('Equipment').click();
+  await button(/^Equipment/).click();
   await expect(page.getByText('No equipment yet')).toBeVisible();
   await screenshots(page, 'equipment-empty');
 

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
 
 const light = {
   ground: '#F2F3F6',
@@ -71,9 +72,20 @@ export const FLOATING_SHADOW = '0 8px 32px rgba(0, 0, 0, 0.24)';
 const RAIL_FROM_PX = 700;
 const SIDEBAR_FROM_PX = 1100;
 
-export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? dark : light;
+// `useColorScheme` reads the media query at every render, and Chromium sends no event for a change that has been read.
+const schemeListeners = new Set<() => void>();
+let palette = Appearance.getColorScheme() === 'dark' ? dark : light;
+Appearance.addChangeListener(({ colorScheme }) => {
+  palette = colorScheme === 'dark' ? dark : light;
+  schemeListeners.forEach((listener) => listener());
+});
+
+function followScheme(listener: () => void): () => void {
+  schemeListeners.add(listener);
+  return () => schemeListeners.delete(listener);
 }
+
+export const useColors = (): Colors => useSyncExternalStore(followScheme, () => palette);
 
 /** Makes a hook for styles that depend on the colours. Each scheme's sheet is built once. */
 export function makeStyles<T extends Parameters<typeof StyleSheet.create>[0]>(build: (colors: Colors) => T): () => T {
