@@ -1,3 +1,4 @@
+import { MARKER_SIZE } from '../plan/draw-shape';
 import type { Ink, Shape } from '../records/types';
 
 /** A looping scribble that is nobody's signature. Each seed gives a different one. */
@@ -26,10 +27,10 @@ export function samplePlan(pumpIds: string[]): Shape[] {
     ...pumpIds.map((refId, index) => ({
       type: 'marker' as const,
       refId,
-      x: 130 + (index % 2) * 170,
-      y: 140 + Math.floor(index / 2) * 80 + (index % 2) * 50,
-      w: 0,
-      h: 0,
+      x: 116 + (index % 2) * 170,
+      y: 126 + Math.floor(index / 2) * 80 + (index % 2) * 50,
+      w: MARKER_SIZE,
+      h: MARKER_SIZE,
     })),
   ];
   return shapes.map((shape, z) => ({ ...shape, z }));
