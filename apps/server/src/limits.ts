@@ -12,6 +12,8 @@ export const LIMITS = {
   publicRequestsPerMin: 1200,
   signInWindowMin: 15,
   signInFailures: { accountAtAddress: 10, account: 50, address: 100 },
+  csvCertificates: 50_000,
+  workbookCertificates: 5000,
   accessTokenMin: 15,
   sessionDays: 90,
   linkDays: 7,

@@ -9,6 +9,7 @@ import type { Route } from './http/route';
 import { mediaRoutes } from './media/routes';
 import { openApiRoute } from './openapi';
 import { reviewRoutes } from './sync/review-routes';
+import { recordsRoutes } from './records/routes';
 import { syncRoutes } from './sync/routes';
 
 /** The whole API. */
@@ -21,6 +22,7 @@ export const ROUTES: Route[] = [
   ...peopleRoutes,
   ...deviceRoutes,
   ...syncRoutes,
+  ...recordsRoutes,
   ...reviewRoutes,
   ...calendarRoutes,
   earlierSitesRoute,

@@ -20,11 +20,16 @@ function csvCell(cell: ExportCell): string {
   return typeof cell === 'number' ? String(cell) : (cell?.decimal ?? '');
 }
 
+const csvText = (rows: ExportCell[][]): string =>
+  rows.length > 0 ? `${Papa.unparse(rows.map((row) => row.map(csvCell)))}\r\n` : '';
+
 /** UTF-8 with a byte-order mark, without which Excel garbles `µm`. */
 export function writeCsv({ headings, rows }: Omit<ExportSheet, 'name'>): Uint8Array<ArrayBuffer> {
-  const text = Papa.unparse([headings, ...rows].map((row) => row.map(csvCell)));
-  return new TextEncoder().encode(`\uFEFF${text}\r\n`);
+  return new TextEncoder().encode(`\uFEFF${csvText([headings, ...rows])}`);
 }
+
+/** More rows, for the end of a file that `writeCsv` began. */
+export const writeCsvRows = (rows: ExportCell[][]): Uint8Array<ArrayBuffer> => new TextEncoder().encode(csvText(rows));
 
 /** An Excel workbook with one sheet for each table. */
 export async function writeWorkbook(sheets: ExportSheet[]): Promise<Uint8Array<ArrayBuffer>> {

@@ -12,6 +12,7 @@ export * from './protocol/merge';
 export * from './protocol/password';
 export * from './protocol/rules';
 export * from './protocol/stamp';
+export * from './protocol/standing';
 export * from './protocol/wire';
 export * from './replica';
 export { Api } from './session/api';

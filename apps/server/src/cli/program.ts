@@ -58,3 +58,10 @@ program
   .option('--json', 'print an array of the items')
   .option('--consultancy <name>', 'its name or id, on a server that holds several')
   .action(async (file, options) => (await import('./commands/equipment-import')).equipmentImport(file, options));
+
+program
+  .command('export')
+  .description('Write every issued certificate as a PDF, the records as CSV, and the photos')
+  .argument('<dir>', 'the folder to write into')
+  .option('--consultancy <name>', 'its name or id, to export one of several')
+  .action(async (dir, options) => (await import('./commands/export')).exportAll(dir, options));

@@ -1,10 +1,11 @@
 import type { Instant, Role } from '@airtest/domain';
+import type { RecordsTables } from '../records/tables';
 import type { SyncTables } from '../sync/tables';
 
 /** SQLite has no booleans, so both databases store 0 or 1. */
 export type Flag = 0 | 1;
 
-export interface Tables extends SyncTables {
+export interface Tables extends SyncTables, RecordsTables {
   consultancies: { id: string; createdAt: Instant };
   accounts: {
     id: string;

@@ -1,28 +1,13 @@
-import { planImport, Refusal, type Equipment, type ImportPlan } from '@airtest/domain';
-import type { Db } from '../db/database';
+import { planImport, type Equipment, type ImportPlan } from '@airtest/domain';
+import { chooseConsultancy } from '../accounts/choose-consultancy';
 import type { Deps } from '../deps';
-import { listReference, readRecord, writeServerRecords } from '../sync';
+import { listReference, writeServerRecords } from '../sync';
 import { lockCounter } from '../sync/counter';
-
-/** The consultancy with this name or id, or the server's only one. */
-async function chooseConsultancy(db: Db, wanted: string | undefined): Promise<string> {
-  const all: { id: string; name: string }[] = [];
-  for (const { id } of await db.selectFrom('consultancies').select('id').orderBy('createdAt').execute())
-    all.push({ id, name: (await readRecord(db, id, 'consultancy', id))?.data.name ?? id });
-  if (all.length === 0)
-    throw new Refusal('This server has no consultancy yet. Add one with "airtest consultancy add".');
-  const [only, other] = all.filter(
-    ({ id, name }) => !wanted || id === wanted || name.toLowerCase() === wanted.toLowerCase(),
-  );
-  if (only && !other) return only.id;
-  const list = all.map(({ id, name }) => `  ${name} (${id})`).join('\n');
-  throw new Refusal(`Give --consultancy the name or id of one of these:\n${list}`);
-}
 
 /** Saves all of the items or none. A command has no user, so the records go under the consultancy's first admin. */
 export function importEquipment(deps: Deps, items: Equipment[], consultancy?: string): Promise<ImportPlan> {
   return deps.database.write(async (tx) => {
-    const consultancyId = await chooseConsultancy(tx, consultancy);
+    const { id: consultancyId } = await chooseConsultancy(tx, consultancy);
     // Taken before the register is read, so that a tablet's push cannot fall between the plan and its writes.
     await lockCounter(tx, consultancyId);
     const admin = await tx

@@ -4,6 +4,7 @@ import { type } from 'arktype';
 import { fail } from '../errors';
 import { bodyChunks } from '../http/input';
 import { type Call, defineRoute } from '../http/route';
+import { fileArrived } from '../records/indexing';
 import { mayUseMedia, noteUpload } from '../sync';
 import { hashChecked, MEDIA_KINDS, type MediaKey, parseKey } from './key';
 
@@ -40,6 +41,7 @@ const put = defineRoute({
     // The bytes are checked even so: sending a file earns the right to read it, and knowing its name must not.
     await (held ? finished(Readable.from(chunks).resume()) : deps.media.put(key, chunks));
     await noteUpload(deps.database.db, session, ref);
+    await fileArrived(deps.database.db, session.consultancyId, ref);
     return c.json({ sha256 }, held ? 200 : 201);
   },
 });

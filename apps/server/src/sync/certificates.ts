@@ -46,7 +46,7 @@ function certificateOf(consultancyId: string, { version, scope, testId }: Stored
 }
 
 /** The test that a chain of amendments began with. */
-function originalOf(testId: string, tests: Map<string, Test>): string {
+export function originalOf(testId: string, tests: Map<string, Test>): string {
   const chain = new Set<string>();
   for (let id: string | undefined = testId; id && !chain.has(id); id = tests.get(id)?.amends?.replaces[0]?.testId)
     chain.add(id);

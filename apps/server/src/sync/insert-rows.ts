@@ -1,15 +1,15 @@
 import { batches } from '@airtest/sync';
 import type { Kysely } from 'kysely';
 import type { Tx } from '../db/database';
-import type { SyncTables } from './tables';
+import type { Tables } from '../db/schema';
 
-type Column<T extends keyof SyncTables> = keyof SyncTables[T] & string;
+type Column<T extends keyof Tables> = keyof Tables[T] & string;
 
 /** Inserts any number of rows. A row whose `key` is taken updates those columns, or with none is passed over. */
-export async function insertRows<T extends keyof SyncTables>(
+export async function insertRows<T extends keyof Tables>(
   tx: Tx,
   table: T,
-  rows: SyncTables[T][],
+  rows: Tables[T][],
   taken?: { key: Column<T>[]; update: Column<T>[] },
 ): Promise<void> {
   const db = tx as unknown as Kysely<Record<string, Record<string, unknown>>>;

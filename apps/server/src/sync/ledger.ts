@@ -3,6 +3,7 @@ import { batches, copyStamp, keyOf, nextStamp, versionKeyOf, type Rejection } fr
 import type { Tx } from '../db/database';
 import type { Tables } from '../db/schema';
 import type { Deps } from '../deps';
+import { indexForOffice } from '../records/indexing';
 import { Admission, type Admitted } from './admission';
 import { readChange, type Arrival } from './arrival';
 import { indexCertificates } from './certificates';
@@ -115,6 +116,12 @@ export class Ledger {
     const jobs = await indexJobs(tx, consultancyId, known.jobs, changed);
     this.seq = await resend(tx, consultancyId, jobsEntering(known.jobs, jobs, outcome, now), admission.seq);
     await indexCertificates(tx, consultancyId, changed, jobs, now.toISOString());
+    await indexForOffice(
+      tx,
+      this.deps,
+      consultancyId,
+      changed.map(({ version }) => version),
+    );
     const released = await this.release(outcome);
     if (this.seq > admission.seq || released.length > 0) this.onlyAsGiven = false;
     await this.enter(released);

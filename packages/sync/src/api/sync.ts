@@ -18,8 +18,7 @@ export const JobRecords = type({ head: 'string > 0', records: SyncRecord.array()
 export const Unreceived = type({ appointmentIds: Uuid.array() });
 export type Unreceived = typeof Unreceived.infer;
 
-/** `underReview`: another certificate stands for the same test, or its results do not follow from its counts. */
-export type Standing = 'genuine' | 'replaced' | 'underReview';
+export type { Standing } from '../protocol/standing';
 
 const FlagKind = type("'lateEdits' | 'twoCertificates' | 'resultsDiffer'");
 export type FlagKind = typeof FlagKind.infer;
