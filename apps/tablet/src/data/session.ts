@@ -12,7 +12,7 @@ export type SessionState =
   | { stage: 'ready'; workspace?: Workspace; expired?: boolean };
 
 let state: SessionState = { stage: 'starting' };
-let started = false;
+let starting: Promise<void> | undefined;
 const listeners = new Set<() => void>();
 
 export const sessionState = (): SessionState => state;
@@ -45,17 +45,22 @@ const open = (api: Api): Promise<Workspace> =>
       publish({ ...state, workspace: { ...state.workspace, user } });
   });
 
-/** Opens the app on the cached session, if there is one. */
-export async function startSession(): Promise<void> {
-  if (started) return;
-  started = true;
-  try {
-    await databases.claim((takeOver) => publish({ stage: 'openElsewhere', takeOver }));
-    const api = await sessions.restore();
-    publish({ stage: 'ready', workspace: api && (await open(api)) });
-  } catch (error) {
-    publish({ stage: 'failed', error });
-  }
+/** Opens the app on the cached session, if there is one. Resolves once that is under way, or has to wait. */
+export function startSession(): Promise<void> {
+  return (starting ??= new Promise((underWay) => {
+    const restore = async (): Promise<SessionState> => {
+      await databases.claim((takeOver) => {
+        publish({ stage: 'openElsewhere', takeOver });
+        underWay();
+      });
+      const api = await sessions.restore();
+      underWay();
+      return { stage: 'ready', workspace: api && (await open(api)) };
+    };
+    void restore()
+      .then(publish, (error: unknown) => publish({ stage: 'failed', error }))
+      .then(underWay);
+  }));
 }
 
 async function closeWorkspace(): Promise<void> {

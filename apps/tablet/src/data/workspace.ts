@@ -21,6 +21,8 @@ export interface Workspace extends Replica {
 }
 
 const NAME_LENGTH = 24;
+/** The first screen's reads would otherwise queue behind the sync's. */
+const FIRST_SYNC_AFTER_MS = 1000;
 const now = (): Date => new Date();
 
 function onWake(listener: () => void): () => void {
@@ -54,8 +56,9 @@ export async function openWorkspace(api: Api, onUser: (user: SessionUser) => voi
   const stops = [
     followStore(queries, store),
     store.subscribe((records) => records.filter(isOwn).forEach(({ data }) => onUser(updated(user, data as User)))),
-    keepInSync(sync, onWake),
+    () => clearTimeout(firstSync),
   ];
+  const firstSync = setTimeout(() => stops.push(keepInSync(sync, onWake)), FIRST_SYNC_AFTER_MS);
 
   return {
     ...replica,

@@ -1,4 +1,4 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { configureWeb, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { driverFor } from './driver';
 import type { Databases } from './types';
 
@@ -37,6 +37,8 @@ export const databases: Databases = {
   async claim(onWait) {
     if (!isSecureContext)
       throw new Error('A browser keeps work offline only at an https:// address. Ask your office for the right one.');
+    // This starts the worker, which touches no file until a database is opened.
+    configureWeb({});
     const otherTabs = new BroadcastChannel(LOCK);
     await new Promise<void>((resolve, reject) => {
       const hold = (): Promise<never> => {
