@@ -23,7 +23,7 @@ export { NumberField, SearchField, TextField, type NumberFieldProps, type TextFi
 export * from './theme';
 export * from './time-field';
 export * from './toaster';
-export { messageOf, saveFailure, showFailure, showToast } from './toasts';
+export { dismissToast, messageOf, saveFailure, showFailure, showToast } from './toasts';
 export * from './touchable';
 export * from './use-action';
 export * from './use-form';

@@ -5,14 +5,12 @@ import { Button, IconButton } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
 import { FLOATING_SHADOW, makeStyles, RADIUS, useLayout } from './theme';
-import { changeToasts, subscribeToToasts, toastState } from './toasts';
+import { changeToasts, dismissToast, subscribeToToasts, toastState } from './toasts';
 
 const SHOWN_MS = 4000;
 const UNDO_SHOWN_MS = 12_000;
 /** Clears a tab bar and a pinned main action. */
 const ABOVE_BARS_PX = { phone: 156, wide: 92 };
-
-const dismiss = (): void => changeToasts({ toast: undefined });
 
 /** Shows the current toast. A failure stays until it is dismissed, since the user may have been looking elsewhere. */
 export function Toaster(): ReactElement | null {
@@ -31,13 +29,13 @@ export function Toaster(): ReactElement | null {
 
   useEffect(() => {
     if (!toast || toast.failed) return;
-    const timer = setTimeout(dismiss, toast.undo ? UNDO_SHOWN_MS : SHOWN_MS);
+    const timer = setTimeout(dismissToast, toast.undo ? UNDO_SHOWN_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
   if (!toast || hosts.at(-1) !== id) return null;
   const undo = (): unknown => {
-    dismiss();
+    dismissToast();
     return toast.undo?.();
   };
   return (
@@ -52,7 +50,7 @@ export function Toaster(): ReactElement | null {
           {toast.message}
         </Text>
         {toast.undo && <Button label="Undo" variant="plain" onPress={undo} />}
-        <IconButton icon="close" label="Dismiss" color="muted" onPress={dismiss} />
+        <IconButton icon="close" label="Dismiss" color="muted" onPress={dismissToast} />
       </View>
     </View>
   );

@@ -32,6 +32,8 @@ export function showToast(message: string, options: Pick<Toast, 'undo'> = {}): v
   changeToasts({ toast: { message, ...options } });
 }
 
+export const dismissToast = (): void => changeToasts({ toast: undefined });
+
 export const messageOf = (error: unknown): string => (error instanceof Error ? error.message : String(error));
 
 export const saveFailure = (error: unknown): string => {

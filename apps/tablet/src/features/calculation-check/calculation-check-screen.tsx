@@ -11,7 +11,7 @@ import { useState, type ReactElement } from 'react';
 import { useConsultancy, useWorkspace } from '../../data';
 import { printPdf } from '../../platform/print';
 import { shareFile } from '../../platform/share';
-import { Button, Chip, Column, Detail, Divider, Group, Inline, Notice, Row, Screen, Sheet, Text } from '../../ui';
+import { Button, Chip, Column, Detail, Group, Inline, Notice, Row, Screen, Sheet, Text } from '../../ui';
 import { loadEngine } from '../certificate/load-engine';
 
 const VERSION = Constants.expoConfig?.version ?? 'unknown';
@@ -100,9 +100,8 @@ export function CalculationCheckScreen(): ReactElement {
 
 function Case({ name, inputs, expected, found, agrees }: CheckedCase): ReactElement {
   return (
-    <Column gap={4}>
-      <Divider />
-      <Inline style={{ paddingTop: 8 }}>
+    <Column gap={4} style={{ paddingTop: 8 }}>
+      <Inline>
         <Text variant="headline" style={{ flex: 1 }}>
           {name}
         </Text>

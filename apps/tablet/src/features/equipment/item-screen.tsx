@@ -10,9 +10,10 @@ import {
 } from '@airtest/domain';
 import { useState, type ReactElement } from 'react';
 import { useRecord, useWorkspace } from '../../data';
-import { Button, Column, Empty, Figure, Group, Inline, Loading, Row, Screen, showToast } from '../../ui';
+import { Button, Column, Columns, Empty, Figure, Group, Inline, Loading, Row, Screen, showToast } from '../../ui';
 import { CalibrationChip, diameterText, joined } from './equipment-row';
 import { CalibrationSheet, EquipmentSheet } from './equipment-sheet';
+import { TestsUsing } from './tests-using';
 
 const REGISTER = '/office/equipment';
 
@@ -33,7 +34,9 @@ function Item({ item }: { item: WithId<Equipment> }): ReactElement {
 
   async function retire(): Promise<void> {
     await store.write([setRetired(item, true)]);
-    showToast(`${item.ref} retired.`, { undo: () => store.write([setRetired(item, false)]) });
+    showToast(`${item.ref} is retired, and no longer offered on site.`, {
+      undo: () => store.write([setRetired(item, false)]),
+    });
   }
 
   return (
@@ -50,7 +53,14 @@ function Item({ item }: { item: WithId<Equipment> }): ReactElement {
           </Column>
           <CalibrationChip status={calibrationStatusOn(dayOf(actor.now()))(item)} />
         </Inline>
-        <Button label="Record calibration" variant="primary" onPress={() => setSheet('calibration')} />
+        <Columns min={200} gap={8}>
+          <Button label="Record calibration" variant="primary" onPress={() => setSheet('calibration')} />
+          {item.retired ? (
+            <Button label="Put back in use" large onPress={() => store.write([setRetired(item, false)])} />
+          ) : (
+            <Button label="Retire" large onPress={retire} />
+          )}
+        </Columns>
       </Group>
       <Group title="Calibration history">
         {calibrationsOf(item)
@@ -67,12 +77,8 @@ function Item({ item }: { item: WithId<Equipment> }): ReactElement {
           ))
           .reverse()}
       </Group>
-      <Group note="A retired item is not offered on site. Its history and its tests are kept.">
-        {item.retired ? (
-          <Row title="Put back in use" color="accent" onPress={() => store.write([setRetired(item, false)])} />
-        ) : (
-          <Row title="Retire" color="fail" onPress={retire} />
-        )}
+      <Group title="Tests that used it">
+        <TestsUsing equipmentId={item.id} />
       </Group>
       {sheet === 'edit' && <EquipmentSheet item={item} onClose={close} />}
       {sheet === 'calibration' && <CalibrationSheet item={item} onClose={close} />}
