@@ -70,7 +70,7 @@ export async function openOffice(admin: TestDevice, analyst = admin) {
   /** The server never reads inside a PDF, so a line of text stands for one. */
   async function issue(scenario: Scenario, { upload = true } = {}) {
     const report = await scenario.finalise(async ({ issue, content }) => {
-      const bytes = Buffer.from(`%PDF ${issue.number}`);
+      const bytes = Buffer.from(`%PDF ${issue!.number}`);
       if (upload) await analyst.put(mediaPath(analyst, content.id, bytes, 'pdf'), bytes);
       return `${content.id}/${sha256(bytes)}.pdf`;
     });

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { AppState } from 'react-native';
 import { DateField } from './date-field';
 import { Icon } from './icon';
 import { Inline } from './layout';
@@ -74,6 +75,14 @@ export function SavedField({ kind, value, onSave, error, ...props }: SavedFieldP
       commit();
     };
   }, [draft, commit]);
+
+  // A device may stop the app's timers, and then the app, once it is out of sight.
+  const unsaved = state === 'unsaved';
+  useEffect(() => {
+    if (!unsaved) return;
+    const watch = AppState.addEventListener('change', commit);
+    return () => watch.remove();
+  }, [unsaved, commit]);
 
   function change(typed: string): void {
     setText(typed);

@@ -90,7 +90,7 @@ export function Sheet({
             )}
           </View>
         </View>
-        <Toaster />
+        <Toaster atTop />
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -13,11 +13,11 @@ const UNDO_SHOWN_MS = 12_000;
 const ABOVE_BARS_PX = { phone: 156, wide: 92 };
 
 /** Shows the current toast. A failure stays until it is dismissed, since the user may have been looking elsewhere. */
-export function Toaster(): ReactElement | null {
+export function Toaster({ atTop }: { atTop?: boolean }): ReactElement | null {
   const id = useId();
   const styles = useStyles();
   const { phone } = useLayout();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const { toast, hosts } = useSyncExternalStore(subscribeToToasts, toastState, toastState);
 
   useEffect(() => {
@@ -39,7 +39,9 @@ export function Toaster(): ReactElement | null {
     return toast.undo?.();
   };
   return (
-    <View style={[styles.host, { bottom: bottom + ABOVE_BARS_PX[phone ? 'phone' : 'wide'] }]}>
+    <View
+      style={[styles.host, atTop ? { top: top + 16 } : { bottom: bottom + ABOVE_BARS_PX[phone ? 'phone' : 'wide'] }]}
+    >
       <View
         role={toast.failed ? 'alert' : 'status'}
         aria-live="polite"

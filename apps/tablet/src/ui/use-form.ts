@@ -25,13 +25,25 @@ export interface Form<Values> {
   choice<K extends keyof Values>(name: K): { value: Values[K]; onChange(value: Values[K]): void; error?: string };
 }
 
-/** A form whose rules live in the action that `save` calls, which throws `Refusal(message, field)`. */
-export function useForm<Values extends object>(initial: Values, save: (values: Values) => unknown): Form<Values> {
+/**
+ * A form whose rules live in the action that `save` calls, which throws `Refusal(message, field)`. `save` is also given
+ * just the values that were edited, so that it can keep what someone else changed while the form was open.
+ */
+export function useForm<Values extends object>(
+  initial: Values,
+  save: (values: Values, edits: Partial<Values>) => unknown,
+): Form<Values> {
   const [clean, setClean] = useState(initial);
   const [values, setValues] = useState(initial);
   const [refused, setRefused] = useState<{ field: string; message: string; attempt: number }>();
   const [busy, setBusy] = useState(false);
   const progress = useRef({ running: false, attempts: 0, withdrawFailure: () => {} }).current;
+
+  const edits = Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(clean[name as keyof Values]),
+    ),
+  ) as Partial<Values>;
 
   function set(change: Partial<Values>): void {
     setValues((current) => ({ ...current, ...change }));
@@ -50,7 +62,7 @@ export function useForm<Values extends object>(initial: Values, save: (values: V
     progress.withdrawFailure();
     setBusy(true);
     try {
-      await save(values);
+      await save(values, edits);
       setClean(values);
       setRefused(undefined);
       return true;
@@ -91,5 +103,5 @@ export function useForm<Values extends object>(initial: Values, save: (values: V
     };
   };
 
-  return { values, dirty: JSON.stringify(values) !== JSON.stringify(clean), busy, set, reset, submit, field, choice };
+  return { values, dirty: Object.keys(edits).length > 0, busy, set, reset, submit, field, choice };
 }

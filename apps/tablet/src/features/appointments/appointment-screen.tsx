@@ -21,8 +21,9 @@ import { NoAppointment } from './no-appointment';
 import { OfficeActions } from './office-actions';
 
 export function AppointmentScreen(): ReactElement {
-  const job = useJob(useLocalSearchParams<{ id: string }>().id);
-  return job ? <AppointmentDetail job={job} /> : <NoAppointment loading={job === undefined} />;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const job = useJob(id);
+  return job ? <AppointmentDetail job={job} /> : <NoAppointment id={job === null ? id : undefined} />;
 }
 
 function AppointmentDetail({ job }: { job: Job }): ReactElement {

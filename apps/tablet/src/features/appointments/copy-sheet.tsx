@@ -34,7 +34,7 @@ export function CopySheet({
 
   async function save(): Promise<void> {
     await store.write(copies);
-    showToast(`Copied to ${dayCount(copies.length)}`, {
+    showToast(`Copied to ${dayCount(copies.length)}.`, {
       undo: () => store.write(copies.map((copy) => ({ ...copy, deleted: true }))),
     });
     onClose();

@@ -11,7 +11,7 @@ import {
 } from '@airtest/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useRecord, useUsers, useWorkspace } from '../../data';
+import { useUsers, useWorkspace } from '../../data';
 import {
   Button,
   Columns,
@@ -24,6 +24,7 @@ import {
   useForm,
   useLeaveGuard,
 } from '../../ui';
+import { useJob } from '../diary/use-jobs';
 import { ClashNotice, useClashes } from './clashes';
 import { NoAppointment } from './no-appointment';
 import { SiteFields } from './site-fields';
@@ -33,10 +34,11 @@ const DURATIONS_MIN = [30, 60, 90, 120, 180, 240, 300, 360, 480, 600, 720];
 
 export function AppointmentEditScreen(): ReactElement {
   const { id, day = '', analystId } = useLocalSearchParams<{ id?: string; day?: string; analystId?: string }>();
-  const existing = useRecord('appointment', id ?? '');
+  const job = useJob(id ?? '');
+  const existing = job && job.appointment;
   const active = useUsers()?.filter((user) => user.active);
   if (existing) return <AppointmentForm key={id} existing={existing} initial={typedAppointment(existing)} />;
-  if (id || !active) return <NoAppointment loading={existing === undefined || !active} />;
+  if (id || !active) return <NoAppointment id={job === null ? id : undefined} />;
   const onlyPerson = active.length === 1 ? active[0]?.id : undefined;
   return <AppointmentForm initial={blankAppointment(dayTyped(day) ?? dayOf(new Date()), analystId ?? onlyPerson)} />;
 }
@@ -49,8 +51,8 @@ function AppointmentForm({
   existing?: WithId<Appointment>;
 }): ReactElement {
   const { store, actor } = useWorkspace();
-  const form = useForm(initial, async (typed) => {
-    const write = saveAppointment(typed, actor, existing);
+  const form = useForm(initial, async (typed, edits) => {
+    const write = saveAppointment(existing ? { ...typedAppointment(existing), ...edits } : typed, actor, existing);
     await store.write([write]);
     guard.release();
     const day = dayOf(write.data.startsAt);

@@ -1,14 +1,19 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Empty, Loading, Screen } from '../../ui';
+import { useWorkspace } from '../../data';
+import { ErrorState, Loading, Screen } from '../../ui';
 
-export function NoAppointment({ loading }: { loading: boolean }): ReactElement {
+/** Stands in while an appointment is read. Given the id of one that the device lacks, it asks the server for it. */
+export function NoAppointment({ id }: { id?: string }): ReactElement {
+  const { sync } = useWorkspace();
+  const { error, refetch } = useQuery({
+    queryKey: ['fetch-appointment', id],
+    queryFn: () => sync.fetchJob(id!).then(() => null),
+    enabled: id !== undefined,
+  });
   return (
     <Screen title="Appointment" back="/" width="wide">
-      {loading ? (
-        <Loading />
-      ) : (
-        <Empty title="Not on this device" message="Sync and try again. Admins will find older work under Records." />
-      )}
+      {error ? <ErrorState title="Not on this device" error={error} onRetry={refetch} /> : <Loading />}
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ export function OfficeActions({ job }: { job: Job }): ReactElement {
   const finalised = job.tests.some(({ reports }) => reports.length > 0);
 
   async function remove(): Promise<void> {
-    await change(appointment, deleteAppointment(appointment, finalised), 'Appointment deleted');
+    await change(appointment, deleteAppointment(appointment, finalised), 'Appointment deleted.');
     goBack('/');
   }
 
@@ -31,7 +31,7 @@ export function OfficeActions({ job }: { job: Job }): ReactElement {
             title="Reinstate appointment"
             icon="undo"
             color="accent"
-            onPress={() => change(appointment, setCancelled(appointment, false), 'Appointment reinstated')}
+            onPress={() => change(appointment, setCancelled(appointment, false), 'Appointment reinstated.')}
           />
         ) : (
           <Row
@@ -39,7 +39,7 @@ export function OfficeActions({ job }: { job: Job }): ReactElement {
             icon="cancelled"
             color="accent"
             disabled={finalised}
-            onPress={() => change(appointment, setCancelled(appointment, true), 'Appointment cancelled')}
+            onPress={() => change(appointment, setCancelled(appointment, true), 'Appointment cancelled.')}
           />
         )}
         <Row title="Delete appointment" icon="delete" color="fail" disabled={finalised} onPress={remove} />

@@ -18,7 +18,7 @@ export function useDiaryChanges(): DiaryChanges {
   };
   const move: DiaryChanges['move'] = (before, write) => {
     const { analystId, startsAt } = write.data;
-    return change(before, write, `Moved to ${nameOf(analystId)}, ${formatDay(startsAt)}, ${formatTime(startsAt)}`);
+    return change(before, write, `Moved to ${nameOf(analystId)}, ${formatDay(startsAt)}, ${formatTime(startsAt)}.`);
   };
   return { change, move };
 }

@@ -20,7 +20,7 @@ export function CalendarFeedGroup({ userId }: { userId: string }): ReactElement 
   async function revoke(): Promise<void> {
     await api.send('DELETE', path);
     await feed.refetch();
-    showToast('The calendar feed is revoked');
+    showToast('The calendar feed is revoked.');
   }
 
   return (

@@ -44,9 +44,9 @@ export function ConsultancyScreen(): ReactElement {
 
 function ConsultancyForm({ consultancy }: { consultancy: WithId<Consultancy> }): ReactElement {
   const { store } = useWorkspace();
-  const form = useForm(typedConsultancy(consultancy), async (typed) => {
-    await store.write([saveConsultancy(consultancy, typed)]);
-    showToast('Consultancy saved');
+  const form = useForm(typedConsultancy(consultancy), async (_, edits) => {
+    await store.write([saveConsultancy(consultancy, { ...typedConsultancy(consultancy), ...edits })]);
+    showToast('Consultancy saved.');
     guard.release();
     goBack('/office');
   });

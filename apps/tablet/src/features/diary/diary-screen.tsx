@@ -1,9 +1,9 @@
-import { formatDayAs, mondayOf, type Day } from '@airtest/domain';
-import type { Job } from '@airtest/sync';
+import { formatDayAs, mondayOf, startOfDay, type Day } from '@airtest/domain';
+import { horizonAt, WORKING_SET_DAYS, type Job } from '@airtest/sync';
 import { router, useLocalSearchParams } from 'expo-router';
 import { lazy, Suspense, useMemo, useState, type ReactElement } from 'react';
 import { useStoreQuery, useWorkspace } from '../../data';
-import { Button, dayTyped, Empty, IconButton, Loading, Screen, useLayout } from '../../ui';
+import { Button, dayTyped, Empty, IconButton, Loading, Notice, Screen, useLayout } from '../../ui';
 import { AppNotices } from '../session/app-notices';
 import { SyncBadge } from '../sync/sync-badge';
 import { SyncNotices } from '../sync/sync-notices';
@@ -84,6 +84,12 @@ export function DiaryScreen(): ReactElement {
       <AppNotices />
       <SyncNotices />
       {view === 'day' && <WeekStrip week={week} selected={day} today={today} onPick={goTo} />}
+      {Date.parse(startOfDay(shown[0]!.day)) < horizonAt(new Date()) && (
+        <Notice
+          tone="neutral"
+          message={`Finished work is kept on this device for ${WORKING_SET_DAYS} days. ${admin ? 'Find older certificates under Records.' : 'Your office has the rest.'}`}
+        />
+      )}
       {!jobs || !lastView ? (
         <Loading />
       ) : view === 'team' ? (

@@ -12,7 +12,7 @@ export function DeviceGroup({
 }): ReactElement {
   async function revoke({ id, name }: Device): Promise<void> {
     await onRevoke(id);
-    showToast(`${name} can no longer reach the server`);
+    showToast(`${name} can no longer reach the server.`);
   }
   return (
     <Group

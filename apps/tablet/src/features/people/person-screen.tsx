@@ -56,7 +56,7 @@ function Access({ person, send }: { person: Person; send: People['send'] }): Rea
 
   async function deactivate(): Promise<void> {
     await setActive(false);
-    showToast(`${person.name} is deactivated`, { undo: own ? undefined : () => setActive(true) });
+    showToast(`${person.name} is deactivated.`, { undo: own ? undefined : () => setActive(true) });
   }
 
   if (!person.active)

@@ -33,7 +33,7 @@ export function PasswordSheet({ onClose }: { onClose(): void }): ReactElement {
   const { api } = useWorkspace();
   const form = useForm({ currentPassword: '', password: '' }, async (values) => {
     await api.post('/api/me/password', values);
-    showToast('Password changed');
+    showToast('Password changed.');
     onClose();
   });
   return (

@@ -12,7 +12,7 @@ export function SignatureOnFile({ profile }: { profile: Profile }): ReactElement
 
   async function remove(): Promise<void> {
     await save(undefined);
-    showToast('Signature removed', { undo: () => save(signature) });
+    showToast('Signature removed.', { undo: () => save(signature) });
   }
 
   return (

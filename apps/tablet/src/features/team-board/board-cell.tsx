@@ -61,10 +61,10 @@ export function BoardCell({
       {open && (
         <Touchable
           aria-label={`${target ? 'Move here:' : 'Book'} ${name}`}
+          // With nothing lifted, Tab goes from job to job and not through every empty place.
+          tabIndex={target ? 0 : -1}
           onPointerEnter={() => setPointed(true)}
           onPointerLeave={() => setPointed(false)}
-          onFocus={() => setPointed(true)}
-          onBlur={() => setPointed(false)}
           onPress={() =>
             held ? moving.put(place) : router.push({ pathname: '/appointment/edit', params: { ...place } })
           }

@@ -1,5 +1,5 @@
 import { formatDayAs, type Day } from '@airtest/domain';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { Animated, ScrollView, View } from 'react-native';
 import { Avatar, Button, Column, FLOATING_SHADOW, Inline, makeStyles, RADIUS, Text } from '../../ui';
 import { useAppointmentsRound } from '../appointments/clashes';
@@ -34,6 +34,15 @@ export function TeamBoard({ week, today, deliveryOf }: TeamBoardProps): ReactEle
         .filter(({ appointment }) => appointment.analystId === person.id && !appointment.cancelled).length,
     }))
     .filter(({ person, theirs }) => person.active || theirs.length > 0);
+  const days = useRef<ComponentRef<typeof ScrollView>>(null);
+  const openedAt = useRef<Day>(undefined);
+  const firstShown = (week.find(({ day }) => day === today) ?? week[0]!).day;
+  function openAt(day: Day, y: number): void {
+    if (day !== firstShown || openedAt.current === day || columns.length === 0) return;
+    openedAt.current = day;
+    days.current?.scrollTo({ y, animated: false });
+  }
+
   const columnPx = Math.max(LEAST_COLUMN_PX, Math.floor(width / Math.max(1, columns.length)));
 
   return (
@@ -63,11 +72,16 @@ export function TeamBoard({ week, today, deliveryOf }: TeamBoardProps): ReactEle
               </Inline>
             ))}
           </Inline>
-          <ScrollView style={styles.days} showsVerticalScrollIndicator={false} contentContainerStyle={styles.lastDay}>
+          <ScrollView
+            ref={days}
+            style={styles.days}
+            showsVerticalScrollIndicator={false}
+            contentContainerStyle={styles.lastDay}
+          >
             {week.map(({ day, jobs }) => {
               const dayName = formatDayAs(day, 'cccc d LLLL');
               return (
-                <View key={day}>
+                <View key={day} onLayout={({ nativeEvent }) => openAt(day, nativeEvent.layout.y)}>
                   <View style={[styles.band, day === today && styles.today]}>
                     <Animated.View style={[styles.dayName, { transform: [{ translateX: scrolledPx }] }]}>
                       <Text variant="label" color={day === today ? 'accent' : 'muted'}>
