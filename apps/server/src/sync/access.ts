@@ -67,6 +67,19 @@ async function isPlanOfOwnSite(db: Db, caller: Caller, ref: FileRef, jobId: stri
   return diagrams.some(({ body }) => body.includes(`"${ref}"`));
 }
 
+/** An admin who has become an analyst may still owe the files that their earlier work names. */
+async function hasNamed(db: Db, { consultancyId, userId }: Caller, ref: FileRef): Promise<boolean> {
+  const version = await db
+    .selectFrom('history')
+    .select('id')
+    .where('consultancyId', '=', consultancyId)
+    .where('userId', '=', userId)
+    .where('body', 'like', `%"${ref}"%`)
+    .where('testId', '=', ownerOf(ref))
+    .executeTakeFirst();
+  return version !== undefined;
+}
+
 /** `ref` is a media key of the caller's own consultancy, without that first part. */
 export async function mayUseMedia(db: Db, caller: Caller, ref: FileRef, use: 'read' | 'write'): Promise<boolean> {
   if (ownerOf(ref) === 'branding') return use === 'read' || caller.role === 'admin';
@@ -76,7 +89,7 @@ export async function mayUseMedia(db: Db, caller: Caller, ref: FileRef, use: 're
   // A file may arrive before its test.
   if (!test) return use === 'write' || hasUploaded(db, caller, ref);
   if (await mayReadJob(db, caller, test.appointmentId)) return true;
-  return use === 'read' && isPlanOfOwnSite(db, caller, ref, test.appointmentId);
+  return use === 'read' ? isPlanOfOwnSite(db, caller, ref, test.appointmentId) : hasNamed(db, caller, ref);
 }
 
 /** Call once the caller has sent a file's bytes. A file that belongs to no known test is read by its sender alone. */

@@ -144,6 +144,9 @@ export class Admission {
     this.outcome.history.push({ ...arrival, testId, won, seq: won ? this.seq : ++this.seq });
     this.known.received.add(versionKeyOf(version));
     this.learnFrom(version);
+    // The backup may predate the assignment. By accepting someone's own work, an admin gives them the job back.
+    if (arrival.rights === 'trusted' && arrival.holdIfRefused && testId && version.author === arrival.userId)
+      this.addMember(version.author, scope);
   }
 
   private recordConflict(lost: SyncRecord, scope: string, testId: string | null): void {
@@ -163,9 +166,12 @@ export class Admission {
     if (type === 'test') this.known.jobOfTest.set(id, (data as Test).appointmentId);
     if (type === 'report') this.known.issued.add((data as Report).reportId).add((data as Report).number);
     if (type !== 'appointment') return;
-    const { analystId } = data as Appointment;
     this.newJobs.add(id);
-    this.known.members.add(memberKey(analystId, id));
-    this.outcome.members.push({ userId: analystId, jobId: id });
+    this.addMember((data as Appointment).analystId, id);
+  }
+
+  private addMember(userId: string, jobId: string): void {
+    this.known.members.add(memberKey(userId, jobId));
+    this.outcome.members.push({ userId, jobId });
   }
 }

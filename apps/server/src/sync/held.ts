@@ -1,6 +1,6 @@
 /** What a tablet resends after a restore, and its user did not write, waits here for an admin. */
 import type { SyncRecord, Write } from '@airtest/domain';
-import { batches, isWriteOnceType, keyOf, outranks } from '@airtest/sync';
+import { isWriteOnceType, keyOf, outranks } from '@airtest/sync';
 import type { HeldWork } from '@airtest/sync/api';
 import type { Db, Tx } from '../db/database';
 import type { Tables } from '../db/schema';
@@ -62,10 +62,8 @@ export function decideHeld(
       .execute();
     marked.sort((a, b) => a.seq - b.seq);
     // A row leaves `held` when its version enters the history, so one that cannot enter is left as declined.
-    if (!accept) await overrule(tx, ledger, session, marked.map(parseBody));
-    else
-      for (const rows of batches(marked))
-        await ledger.enter(rows.map((row) => ({ ...arrivalOf(row), userId: session.userId, rights: 'trusted' })));
+    if (accept) await ledger.enter(marked.map((row) => ({ ...arrivalOf(row), rights: 'trusted' })));
+    else await overrule(tx, ledger, session, marked.map(parseBody));
     await ledger.close();
   });
 }

@@ -33,7 +33,7 @@ export interface SyncTables {
     seq: number;
     /** 0 when it was outranked on arrival, and so was never in force. */
     won: Flag;
-    /** The session's user. It differs from the record's author only for work that an admin loaded or accepted. */
+    /** The session's user. It differs from the record's author only for work that was resent or loaded from a file. */
     userId: string;
     receivedAt: Instant;
   };

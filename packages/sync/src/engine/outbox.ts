@@ -87,6 +87,7 @@ const RESEND_PAGE = 2000;
 
 /** The server has been restored from a backup: queue all that this device holds, and pull again from the start. */
 export async function requeueEverything(sql: Sql): Promise<void> {
+  await sql.run('UPDATE outbox SET resend = 1', []);
   const [size] = await sql.all<{ last: number | null }>('SELECT max(rowid) AS last FROM records', []);
   for (let from = 0; from < (size!.last ?? 0); from += RESEND_PAGE) {
     const records = await selectRecords(sql, 'rowid > ? AND rowid <= ?', [from, from + RESEND_PAGE]);

@@ -14,8 +14,8 @@ export interface Position {
   lostJobs: LostJob[];
   /** By the server's clock. */
   prunedAt?: Instant;
-  /** Old jobs opened online since the last pruning, which spares them once. */
-  opened: string[];
+  /** The old jobs that the last pruning found, each with a mark of its contents then. */
+  idleJobs: Record<string, string>;
   /** A pull from the start leaves out old jobs, so those that this device holds must be fetched one by one. */
   refetchOld?: boolean;
 }
@@ -25,7 +25,7 @@ export const FROM_THE_START = { cursor: FIRST_CURSOR, refetchOld: true };
 const KEY = 'sync.position';
 
 export async function readPosition(sql: Sql): Promise<Position> {
-  const start: Position = { head: null, cursor: FIRST_CURSOR, clockAheadMs: 0, lostJobs: [], opened: [] };
+  const start: Position = { head: null, cursor: FIRST_CURSOR, clockAheadMs: 0, lostJobs: [], idleJobs: {} };
   return { ...start, ...(await readValue<Position>(sql, KEY)) };
 }
 

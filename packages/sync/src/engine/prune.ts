@@ -1,4 +1,5 @@
 /** Keeps the device to its working set. Nothing unsent is ever removed. */
+import { digest } from '@airtest/domain';
 import { horizonAt } from '../protocol/jobs';
 import { LIST, type Sql } from '../store/database';
 import { selectJobs } from '../store/jobs';
@@ -28,7 +29,6 @@ async function hasUnsentWork(sql: Sql, owners: string): Promise<boolean> {
 }
 
 async function dropJob(sql: Sql, owners: string): Promise<void> {
-  if (await hasUnsentWork(sql, owners)) return;
   await sql.run(`DELETE FROM records WHERE ${OF_JOB}`, [owners, owners]);
   await sql.run(`DELETE FROM file_uses WHERE owner IN ${LIST}`, [owners]);
 }
@@ -39,26 +39,29 @@ export async function dropColleaguesJobs(sql: Sql, userId: string): Promise<void
     "SELECT id FROM records WHERE type = 'appointment' AND data ->> 'analystId' <> ?",
     [userId],
   );
-  for (const { id } of jobs) await dropJob(sql, await ownersOf(sql, id));
+  for (const { id } of jobs) {
+    const owners = await ownersOf(sql, id);
+    if (!(await hasUnsentWork(sql, owners))) await dropJob(sql, owners);
+  }
 }
 
-const PRUNE_EVERY_MS = 86_400_000;
+const PRUNE_EVERY_MS = 14 * 86_400_000;
 
-/** Removes finished jobs that are older than the working set. Call it only when the device is up to date. */
+/**
+ * Removes finished jobs that are older than the working set. Call it only when the device is up to date. A job goes
+ * only once it has lain unchanged from one pruning to the next: after a restore, recent work may be nowhere else.
+ */
 export async function pruneOldJobs(sql: Sql, serverTime: Date): Promise<void> {
-  const { prunedAt, opened } = await readPosition(sql);
+  const { prunedAt, idleJobs } = await readPosition(sql);
   if (prunedAt && Math.abs(serverTime.getTime() - Date.parse(prunedAt)) < PRUNE_EVERY_MS) return;
-  const horizon = horizonAt(serverTime);
-  for (const { appointment, unfinished } of await selectJobs(sql, 'starts_at < ?', [horizon])) {
-    if (unfinished || opened.includes(appointment.id)) continue;
+  const nowIdle: Record<string, string> = {};
+  for (const { appointment, unfinished } of await selectJobs(sql, 'starts_at < ?', [horizonAt(serverTime)])) {
     const owners = await ownersOf(sql, appointment.id);
-    // Recent work on an old job stays too: after a restore, this device's copy may be the only one.
-    const recent = await sql.all(`SELECT 1 FROM records WHERE ${OF_JOB} AND edited_at >= ? LIMIT 1`, [
-      owners,
-      owners,
-      new Date(horizon).toISOString(),
-    ]);
-    if (recent.length === 0) await dropJob(sql, owners);
+    if (unfinished || (await hasUnsentWork(sql, owners))) continue;
+    const stamps = await sql.all(`SELECT stamp FROM records WHERE ${OF_JOB} ORDER BY stamp`, [owners, owners]);
+    const mark = digest(stamps).slice(0, 16);
+    if (idleJobs[appointment.id] === mark) await dropJob(sql, owners);
+    else nowIdle[appointment.id] = mark;
   }
-  await updatePosition(sql, { prunedAt: serverTime.toISOString(), opened: [] });
+  await updatePosition(sql, { prunedAt: serverTime.toISOString(), idleJobs: nowIdle });
 }

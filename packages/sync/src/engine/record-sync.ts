@@ -106,14 +106,15 @@ export class RecordSync {
       });
   }
 
-  /** Brings a job that is outside the working set onto the device, for a day or so. */
+  /** Brings a job that is outside the working set onto the device, for two weeks or more. */
   async fetchJob(appointmentId: string): Promise<void> {
     const { head } = await this.store.database.read(readPosition);
     const seen = head === null ? '' : `?seen=${encodeURIComponent(head)}`;
     const reply = await checked('job', await this.api.get(`/sync/jobs/${appointmentId}${seen}`));
-    await this.apply(reply.records, async (sql) =>
-      updatePosition(sql, { head: reply.head, opened: [...(await readPosition(sql)).opened, appointmentId] }),
-    );
+    await this.apply(reply.records, async (sql) => {
+      const { [appointmentId]: _, ...idleJobs } = (await readPosition(sql)).idleJobs;
+      await updatePosition(sql, { head: reply.head, idleJobs });
+    });
   }
 
   private async apply(records: SyncRecord[], first: (sql: Sql) => Promise<void>): Promise<number> {
