@@ -6,10 +6,12 @@ import {
   type DatabaseConnection,
   type Dialect,
   SqliteAdapter,
+  type SqliteDatabase,
   SqliteDialect,
   SqliteDriver,
   type TransactionSettings,
 } from 'kysely';
+import { LRUCache } from 'lru-cache';
 
 /** A command may write while the server does. Taking the lock at the start makes the second wait instead of fail. */
 class LockingDriver extends SqliteDriver {
@@ -27,6 +29,16 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+/** Kysely prepares every query afresh, which for most of ours takes longer than running it. */
+function reusingStatements(connection: Sqlite.Database): SqliteDatabase {
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    maxSize: 500_000,
+    sizeCalculation: (_statement, sql) => sql.length,
+    memoMethod: (sql) => connection.prepare(sql),
+  });
+  return { prepare: (sql) => statements.memo(sql), close: () => connection.close() };
+}
+
 export function sqliteDialect(file: string): Dialect {
   mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
   const database = new Sqlite(file, { timeout: 30_000 });
@@ -34,8 +46,9 @@ export function sqliteDialect(file: string): Dialect {
   // A change is on disk before its reply, even if the power fails.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
-  return Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => new LockingDriver({ database }),
+  const config = { database: reusingStatements(database) };
+  return Object.assign(new SqliteDialect(config), {
+    createDriver: () => new LockingDriver(config),
     createAdapter: () => new TransactionalAdapter(),
   });
 }

@@ -25,6 +25,7 @@ export class Crash extends Error {}
 /** One user's database and media folder. They outlive crashes and sign-outs. */
 export interface Disk {
   database: Database.Database;
+  sql: SqlDriver;
   files: Map<string, Uint8Array>;
 }
 
@@ -119,7 +120,10 @@ export class Tablet {
     const run = ++this.run;
     Object.assign(this, { sessions, api, crashed: false, crashAfterWrites: Infinity });
     for (const { database } of this.disks.values()) if (database.inTransaction) database.exec('ROLLBACK');
-    if (!this.disk) this.disks.set(this.person.id, { database: new Database(':memory:'), files: new Map() });
+    if (!this.disk) {
+      const database = new Database(':memory:');
+      this.disks.set(this.person.id, { database, sql: sqliteDriver(database), files: new Map() });
+    }
 
     const alive = (writing: boolean) => {
       if (run === this.run && writing && this.crashAfterWrites-- <= 0) this.crashed = true;
@@ -128,7 +132,7 @@ export class Tablet {
     const guarded =
       <Args extends unknown[], Result>(writing: boolean, work: (...args: Args) => Promise<Result>) =>
       async (...args: Args) => (alive(writing), work(...args));
-    const [sql, folder] = [sqliteDriver(this.disk.database), memoryFolder(this.disk.files)];
+    const [sql, folder] = [this.disk.sql, memoryFolder(this.disk.files)];
     this.replica = await openReplica(api, {
       driver: {
         ...sql,

@@ -26,14 +26,21 @@ async function sound(first: number) {
 
 async function caught(mutant: (typeof MUTANTS)[number]) {
   const { failure = 'no seed failed', brokeInvariant } = await runSeeds(from, to, mutant);
-  console.log(`${brokeInvariant ? 'caught' : 'MISSED'}  ${mutant.rule}: ${failure.slice(0, brokeInvariant ? 70 : 600)}`);
+  console.log(
+    `${brokeInvariant ? 'caught' : 'MISSED'}  ${mutant.rule}: ${failure.slice(0, brokeInvariant ? 70 : 600)}`,
+  );
   if (!brokeInvariant) process.exitCode = 1;
 }
 
-const chosen = MUTANTS.filter(({ rule }) => positionals.length === 0 || positionals.some((words) => rule.includes(words)));
+const chosen = MUTANTS.filter(
+  ({ rule }) => positionals.length === 0 || positionals.some((words) => rule.includes(words)),
+);
 const tasks = values.mutants
   ? chosen.map((mutant) => () => caught(mutant))
-  : Array.from({ length: Math.ceil((to - from) / SEEDS_PER_PROCESS) }, (_, n) => () => sound(from + n * SEEDS_PER_PROCESS));
+  : Array.from(
+      { length: Math.ceil((to - from) / SEEDS_PER_PROCESS) },
+      (_, n) => () => sound(from + n * SEEDS_PER_PROCESS),
+    );
 await Promise.all(
   Array.from({ length: Number(values.jobs) }, async () => {
     while (tasks.length > 0) await tasks.shift()!();

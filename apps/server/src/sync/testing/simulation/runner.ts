@@ -17,7 +17,9 @@ export async function mutated({ rule, file, find, replace }: Mutant) {
 const sources = (mutant?: Mutant): Plugin => ({
   name: 'sources',
   setup({ onLoad, onResolve }) {
-    onResolve({ filter: /^[^./]|sample-data/ }, ({ path }) => (path.startsWith('@airtest/') ? undefined : { external: true }));
+    onResolve({ filter: /^[^./]|sample-data/ }, ({ path }) =>
+      path.startsWith('@airtest/') ? undefined : { external: true },
+    );
     onLoad({ filter: /\.ts$/ }, async ({ path }) =>
       mutant && path === join(ROOT, mutant.file) ? { contents: await mutated(mutant), loader: 'ts' } : undefined,
     );
@@ -31,7 +33,15 @@ export async function runSeeds(from: number, to: number, mutant?: Mutant) {
   const outfile = join(dir, 'seeds.js');
   try {
     const entryPoints = [fileURLToPath(new URL('seeds.ts', import.meta.url))];
-    await build({ entryPoints, outfile, bundle: true, format: 'esm', platform: 'node', plugins: [sources(mutant)], logLevel: 'error' });
+    await build({
+      entryPoints,
+      outfile,
+      bundle: true,
+      format: 'esm',
+      platform: 'node',
+      plugins: [sources(mutant)],
+      logLevel: 'error',
+    });
     return await new Promise<{ failure?: string; brokeInvariant: boolean }>((resolve) =>
       execFile(process.execPath, [outfile, String(from), String(to)], (error, stdout, stderr) =>
         resolve({ failure: error ? (stdout + stderr).trim() : undefined, brokeInvariant: /invariant \d/.test(stdout) }),
