@@ -93,6 +93,7 @@ export const MARGIN_RANGES: Record<keyof Margins, Quantity> = {
   right: mm('Right', '40'),
 };
 
+export const USUAL_TEXT_PT = 9;
 export const TEXT_SIZE_RANGE: Quantity = { name: 'Text size', unit: 'pt', min: '6', max: '24' };
 
 export interface Titled<Id> {

@@ -1,4 +1,4 @@
-import { requiredText } from '../actions/typed-text';
+import { defined, requiredText } from '../actions/typed-text';
 import { inRange, rangeMessage } from '../method/quantities';
 import { keysOf, type TestType } from '../records/kinds';
 import {
@@ -53,7 +53,7 @@ export function checkedTemplate(template: Template): Template {
     const bad = keysOf(MARGIN_RANGES).find((side) => !inRange(MARGIN_RANGES[side], String(template.marginsMm[side])));
     if (bad) throw new Refusal(`Margins: ${rangeMessage(MARGIN_RANGES[bad])}`, 'marginsMm');
   }
-  return { ...template, name, colour };
+  return defined({ ...template, name, colour });
 }
 
 export const saveTemplate = (id: string, template: Template): Write[] => [
@@ -73,9 +73,11 @@ export function chooseTemplate(
 ): Write[] {
   const byType = Object.entries({ ...consultancy.templateByType, ...(testType && { [testType]: templateId }) });
   const templateByType = Object.fromEntries(byType.filter(([, chosen]) => chosen));
-  return [{ type: 'consultancy', id, data: { ...consultancy, templateByType, ...(!testType && { templateId }) } }];
+  return [
+    { type: 'consultancy', id, data: defined({ ...consultancy, templateByType, ...(!testType && { templateId }) }) },
+  ];
 }
 
 export const setLogo = ({ id, ...consultancy }: WithId<Consultancy>, logo: FileRef | undefined): Write[] => [
-  { type: 'consultancy', id, data: { ...consultancy, logo } },
+  { type: 'consultancy', id, data: defined({ ...consultancy, logo }) },
 ];

@@ -1,4 +1,5 @@
 /** Putting boxes on a form. Each function gives a new form, with every box inside its page. */
+import { defined } from '../actions/typed-text';
 import { TEMPLATE_LIMITS, type FormTemplate, type Placement } from '../records/template';
 import { Refusal } from '../records/writes';
 
@@ -13,7 +14,7 @@ const clamp = (value: number, min: number, max: number): number =>
 function onPage(pages: FormTemplate['pages'], box: Placement): Placement {
   const page = pages[box.page]!;
   const [w, h] = [clamp(box.w, SMALLEST_PT, page.w), clamp(box.h, SMALLEST_PT, page.h)];
-  return { ...box, w, h, x: clamp(box.x, 0, page.w - w), y: clamp(box.y, 0, page.h - h) };
+  return defined({ ...box, w, h, x: clamp(box.x, 0, page.w - w), y: clamp(box.y, 0, page.h - h) });
 }
 
 export function addBox(form: FormTemplate, box: Placement): FormTemplate {

@@ -1,5 +1,5 @@
 /** Fills one box of a form, and says whether it then shows its value whole. */
-import type { Box, Placement, PlanDrawing } from '@airtest/domain';
+import { USUAL_TEXT_PT, type Box, type Placement, type PlanDrawing } from '@airtest/domain';
 import type { Fact, Signed } from '../content/certificate';
 import { INK, toneColour } from '../layout/colours';
 import { drawn, keyRows, planIn, qrCode } from '../layout/drawings';
@@ -11,14 +11,13 @@ export interface Filled {
   whole: boolean;
 }
 
-const USUAL_PT = 9;
 const SMALLEST_PT = 6.5;
 const PAD_PT = 2;
 /** In place of a value that does not fit. Part of a figure could be misread, so none of it is printed. */
 const POINTERS = ['See the continuation page', 'See over', '*'];
 
 function fitted(type: Typesetter, text: string, box: Placement, tone?: Fact['tone']): Item[] | undefined {
-  const wanted = box.sizePt ?? USUAL_PT;
+  const wanted = box.sizePt ?? USUAL_TEXT_PT;
   const width = box.w - 2 * PAD_PT;
   for (let size = wanted; size >= Math.min(wanted, SMALLEST_PT); size -= 0.5) {
     const style = { size, colour: toneColour(tone), bold: tone !== undefined, align: box.align, leading: size * 1.15 };

@@ -1,0 +1,112 @@
+import type { FormTemplate, Placement } from '@airtest/domain';
+import { isInResultsRow } from '@airtest/domain/templates';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { canvasStyles } from '../../../platform/canvas-input';
+import { PALETTES } from '../../../ui';
+import { useDrag } from './use-drag';
+
+/** The form is white paper in any theme. */
+const { accent, onAccent } = PALETTES.light;
+const ARROWS: Record<string, [number, number]> = {
+  ArrowLeft: [-1, 0],
+  ArrowRight: [1, 0],
+  ArrowUp: [0, -1],
+  ArrowDown: [0, 1],
+};
+const HANDLE_PX = 44;
+
+interface PlacedBoxProps {
+  box: Placement;
+  label: string;
+  /** Pixels to a point. */
+  scale: number;
+  rows: FormTemplate['rows'];
+  selected: boolean;
+  onSelect(): void;
+  onChange(change: Partial<Placement>): void;
+  onRemove(): void;
+}
+
+/** One box on the form. Drag it or its corner; or with the keyboard, arrows move it and Shift with them resizes it. */
+export function PlacedBox({
+  box,
+  label,
+  scale,
+  rows,
+  selected,
+  onSelect,
+  onChange,
+  onRemove,
+}: PlacedBoxProps): ReactElement {
+  const onStart = (): Placement => (onSelect(), box);
+  const move = useDrag({
+    onStart,
+    onMove: ({ start, dx, dy }) => onChange({ x: start.x + dx / scale, y: start.y + dy / scale }),
+  });
+  const resize = useDrag({
+    onStart,
+    onMove: ({ start, dx, dy }) => onChange({ w: start.w + dx / scale, h: start.h + dy / scale }),
+  });
+
+  function onKeyDown(event: { nativeEvent: { key: string; shiftKey?: boolean }; preventDefault(): void }): void {
+    const { key, shiftKey } = event.nativeEvent;
+    const [dx, dy] = ARROWS[key] ?? [];
+    if (dx !== undefined && dy !== undefined)
+      onChange(shiftKey ? { w: box.w + dx, h: box.h + dy } : { x: box.x + dx, y: box.y + dy });
+    else if (key === 'Delete' || key === 'Backspace') onRemove();
+    else return;
+    event.preventDefault();
+  }
+
+  const frame = { left: box.x * scale, top: box.y * scale, width: box.w * scale, height: box.h * scale };
+  const repeats = Array.from(
+    { length: isInResultsRow(box) ? rows.count - 1 : 0 },
+    (_, i) => (box.y + (i + 1) * rows.pitchPt) * scale,
+  );
+  const corner = { left: frame.left + frame.width - 6, top: frame.top + frame.height - 6 };
+  return (
+    <>
+      {repeats.map((top) => (
+        <View key={top} style={[styles.box, styles.repeat, frame, { top }]} />
+      ))}
+      <View
+        {...move}
+        role="button"
+        tabIndex={0}
+        aria-label={`${label} box`}
+        aria-pressed={selected}
+        onFocus={onSelect}
+        onKeyDown={onKeyDown}
+        style={[styles.box, canvasStyles.surface, frame, selected && styles.selected]}
+      >
+        <Text numberOfLines={1} style={[styles.label, box.tickWhen !== undefined && styles.tick]}>
+          {box.tickWhen === undefined ? label : '✓'}
+        </Text>
+      </View>
+      {selected && (
+        <View {...resize} style={[styles.handle, canvasStyles.surface, corner]}>
+          <View style={styles.knob} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    position: 'absolute',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: accent,
+    backgroundColor: `${accent}1F`,
+    outlineColor: accent,
+  },
+  repeat: { borderStyle: 'dashed', backgroundColor: 'transparent', pointerEvents: 'none' },
+  selected: { borderWidth: 2, zIndex: 1 },
+  label: { paddingHorizontal: 3, fontSize: 11, fontWeight: '600', color: accent },
+  tick: { paddingHorizontal: 0, textAlign: 'center' },
+  handle: { position: 'absolute', zIndex: 2, width: HANDLE_PX, height: HANDLE_PX },
+  knob: { width: 14, height: 14, borderRadius: 7, borderWidth: 2, borderColor: onAccent, backgroundColor: accent },
+});
