@@ -26,6 +26,7 @@ export * from './method/figures';
 export * from './method/quantities';
 export * from './method/sample';
 export * from './method/samples-needed';
+export { NOT_ANSWERED } from './outcome/answer-gaps';
 export { assessTest, evaluateTest } from './outcome/evaluate';
 export { worstOutcome } from './outcome/gap';
 export * from './outcome/results';

@@ -5,6 +5,8 @@ import type { Question } from '../records/types';
 import type { Gap } from './gap';
 import type { Place } from './results';
 
+export const NOT_ANSWERED = 'Not answered:';
+
 /** What the answers fail on, or lack. */
 export function answerGaps(content: TestContent, asked: Question[], airTested: boolean): Gap[] {
   const staged = content.test.testType === 'fourStage';
@@ -13,7 +15,7 @@ export function answerGaps(content: TestContent, asked: Question[], airTested: b
     const place: Place = { step: 'questions', id: question.id, ...(staged && { stage: stageOf(question) }) };
     if (value === undefined) {
       return question.required
-        ? { verdict: 'inconclusive', text: `Not answered: ${question.text}`, place, blocks: true }
+        ? { verdict: 'inconclusive', text: `${NOT_ANSWERED} ${question.text}`, place, blocks: true }
         : [];
     }
     if (answerFails(question, value)) {

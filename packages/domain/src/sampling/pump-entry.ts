@@ -1,5 +1,4 @@
 import type { Correctable } from '../actions/failing-counts';
-import { itemOf } from '../actions/items';
 import { savePump, type PumpForm } from '../actions/pumps';
 import type { TestContent } from '../records/content';
 import type { Equipment, Instant, Pump, WithId } from '../records/types';
@@ -66,8 +65,6 @@ export function savePumpEntry(
   actor: Actor,
 ): Write[] {
   const { endAt, ...form } = entry;
-  // An edit must not bring back a run that another tablet has deleted.
-  if (entry.id) itemOf(content, 'pump', entry.id);
   return savePump(content, { ...form, ...entryTimes(entry, actor.now()) }, register, actor);
 }
 

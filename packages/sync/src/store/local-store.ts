@@ -77,6 +77,13 @@ export class LocalStore {
     return records.map(withId);
   }
 
+  /** The records of a type that are not deleted, and whose version was made at or after this moment. */
+  editedSince<T extends RecordType>(type: T, since: Instant): Promise<SyncRecord<RecordData[T]>[]> {
+    return this.database.read((sql) =>
+      selectRecords<RecordData[T]>(sql, 'type = ? AND deleted = 0 AND edited_at >= ?', [type, since]),
+    );
+  }
+
   /** The jobs that start from `from` and before `to`, in time order. Jobs that an analyst has lost are among them. */
   async diary(from: Instant, to: Instant, include = { hidden: false }): Promise<Job[]> {
     const jobs = await this.database.read((sql) =>

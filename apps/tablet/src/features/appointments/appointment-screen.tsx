@@ -16,6 +16,7 @@ import { DELIVERIES, useDeliveries } from '../diary/delivery';
 import { JobChips } from '../diary/job-chips';
 import { useJob } from '../diary/use-jobs';
 import { useNames } from '../people/use-team';
+import { VisitTests } from '../visit/visit-tests';
 import { ClashNotice, useAppointmentsRound } from './clashes';
 import { NoAppointment } from './no-appointment';
 import { OfficeActions } from './office-actions';
@@ -67,6 +68,7 @@ function AppointmentDetail({ job }: { job: Job }): ReactElement {
               <JobChips job={job} />
             </Inline>
           </Group>
+          <VisitTests appointmentId={id} />
           {notes && (
             <Group title="Notes" padded>
               <Text selectable>{notes}</Text>

@@ -1,19 +1,6 @@
-import type {
-  Appointment,
-  Correctable,
-  Place,
-  Report,
-  Stage,
-  Step,
-  TestContent,
-  TestResults,
-  WithId,
-  Write,
-} from '@airtest/domain';
+import type { Appointment, Place, Report, Stage, Step, TestContent, TestResults, WithId, Write } from '@airtest/domain';
 import { createContext, use } from 'react';
-
-/** Runs an action on the test as it is at that moment, and resolves to its writes once they are stored. */
-export type Act = (action: (content: TestContent, correction: Correctable) => Write[]) => Promise<Write[]>;
+import type { Act } from './use-act';
 
 /** The open test, and where in it the analyst is. */
 export interface Hub {

@@ -2,6 +2,7 @@ import { STAGE_NAMES, TEST_TYPE_NAMES } from '@airtest/domain';
 import { useCallback, useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import type { ScrollView, View } from 'react-native';
 import { Button, Screen, useLayout, type ButtonProps, type ScreenProps } from '../../ui';
+import { RunningPumps } from '../sampling/running-pumps';
 import { useHub } from './hub-context';
 import { RevealContext } from './spotlight';
 import { StageTabs } from './stage-tabs';
@@ -54,7 +55,12 @@ export function StepScreen({ toolbar, actions, footer, children, ...screen }: St
       {...screen}
       {...heading}
       scrollRef={scroller}
-      actions={actions}
+      actions={
+        <>
+          {phone && <RunningPumps appointmentId={appointment.id} compact />}
+          {actions}
+        </>
+      }
       toolbar={bars}
       footer={footer === undefined ? !readOnly && <NextStep /> : footer}
     >

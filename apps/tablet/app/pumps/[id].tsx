@@ -1,0 +1,1 @@
+export { PumpBoard as default } from '../../src/features/sampling/pump-board';

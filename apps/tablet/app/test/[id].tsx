@@ -1,0 +1,1 @@
+export { TestHub as default } from '../../src/features/hub/test-hub';

@@ -1,0 +1,59 @@
+import { describeStoppingRule, type Measurement, type StoppingRule, type Tally } from '@airtest/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column, Figure, Group, Inline, Progress, Text, useLayout } from '../../ui';
+
+const FIELDS_SHOWN = { phone: 6, wide: 12 };
+
+interface CountReadoutProps {
+  tally: Tally;
+  rule: StoppingRule;
+  reached: boolean;
+  /** Of the fields so far. */
+  measurement?: Measurement;
+}
+
+/** Its height never changes, so that the keys under it stay where the fingers left them. */
+export function CountReadout({ tally, rule, reached, measurement }: CountReadoutProps): ReactElement {
+  const { phone } = useLayout();
+  const { fields, fibres, open, rejected } = tally;
+  const recent =
+    fields.length > 0 && `Last fields: ${fields.slice(-FIELDS_SHOWN[phone ? 'phone' : 'wide']).join(', ')}`;
+  const Notes = phone ? Column : Inline;
+  return (
+    <Group padded>
+      <Inline>
+        <Column grow style={styles.widest}>
+          <Figure small={phone} label="Fields" value={String(fields.length)} unit={`of ${rule.fields}`} />
+        </Column>
+        <Column grow>
+          <Figure small={phone} label="This field" value={String(open)} />
+        </Column>
+        <Column grow>
+          <Figure small={phone} label="Fibres" value={String(fibres)} />
+        </Column>
+        <Column grow style={styles.widest}>
+          <Figure
+            small={phone}
+            label="Calculated"
+            value={measurement?.calculated ?? '–'}
+            unit={phone ? undefined : measurement && 'f/ml'}
+          />
+        </Column>
+      </Inline>
+      <Column gap={8}>
+        <Progress label="Fields counted" value={reached ? 1 : fields.length / rule.fields} />
+        <Notes gap={4} style={styles.apart}>
+          <Text role="status" variant={reached ? 'label' : 'caption'} color={reached ? 'accent' : 'muted'}>
+            {reached ? 'Stopping rule reached. You can finish.' : describeStoppingRule(rule)}
+          </Text>
+          <Text variant="caption" color="muted" tabular numberOfLines={1}>
+            {[rejected > 0 && `${rejected} rejected`, recent].filter(Boolean).join(' · ') || 'No fields yet'}
+          </Text>
+        </Notes>
+      </Column>
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({ widest: { flex: 1.4 }, apart: { justifyContent: 'space-between' } });

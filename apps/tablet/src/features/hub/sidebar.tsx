@@ -1,0 +1,58 @@
+import { TEST_TYPE_NAMES } from '@airtest/domain';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, Column, goBack, makeStyles, StatusChip, Text, useLayout } from '../../ui';
+import { RunningPumps } from '../sampling/running-pumps';
+import { SyncBadge } from '../sync/sync-badge';
+import { useHub } from './hub-context';
+import { StepList } from './step-list';
+
+const WIDTH_PX = { narrow: 244, wide: 280 };
+
+export function Sidebar(): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { desktop } = useLayout();
+  const { content, appointment, readOnly } = useHub();
+  const frame = {
+    width: WIDTH_PX[desktop ? 'wide' : 'narrow'] + insets.left,
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+  };
+  return (
+    <View role="navigation" aria-label="Test" style={[styles.sidebar, frame]}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Button
+          label="Appointment"
+          name="Back to the appointment"
+          icon="back"
+          variant="plain"
+          style={styles.back}
+          onPress={() => goBack(`/appointment/${appointment.id}`)}
+        />
+        <Column gap={4} style={styles.heading}>
+          <Text variant="title">{TEST_TYPE_NAMES[content.test.testType]}</Text>
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {appointment.siteName}
+          </Text>
+          {readOnly && <StatusChip status="finalised" />}
+        </Column>
+        <StepList />
+        <Column gap={8} style={styles.foot}>
+          <RunningPumps appointmentId={appointment.id} />
+          <SyncBadge />
+        </Column>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  sidebar: { backgroundColor: colors.surface, borderRightWidth: 1, borderRightColor: colors.line },
+  content: { flexGrow: 1, gap: 8, padding: 12 },
+  back: { alignSelf: 'flex-start', paddingLeft: 6 },
+  heading: { paddingHorizontal: 12, paddingBottom: 8 },
+  foot: { marginTop: 'auto', paddingTop: 8 },
+}));

@@ -1,0 +1,20 @@
+import { shownReport, type IssueContext } from '@airtest/domain';
+import { useMemo } from 'react';
+import { useConsultancy, useEquipment, useTemplates, useUsers } from '../../data';
+import { useHub } from '../hub/hub-context';
+import { useVisit } from '../visit/use-visit';
+
+/** Everything that the open test's certificate draws on. It keeps its identity until some of it changes. */
+export function useIssueContext(): IssueContext | undefined {
+  const { content, appointment } = useHub();
+  const [consultancy, templates, equipment, users] = [useConsultancy(), useTemplates(), useEquipment(), useUsers()];
+  const visit = useVisit(appointment.id);
+  return useMemo(() => {
+    if (!consultancy || !templates || !equipment || !users || !visit) return undefined;
+    const otherTests = visit.standing
+      .filter((test) => test.content.id !== content.id)
+      .map((test) => shownReport(test.reports)?.snapshot.content ?? test.content);
+    const reports = visit.tests.flatMap((test) => test.reports);
+    return { content, appointment, consultancy, templates, equipment, users, otherTests, reports };
+  }, [content, appointment, consultancy, templates, equipment, users, visit]);
+}
