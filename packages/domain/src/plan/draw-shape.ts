@@ -55,7 +55,11 @@ function stamp(shape: Shape, label: string): Mark[] {
   if (!label) return symbol;
   // Other stamps butt up against an enclosure's walls, so its name goes inside.
   const y = kind === 'enclosure' ? shape.y + 22 : shape.y + shape.h + 13;
-  return [...symbol, centredText(label, { x: centreOf(shape).x, y })];
+  const { x } = centreOf(shape);
+  const w = textWidth(label, LABEL_SIZE);
+  // A wall that runs behind the name breaks for it.
+  const clearing = filled(boxPath({ x: x - w / 2, y: y - 9, w, h: 18 }), PLAN_COLOURS.paper);
+  return [...symbol, clearing, centredText(label, { x, y })];
 }
 
 const ownLabel = (shape: Shape): string => shape.text || (shape.stamp ? STAMP_NAMES[shape.stamp] : '');

@@ -1,8 +1,8 @@
 import type { MarkerSource } from '@airtest/domain';
 import { memo, useRef, type ReactElement, type RefObject } from 'react';
-import { ScrollView, View, type GestureResponderEvent } from 'react-native';
+import { ScrollView, View, type GestureResponderEvent, type ViewInstance } from 'react-native';
 import type { PlanTool } from '@airtest/domain/plan-editing';
-import { canvasStyles } from '../../platform/canvas-input';
+import { canvasStyles, useOwnDrags } from '../../platform/canvas-input';
 import { Icon, makeStyles, RADIUS, SIZE, Text, Touchable } from '../../ui';
 import type { PlanEditor } from './use-plan-editor';
 import { TAP_SLOP_PX, type CarryIn } from './use-plan-gestures';
@@ -49,12 +49,15 @@ const MarkerChip = memo(function MarkerChip(
 ) {
   const { source, placed, selected, canvas, onTool } = props;
   const styles = useStyles();
+  const chip = useRef<ViewInstance>(null);
+  useOwnDrags(chip, 'upAndDown');
   const pressedAtY = useRef(0);
   const tool: PlanTool = { name: 'marker', refId: source.id };
   const carry = ({ nativeEvent }: GestureResponderEvent): void =>
     canvas.current?.move(tool, { x: nativeEvent.pageX, y: nativeEvent.pageY });
   return (
     <View
+      ref={chip}
       style={canvasStyles.inStrip}
       onStartShouldSetResponderCapture={({ nativeEvent }) => {
         pressedAtY.current = nativeEvent.pageY;

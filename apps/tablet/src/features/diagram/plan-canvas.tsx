@@ -2,7 +2,7 @@ import { PLAN_COLOURS, tracedPicture } from '@airtest/domain';
 import { selectedItem, visibleBox, zoomedAbout, type PlanScene, type ToolResult } from '@airtest/domain/plan-editing';
 import { useImperativeHandle, useMemo, useRef, type ReactElement, type Ref } from 'react';
 import { View, type ViewInstance } from 'react-native';
-import { canvasStyles, useWheelAndKeys } from '../../platform/canvas-input';
+import { canvasStyles, useOwnDrags, useWheelAndKeys } from '../../platform/canvas-input';
 import type { KeyPress } from '../../platform/canvas-input/types';
 import { makeStyles } from '../../ui';
 import { Grid, Handle, Items, Layer, Selection, ShapeMarks, Tracing } from './plan-layers';
@@ -36,6 +36,7 @@ export function PlanCanvas(props: PlanCanvasProps): ReactElement {
     onResult,
   });
   useImperativeHandle(ref, () => carryIn);
+  useOwnDrags(canvas, 'all');
   useWheelAndKeys(canvas, { onKey, onWheel: ({ at, zoom }) => viewport.update((view) => zoomedAbout(view, at, zoom)) });
 
   const { shown } = viewport;

@@ -30,7 +30,7 @@ export function Layer({ box, children }: { box: Box; children: ReactNode }): Rea
 }
 
 const SQUARES_TO_BOLD_LINE = 5;
-const LEAST_SQUARE_PX = 9;
+const LEAST_SQUARE_PX = 6;
 
 function gridPath({ x, y, w, h }: Box, step: number): string {
   const along = (from: number, length: number): number[] =>

@@ -1,7 +1,7 @@
 import { PLAN_COLOURS, PLAN_STAMPS, STAMP_NAMES, stampSymbol, type PlanStamp } from '@airtest/domain';
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FLOATING_SHADOW, IconButton, Inline, makeStyles, RADIUS, Text, Touchable } from '../../ui';
 import { DrawingView } from '../drawing/marks';
@@ -11,6 +11,7 @@ export function StampPalette({ onPick, onClose }: { onPick(stamp: PlanStamp): vo
   const styles = useStyles();
   return (
     <GestureHandlerRootView style={styles.over}>
+      <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
       <BottomSheet
         enablePanDownToClose
         accessible={false}

@@ -12,13 +12,16 @@ import { Icon, makeStyles, RADIUS, SIZE, Text, Touchable, type IconName } from '
 
 export const TOOLS = [
   { name: 'select', label: 'Select', key: 'v', icon: MousePointer },
+  { name: 'route', label: 'Transit route', key: 'p', icon: Route },
   { name: 'rectangle', label: 'Rectangle', key: 'r', icon: Square },
   { name: 'ellipse', label: 'Ellipse', key: 'e', icon: 'circle' },
   { name: 'line', label: 'Line', key: 'l', icon: Slash },
   { name: 'arrow', label: 'Arrow', key: 'a', icon: MoveUpRight },
   { name: 'text', label: 'Text', key: 't', icon: Type },
-  { name: 'route', label: 'Transit route', key: 'p', icon: Route },
 ] as const;
+
+/** Short enough for every tool to show on an upright tablet. */
+const CAPTIONS: Record<string, string> = { 'Transit route': 'Route', 'Trace a plan': 'Trace' };
 
 interface ToolBarProps {
   tool: PlanTool;
@@ -63,6 +66,7 @@ function Tool({
   const color = selected ? 'onAccent' : 'accent';
   return (
     <Touchable
+      aria-label={label}
       {...{ 'aria-pressed': selected }}
       feedback={selected ? 'dim' : 'fill'}
       onPress={onPress}
@@ -70,7 +74,7 @@ function Tool({
     >
       <Icon name={icon} color={color} />
       <Text variant="caption" color={color} numberOfLines={1}>
-        {label}
+        {CAPTIONS[label] ?? label}
       </Text>
     </Touchable>
   );
@@ -83,9 +87,9 @@ const useStyles = makeStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: SIZE.main + 4,
+    minWidth: SIZE.main,
     minHeight: SIZE.main,
-    paddingHorizontal: 6,
+    paddingHorizontal: 4,
     borderRadius: RADIUS.control,
   },
   selected: { backgroundColor: colors.accent },

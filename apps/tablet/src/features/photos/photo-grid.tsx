@@ -1,4 +1,4 @@
-import { formatTime, photoTime, type Photo, type WithId } from '@airtest/domain';
+import { photoTime, type Photo, type WithId } from '@airtest/domain';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -30,19 +30,14 @@ export function PhotoGrid({ photos, header, empty, onOpen }: PhotoGridProps): Re
           ListHeaderComponent={<View style={styles.header}>{header}</View>}
           ListEmptyComponent={empty}
           renderItem={({ item: photo }) => (
-            <Touchable
-              aria-label={`${photo.description}, ${photoTime(photo)}`}
-              feedback="dim"
-              style={styles.tile}
-              onPress={() => onOpen(photo)}
-            >
+            <Touchable feedback="dim" style={styles.tile} onPress={() => onOpen(photo)}>
               <PhotoImage photo={photo} fit="cover" style={styles.picture} />
               <View style={styles.caption}>
                 <Text variant="label" numberOfLines={2}>
                   {photo.description}
                 </Text>
-                <Text variant="caption" color="muted" numberOfLines={1} tabular>
-                  {[photo.undated ? 'Time unknown' : formatTime(photo.takenAt), photo.area].filter(Boolean).join(' · ')}
+                <Text variant="caption" color="muted" numberOfLines={2}>
+                  {[photoTime(photo), photo.area].filter(Boolean).join('\n')}
                 </Text>
               </View>
             </Touchable>

@@ -10,19 +10,14 @@ interface PhotoImageProps {
   style: ViewProps['style'];
 }
 
+/** Its description is always beside it, so the picture itself is not announced. */
 export function PhotoImage({ photo, fit, style }: PhotoImageProps): ReactElement {
   const styles = useStyles();
   const { uri, missing } = useFileUri(photo.file);
   return (
     <View style={[styles.frame, style]}>
       {uri && (
-        <Image
-          source={{ uri }}
-          aria-label={photo.description}
-          resizeMode={fit}
-          resizeMethod="resize"
-          style={StyleSheet.absoluteFill}
-        />
+        <Image source={{ uri }} aria-hidden resizeMode={fit} resizeMethod="resize" style={StyleSheet.absoluteFill} />
       )}
       {missing && (
         <>

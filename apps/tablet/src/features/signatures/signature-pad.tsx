@@ -1,8 +1,8 @@
 import { distance, drawStroke, PAD, PLAN_COLOURS, toFlat, type Ink, type Point } from '@airtest/domain';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewInstance } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { canvasStyles } from '../../platform/canvas-input';
+import { canvasStyles, useOwnDrags } from '../../platform/canvas-input';
 import { FieldFrame, makeStyles, PALETTES, RADIUS } from '../../ui';
 import { Marks, viewBoxOf } from '../drawing/marks';
 import { useFingers } from '../drawing/use-fingers';
@@ -20,6 +20,8 @@ export interface SignaturePadProps {
 /** Ink is kept in the pad's own units and never in pixels, so that turning the tablet only rescales it. */
 export function SignaturePad({ value, onChange, error }: SignaturePadProps): ReactElement {
   const styles = useStyles();
+  const pad = useRef<ViewInstance>(null);
+  useOwnDrags(pad, 'all');
   const widthPx = useRef<number>(PAD.w);
   const trail = useRef<Point[]>([]);
   const [stroke, setStroke] = useState<number[]>();
@@ -48,6 +50,7 @@ export function SignaturePad({ value, onChange, error }: SignaturePadProps): Rea
       <View style={[styles.edge, !!error && styles.invalid]}>
         <View
           {...fingers}
+          ref={pad}
           accessible
           role="img"
           aria-label="Signature pad"

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import type { CanvasStyles, UseWheelAndKeys } from './types';
+import type { CanvasStyles, UseOwnDrags, UseWheelAndKeys } from './types';
 
 /** A trackpad's pinch arrives as a wheel with Control held, in far smaller steps. */
 const PIXELS_TO_DOUBLE = { wheel: 400, pinch: 70 };
@@ -26,6 +26,23 @@ export const useWheelAndKeys: UseWheelAndKeys = (view, { onWheel, onKey }) => {
     element.addEventListener('keydown', (event) => keyDown(event), { signal: listening.signal });
     return () => listening.abort();
   }, [view]);
+};
+
+export const useOwnDrags: UseOwnDrags = (view, which) => {
+  useEffect(() => {
+    const element = view.current as unknown as HTMLElement;
+    const listening = new AbortController();
+    const options = { passive: false, signal: listening.signal };
+    let start: Touch;
+    const keep = (event: TouchEvent): void => {
+      const { clientX, clientY } = event.changedTouches[0]!;
+      const upOrDown = Math.abs(clientY - start.clientY) > Math.abs(clientX - start.clientX);
+      if (event.cancelable && (which === 'all' || upOrDown)) event.preventDefault();
+    };
+    element.addEventListener('touchstart', (event) => (start = event.changedTouches[0]!), options);
+    element.addEventListener('touchmove', keep, options);
+    return () => listening.abort();
+  }, [view, which]);
 };
 
 export const canvasStyles = {

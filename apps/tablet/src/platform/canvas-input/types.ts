@@ -31,3 +31,6 @@ export interface CanvasStyles {
   /** Is repainted without whatever lies above or beneath it. */
   layer: ViewStyle;
 }
+
+/** Tells the platform that these drags are the view's own. Without it, Chrome ignores the tap after a quick stroke. */
+export type UseOwnDrags = (view: RefObject<ViewInstance | null>, which: 'all' | 'upAndDown') => void;
