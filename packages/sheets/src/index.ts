@@ -4,3 +4,4 @@ export { LIMITS } from './grid';
 export { describeProblem, describeWhere, type Problem } from './row';
 export { checkFileSize, SHEET_TYPES, type Table } from './table';
 export * from './write';
+export * from './media-types';

@@ -3,7 +3,7 @@ import { csvGrid } from './csv';
 import { LIMITS, MB, shownAs, type Grid, type GridRow } from './grid';
 import { headingCount, headingFinder, spelling, type Columns, type HeadingRow } from './headings';
 import { describePlace, Row, tidy, type Place, type Problem } from './row';
-import { WORKBOOK_TYPE } from './write';
+import { WORKBOOK_TYPE } from './media-types';
 
 export interface TableFormat<K extends string, T> {
   columns: Columns<K>;

@@ -9,9 +9,6 @@ export interface ExportSheet {
   rows: ExportCell[][];
 }
 
-export const CSV_TYPE = 'text/csv; charset=utf-8';
-export const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-
 /** What makes a spreadsheet program run a CSV cell as a formula. */
 const FORMULA = /^(\s*[=+\-@]|[\t\r])/;
 

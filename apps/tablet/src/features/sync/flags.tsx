@@ -37,7 +37,7 @@ export function Flags({ flags, onChange }: { flags: RaisedFlag[]; onChange(): un
 
   function openTest({ testId }: RaisedFlag): void {
     close();
-    router.push(`/test/${testId}?step=report`);
+    router.push(`/records/${testId}`);
   }
 
   return (

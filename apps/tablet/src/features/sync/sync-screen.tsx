@@ -1,7 +1,6 @@
 import { unsentCount } from '@airtest/sync';
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWorkspace } from '../../data';
 import { updates } from '../../platform/updates';
 import { Button, Column, Group, Icon, Inline, Screen, Text, TONES } from '../../ui';
@@ -14,7 +13,7 @@ import { Rescue } from './rescue';
 import { summarise } from './summary';
 import { ClockNotice } from './sync-notices';
 import { useReview } from './use-review';
-import { useSyncStatus } from './use-sync-status';
+import { useSyncReport, useSyncStatus } from './use-sync-status';
 
 function StatusGroup(): ReactElement {
   const { sync, actor } = useWorkspace();
@@ -52,8 +51,7 @@ export function SyncScreen(): ReactElement {
   const { sync } = useWorkspace();
   const status = useSyncStatus();
   const review = useReview();
-  const { data: report, refetch } = useQuery({ queryKey: ['syncReport'], queryFn: () => sync.report(), gcTime: 0 });
-  useEffect(() => void refetch(), [status, refetch]);
+  const report = useSyncReport();
 
   return (
     <Screen title="Sync log" back="/settings" onRefresh={() => sync.syncNow()}>

@@ -1,17 +1,12 @@
 import type { Review } from '@airtest/sync/api';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useApiQuery, useWorkspace } from '../../data';
-import { useSyncStatus } from './use-sync-status';
+import { useRefetchAfterSync } from './use-sync-status';
 
 /** What the server has raised with admins, asked for again after each sync. An analyst asks for nothing. */
 export function useReview(): UseQueryResult<Review> {
   const admin = useWorkspace().user.role === 'admin';
   const review = useApiQuery<Review>(admin ? '/api/sync/review' : null);
-  const { lastSyncAt } = useSyncStatus();
-  const { refetch } = review;
-  useEffect(() => {
-    if (admin) void refetch({ cancelRefetch: false });
-  }, [admin, lastSyncAt, refetch]);
+  useRefetchAfterSync(review);
   return review;
 }

@@ -1,0 +1,48 @@
+import { Refusal, reopenTest, type Report } from '@airtest/domain';
+import type { TestRecord } from '@airtest/sync/api';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useWorkspace } from '../../data';
+import { Button, Sheet, Text, TextField, useForm } from '../../ui';
+
+/** Starts one amendment that will replace every certificate of the test that is still in force. */
+export function ReopenSheet({ record, onClose }: { record: TestRecord; onClose(): void }): ReactElement {
+  const { store, sync } = useWorkspace();
+  const inForce = record.revisions.filter(({ standing }) => standing !== 'replaced');
+
+  const form = useForm({ reason: '' }, async ({ reason }) => {
+    // The job may be too old to be on this device.
+    await sync.fetchJob(record.appointmentId);
+    const reports: Report[] = [];
+    for (const { testId, reportId, number } of inForce) {
+      const report = (await store.test(testId))?.reports.find((each) => each.reportId === reportId);
+      if (!report) throw new Refusal(`Certificate ${number} has not reached this device. Sync, and try again.`);
+      reports.push(report);
+    }
+    const { testId, writes } = reopenTest(reports, reason);
+    await store.write(writes);
+    onClose();
+    router.push(`/test/${testId}`);
+  });
+
+  return (
+    <Sheet
+      title="Reopen this test"
+      dirty={form.dirty}
+      onClose={onClose}
+      footer={<Button label="Reopen test" variant="primary" onPress={form.submit} />}
+    >
+      <Text>
+        This makes a copy to correct, sign and finalise. The new revision then replaces{' '}
+        {inForce.map(({ number }) => number).join(' and ')}. Every issued PDF is kept.
+      </Text>
+      <TextField
+        label="Reason"
+        hint="Printed on the amended certificate."
+        multiline
+        autoFocus
+        {...form.field('reason')}
+      />
+    </Sheet>
+  );
+}
