@@ -1,4 +1,4 @@
-import { answerTo, formatAnswer, saveAnswer, stageOf, type Place, type Question } from '@airtest/domain';
+import { answerTo, formatAnswer, saveAnswer, sectionsOf, stageOf, type Place, type Question } from '@airtest/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Detail, Empty, Group } from '../../ui';
@@ -33,23 +33,12 @@ const Asked = memo(function Asked({ question, value, wanted, act }: AskedProps):
   );
 });
 
-/** Runs of questions under one heading. A heading may come round again, so each run is known by its first question. */
-function sectionsOf(questions: Question[]): Question[][] {
-  const sections: Question[][] = [];
-  for (const question of questions) {
-    const last = sections.at(-1);
-    if (last && last[0]?.section === question.section) last.push(question);
-    else sections.push([question]);
-  }
-  return sections;
-}
-
 export function QuestionsStep(): ReactElement {
   const { content, results, stage, readOnly, wanted, act } = useHub();
   const result = stage && results.stages[stage - 1];
   const asked = new Set(results.asked);
   const sections = sectionsOf(content.questionSet.questions.filter((question) => !stage || stageOf(question) === stage))
-    .map((all) => ({ id: all[0]?.id, title: all[0]?.section, questions: all.filter(({ id }) => asked.has(id)) }))
+    .map((section) => ({ ...section, questions: section.questions.filter(({ id }) => asked.has(id)) }))
     .filter(({ questions }) => questions.length > 0);
   const findings = results.findings.filter(
     ({ verdict, place }) => stage && place.stage === stage && (verdict === 'fail' || place.step !== 'questions'),

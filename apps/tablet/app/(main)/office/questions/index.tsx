@@ -1,0 +1,1 @@
+export { SetsScreen as default } from '../../../../src/features/question-sets/sets-screen';
