@@ -3,6 +3,7 @@ import { mkdir, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build, type Plugin } from 'esbuild';
+import { dependencies } from '../../../../../../package.json';
 import type { Mutant } from './mutants';
 
 const ROOT = fileURLToPath(new URL('../../../../../..', import.meta.url));
@@ -14,12 +15,9 @@ export async function mutated({ rule, file, find, replace }: Mutant) {
   return parts.join(replace);
 }
 
-const sources = (mutant?: Mutant): Plugin => ({
-  name: 'sources',
-  setup({ onLoad, onResolve }) {
-    onResolve({ filter: /^[^./]|sample-data/ }, ({ path }) =>
-      path.startsWith('@airtest/') ? undefined : { external: true },
-    );
+const removing = (mutant?: Mutant): Plugin => ({
+  name: 'removing',
+  setup({ onLoad }) {
     onLoad({ filter: /\.ts$/ }, async ({ path }) =>
       mutant && path === join(ROOT, mutant.file) ? { contents: await mutated(mutant), loader: 'ts' } : undefined,
     );
@@ -39,12 +37,14 @@ export async function runSeeds(from: number, to: number, mutant?: Mutant) {
       bundle: true,
       format: 'esm',
       platform: 'node',
-      plugins: [sources(mutant)],
+      external: [...Object.keys(dependencies), '*/sample-data'],
+      banner: { js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);" },
+      plugins: [removing(mutant)],
       logLevel: 'error',
     });
-    return await new Promise<{ failure?: string; brokeInvariant: boolean }>((resolve) =>
+    return await new Promise<{ failure?: string }>((resolve) =>
       execFile(process.execPath, [outfile, String(from), String(to)], (error, stdout, stderr) =>
-        resolve({ failure: error ? (stdout + stderr).trim() : undefined, brokeInvariant: /invariant \d/.test(stdout) }),
+        resolve({ failure: error ? (stdout + stderr).trim() : undefined }),
       ),
     );
   } finally {
