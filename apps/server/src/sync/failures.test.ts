@@ -41,13 +41,19 @@ test('F11: when 2 of 30 photos do not arrive, the status says so until they do',
 
 test('F1: files are found by name after the folder moves, and one that is missing holds up no other', async () => {
   const { world, ann, testId } = await scene();
-  const [lost, ...others] = [await photograph(ann, testId), await photograph(ann, testId), await photograph(ann, testId)];
+  const [lost, ...others] = [
+    await photograph(ann, testId),
+    await photograph(ann, testId),
+    await photograph(ann, testId),
+  ];
   ann.disk.files = new Map([...ann.disk.files].filter(([path]) => path !== lost));
   await ann.restart();
   await sync(ann);
 
   expect([...world.media.keys()].sort()).toEqual(others.map((ref) => `${ann.person.consultancyId}/${ref}`).sort());
-  expect((await ann.engine.report()).failedFiles).toEqual([{ ref: lost, problem: expect.stringContaining('no longer') }]);
+  expect((await ann.engine.report()).failedFiles).toEqual([
+    { ref: lost, problem: expect.stringContaining('no longer') },
+  ]);
   expect(unsentCount(await ann.status())).toBe(1);
   await expect(ann.files.read(lost!)).rejects.toMatchObject({ name: 'MissingFile', ref: lost });
 });
@@ -106,7 +112,12 @@ test.each([
   world.pass(60_000);
   ann.network = network;
   expect([await ann.engine.syncRecords(), await ann.engine.syncFiles()]).toEqual([false, false]);
-  expect(await ann.status()).toMatchObject({ lastSyncAt, pendingChanges: 1, pendingPhotos: 1, problem: { kind: 'offline' } });
+  expect(await ann.status()).toMatchObject({
+    lastSyncAt,
+    pendingChanges: 1,
+    pendingPhotos: 1,
+    problem: { kind: 'offline' },
+  });
   await ann.restart();
   expect([await ann.sync(), ann.expired]).toEqual([false, false]);
 });

@@ -143,7 +143,10 @@ test('two admins publish “version 2”, and each test keeps the set that it st
     const set = { ...QUESTION_SET, version: 2, publishedAt: world.now().toISOString() };
     const setId = world.newId();
     await tablet.write([{ type: 'questionSet', id: setId, data: set }]);
-    const reference = { consultancy: (await tablet.store.list('consultancy'))[0]!, questionSets: [{ ...set, id: setId }] };
+    const reference = {
+      consultancy: (await tablet.store.list('consultancy'))[0]!,
+      questionSets: [{ ...set, id: setId }],
+    };
     const { testId, writes } = startTest({ ...reference, appointmentId: jobId, testType: 'reassurance' }, tablet.actor);
     await tablet.write(writes);
     started.push({ testId, setId });
@@ -152,7 +155,9 @@ test('two admins publish “version 2”, and each test keeps the set that it st
 
   const sets = await office.store.list('questionSet');
   expect(sets.map(({ version }) => version).sort()).toEqual([1, 2, 2]);
-  expect(currentQuestionSet(sets, 'reassurance')).toEqual(currentQuestionSet(await deputy.store.list('questionSet'), 'reassurance'));
+  expect(currentQuestionSet(sets, 'reassurance')).toEqual(
+    currentQuestionSet(await deputy.store.list('questionSet'), 'reassurance'),
+  );
   for (const { testId, setId } of started) expect((await contentOf(office, testId)).test.questionSetId).toBe(setId);
 });
 
@@ -162,34 +167,42 @@ test('every version is pushed, oldest first, and joins the history with its user
   expect((await ann.status()).pendingChanges).toBe(3);
   world.pass(HOUR_MS);
   await sync(ann);
-  const history = await world.db.selectFrom('history').selectAll().where('type', '=', 'answer').orderBy('seq').execute();
+  const history = await world.db
+    .selectFrom('history')
+    .selectAll()
+    .where('type', '=', 'answer')
+    .orderBy('seq')
+    .execute();
   expect(history.map(({ body }) => JSON.parse(body).data.value)).toEqual(['a', 'b', 'c']);
   expect(history[0]).toMatchObject({ userId: ann.person.id, receivedAt: world.now().toISOString() });
 });
 
-test.each(['/sync/push', '/sync/pull'])('an edit made during %s stays pending and is not overwritten', async (during) => {
-  const { office, ann, spare, testId } = await scene();
-  await answer(ann, testId, 'q1', 'first');
-  spare.clockAheadMs = HOUR_MS;
-  await answer(spare, testId, 'q1', 'other');
-  ann.network = async ({ path, send }) => {
-    if (path.startsWith('/sync/pull')) await sync(spare);
-    const reply = await send();
-    if (!path.startsWith(during)) return reply;
-    await answer(ann, testId, 'q1', 'typed meanwhile');
-    ann.network = NETWORKS.down;
-    return reply;
-  };
-  await ann.engine.syncRecords();
-  expect((await contentOf(ann, testId)).answers.q1).toBe('typed meanwhile');
-  expect((await ann.status()).pendingChanges).toBe(1);
+test.each(['/sync/push', '/sync/pull'])(
+  'an edit made during %s stays pending and is not overwritten',
+  async (during) => {
+    const { office, ann, spare, testId } = await scene();
+    await answer(ann, testId, 'q1', 'first');
+    spare.clockAheadMs = HOUR_MS;
+    await answer(spare, testId, 'q1', 'other');
+    ann.network = async ({ path, send }) => {
+      if (path.startsWith('/sync/pull')) await sync(spare);
+      const reply = await send();
+      if (!path.startsWith(during)) return reply;
+      await answer(ann, testId, 'q1', 'typed meanwhile');
+      ann.network = NETWORKS.down;
+      return reply;
+    };
+    await ann.engine.syncRecords();
+    expect((await contentOf(ann, testId)).answers.q1).toBe('typed meanwhile');
+    expect((await ann.status()).pendingChanges).toBe(1);
 
-  ann.network = NETWORKS.working;
-  await sync(spare, ann, office);
-  expect((await office.engine.report()).conflicts).toMatchObject([
-    { lost: { data: { value: 'typed meanwhile' } }, kept: { data: { value: 'other' } } },
-  ]);
-});
+    ann.network = NETWORKS.working;
+    await sync(spare, ann, office);
+    expect((await office.engine.report()).conflicts).toMatchObject([
+      { lost: { data: { value: 'typed meanwhile' } }, kept: { data: { value: 'other' } } },
+    ]);
+  },
+);
 
 test('children may arrive before their parents', async () => {
   const { world, admin, office, ann, review } = await scene();
@@ -198,7 +211,11 @@ test('children may arrive before their parents', async () => {
   const testId = world.newId();
   const push = (change: object) => {
     const envelope = { stamp: stampAt(5, ann.person.id), base: null, author: ann.person.id, editedAt: world.now() };
-    return ann.api.post('/sync/push', { protocol: 1, seen: null, changes: [{ ...envelope, deleted: false, ...change }] });
+    return ann.api.post('/sync/push', {
+      protocol: 1,
+      seen: null,
+      changes: [{ ...envelope, deleted: false, ...change }],
+    });
   };
   expect(await push(childWrite(testId, 'answer', 'q1', { value: 'early' }))).toMatchObject({ rejected: [] });
   expect(await push({ type: 'test', id: testId, data: test })).toMatchObject({ rejected: [] });

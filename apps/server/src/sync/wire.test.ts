@@ -78,10 +78,18 @@ test('nobody writes beyond their rights, whether or not they claim to be resendi
   const amends = { replaces: [], revision: 2, reason: 'x' };
   const answer = childWrite(testId, 'answer', 'q1', { value: 'x' });
   const twinId = randomUUID();
-  const twin = { ...report, reportId: twinId, snapshot: { ...report.snapshot, issue: { ...report.snapshot.issue!, reportId: twinId } } };
+  const twin = {
+    ...report,
+    reportId: twinId,
+    snapshot: { ...report.snapshot, issue: { ...report.snapshot.issue!, reportId: twinId } },
+  };
   const cases: [Tablet, object, string][] = [
     [ann, { type: 'appointment', id: jobId, data: booking(ann.person.id) }, 'forbidden'],
-    [ann, { type: 'user', id: ann.person.id, data: { name: 'A', email: 'a', role: 'admin', active: true } }, 'forbidden'],
+    [
+      ann,
+      { type: 'user', id: ann.person.id, data: { name: 'A', email: 'a', role: 'admin', active: true } },
+      'forbidden',
+    ],
     [ann, { ...test, id: randomUUID(), data: { ...test.data, amends } }, 'forbidden'],
     [ann, { ...answer, author: ben.person.id }, 'wrong_author'],
     [ben, answer, 'forbidden'],

@@ -99,7 +99,11 @@ test('an old job and its files leave the device in time, but not while anything 
 
   ann.network = NETWORKS.working;
   await fortnights(3);
-  expect([await ann.store.job(jobId), await ann.store.testRecords(testId), ann.disk.files.size]).toEqual([undefined, [], 0]);
+  expect([await ann.store.job(jobId), await ann.store.testRecords(testId), ann.disk.files.size]).toEqual([
+    undefined,
+    [],
+    0,
+  ]);
 });
 
 test('a first sync in pages of one, with edits between them, misses nothing', async () => {
@@ -114,14 +118,19 @@ test('a first sync in pages of one, with edits between them, misses nothing', as
     return world.deliver(path.replace(/limit=\d+/, 'limit=1'), init);
   };
   await sync(fresh);
-  expect(fresh.disk.database.prepare('SELECT stamp FROM records').all()).toHaveLength((await world.versions(admin)).length);
+  expect(fresh.disk.database.prepare('SELECT stamp FROM records').all()).toHaveLength(
+    (await world.versions(admin)).length,
+  );
 });
 
 test('a return visit gets a colleague’s last plan of the site with its picture, and nothing else of that job', async () => {
   const { office, ann, ben, jobId, testId } = await scene();
   const background = { file: await ann.files.add(testId, bytesOf('plan'), 'jpg'), width: 4, height: 3 };
   const shape = { type: 'rectangle', x: 1, y: 2, w: 3, h: 4, z: 0 } as const;
-  await ann.write([childWrite(testId, 'shape', 'a', shape), childWrite(testId, 'diagram', DIAGRAM_KEY, { background })]);
+  await ann.write([
+    childWrite(testId, 'shape', 'a', shape),
+    childWrite(testId, 'diagram', DIAGRAM_KEY, { background }),
+  ]);
   const photo = await photograph(ann, testId);
   await sync(ann);
   const returnId = await book(office, ben.person, { siteName: ' sample  SCHOOL' });

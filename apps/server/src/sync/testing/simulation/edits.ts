@@ -60,7 +60,7 @@ async function officeEdit({ dice, world }: State, tablet: Tablet): Promise<Write
 async function bookingEdit({ dice, people, world }: State, office: Tablet): Promise<unknown> {
   const id = dice.pick(JOB_IDS)!;
   const colleague = dice.pick(people.filter(({ consultancyId }) => consultancyId === office.person.consultancyId))!;
-  const startsAt = new Date(world.now().getTime() - dice.pick([0, 0, 80, 200])! * DAY_MS).toISOString();
+  const startsAt = new Date(world.now().getTime() - dice.pick([0, 80, 200, 200])! * DAY_MS).toISOString();
   if (!(await office.store.record('appointment', id))) return book(office, colleague, { startsAt }, id);
   const change = dice.pick([
     { analystId: colleague.id },

@@ -20,7 +20,11 @@ export const MUTANTS: Mutant[] = [
   device('protocol/merge')('No conflict with the base', 'winner.base === loser.stamp', 'false'),
   device('protocol/merge')('No conflict within a device', 'deviceOf(winner.stamp) === deviceOf(loser.stamp)', 'false'),
   device('store/write')('Copies carry stamp zero', 'copy ? copyStamp(deviceId)', 'false ? 0'),
-  device('store/write')('A record and its outbox entry are one transaction', 'await enqueue(sql, versions, false);', "await sql.run('COMMIT', []); await sql.run('BEGIN', []); await enqueue(sql, versions, false);"),
+  device('store/write')(
+    'A record and its outbox entry are one transaction',
+    'await enqueue(sql, batch, false);',
+    "await sql.run('COMMIT', []); await sql.run('BEGIN', []); await enqueue(sql, batch, false);",
+  ),
   device('protocol/jobs')('A job with a report is never hidden', 'deleted && finalised === 0', 'deleted'),
   device('protocol/rules')('Reports and question sets are write-once', 'isWriteOnceType(next.type) &&', 'false &&'),
   device('protocol/rules')('A test keeps its question set', "'questionSetId', "),

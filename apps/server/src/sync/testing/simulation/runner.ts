@@ -38,7 +38,9 @@ export async function runSeeds(from: number, to: number, mutant?: Mutant) {
       format: 'esm',
       platform: 'node',
       external: [...Object.keys(dependencies), '*/sample-data'],
-      banner: { js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);" },
+      banner: {
+        js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+      },
       plugins: [removing(mutant)],
       logLevel: 'error',
     });

@@ -7,7 +7,7 @@ for (let seed = from; seed < to; seed++) {
   await simulate(seed).catch((error) => {
     // One seed on its own is someone looking into it.
     if (to === from + 1) console.log(error.trace.join('\n'));
-    console.log(error.cause instanceof Violation ? error.message : `${error.message}\n${error.cause.stack}`);
+    console.log(error.cause instanceof Violation ? error.message : `${error.message}\n${(error.cause ?? error).stack}`);
     process.exit(1);
   });
 }

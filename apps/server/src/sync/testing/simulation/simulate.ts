@@ -10,6 +10,7 @@ import { check, Dice, State } from './state';
 import { fingerprint, wiretap } from './wiretap';
 
 const STEPS = 70;
+const CLOCK_ERRORS_MS = [0, 0, 365 * DAY_MS, -365 * DAY_MS, -600_000];
 
 /** Each request may be lost, answered by something else, delivered twice, cut into small pages or raced by an edit. */
 function faultyNetwork(state: State, tablet: Tablet): Network {
@@ -39,8 +40,14 @@ async function signInAgain(tablet: Tablet, person = tablet.person) {
   await tablet.signIn(person);
 }
 
+/** Signs in only if it must. */
+async function ready(tablet: Tablet, person = tablet.person) {
+  tablet.network = NETWORKS.working;
+  if (tablet.person !== person || !(await tablet.api.refresh().catch(() => false))) await tablet.signIn(person);
+}
+
 async function acceptHeld(office: Tablet) {
-  await signInAgain(office);
+  await ready(office);
   const { held } = await office.api.get<Review>('/api/sync/review');
   for (const { sentBy, upToSeq } of held) await office.api.post('/api/sync/held', { sentBy, upToSeq, accept: true });
 }
@@ -82,7 +89,7 @@ async function step(state: State, { office, deputy, stranger, shared, sharers }:
     log('probes');
     await probe(state, tablet);
   } else if (roll < 92 && !state.trueClocks) {
-    tablet.clockAheadMs = dice.pick([0, 365 * DAY_MS, -365 * DAY_MS, -600_000])!;
+    tablet.clockAheadMs = dice.pick(CLOCK_ERRORS_MS)!;
     log(`sets its clock ${tablet.clockAheadMs} ms ahead`);
   } else if (roll < 95) {
     // A restore goes back a night or so, and never past a change of role.
@@ -115,11 +122,11 @@ async function settle(state: State, { office, stranger }: Cast) {
     check(1, round < 8, 'the records never settle');
     state.trace.push('the faults have stopped');
     for (const { tablet, person } of disks) {
-      await signInAgain(tablet, person);
+      await ready(tablet, person);
       const { rejectedChanges } = await tablet.status();
       await (rejectedChanges > 0 ? tablet.engine.retryRejected() : tablet.sync());
     }
-    if (state.restored) for (const admin of [office, stranger]) await acceptHeld(admin);
+    for (const admin of [office, stranger]) await acceptHeld(admin);
   }
   return disks;
 }
@@ -139,6 +146,7 @@ async function run(state: State) {
   const cast = { office, deputy, stranger: tablets[4]!, shared: tablets.slice(1, 4), sharers: [deputy, first, second] };
   await watched(state, office, async () => start(office, await book(office, first, {}, JOB_IDS[0])));
   for (const tablet of tablets.slice(0, 3)) await tablet.sync();
+  if (!state.trueClocks) for (const tablet of tablets) tablet.clockAheadMs = dice.pick(CLOCK_ERRORS_MS)!;
   const restores = dice.percent(40);
   if (restores) await world.backUp();
 
@@ -157,6 +165,7 @@ async function run(state: State) {
     if (replay) await tablet.api.post('/sync/push', replay.body);
   }
   check(6, before === (await fingerprint(state)), 'replaying a push changed the records');
+  await checkTablet(state, await world.tabletOf(dice.pick(state.people)!));
   for (const { person } of [office, cast.stranger]) await checkServer(state, person);
   if (state.violation) throw state.violation;
 }

@@ -99,11 +99,11 @@ export class State {
     return isReferenceType(type) ? 'everyone' : (this.jobOfTest.get(id.slice(0, 36)) ?? id);
   }
 
-  /** The access table. After a restore, an admin's acceptance of someone's own work gives them that job. */
+  /** The access table. An admin's acceptance of someone's own held work gives them that job. */
   mayRead(person: Person, scope: string) {
     if (this.people.some(({ id }) => id === scope)) return scope === person.id;
     const key = `${person.id} ${scope}`;
-    const given = this.assigned.has(key) || (this.restored && this.workedOn.has(key));
+    const given = this.assigned.has(key) || ((this.restored || this.demoted.has(person)) && this.workedOn.has(key));
     return scope === 'everyone' || person.role === 'admin' || given;
   }
 }
