@@ -1,7 +1,7 @@
 import { addDays, dayOf, formatDayAs, instantAt, mondayOf } from '@airtest/domain';
 import { completeTest } from '@airtest/domain/samples';
 import { expect, expectAccessible, screenshots, test } from './testing';
-import { button, choose, openSection, textbox } from './testing/office';
+import { button, choose, openSection, pickDays, textbox } from './testing/office';
 
 const today = dayOf(new Date());
 const nextMonday = addDays(mondayOf(today), 7);
@@ -82,8 +82,7 @@ test('the office moves, copies, cancels and deletes work, and the analyst sees t
     'reassurance',
     await consultancy.visit(analyst, 'reassurance', { siteName: 'Sample Clinic' }),
   );
-  await done.finalise(() => analyst.files.add(done.content.id, Buffer.from('%PDF-1.7 sample'), 'pdf'));
-  await analyst.save(done.writes);
+  await analyst.issue(done);
 
   const { page } = await openTablet(consultancy.admin, { size: 'desktop' });
   const cell = (name: string, offset: number) =>
@@ -122,11 +121,7 @@ test('the office moves, copies, cancels and deletes work, and the analyst sees t
   await test.step('copy, cancel, delete and restore', async () => {
     await button(page, /^10:00 Sample Library/).click();
     await button(page, 'Copy to further days').click();
-    for (const day of [addDays(nextMonday, 2), addDays(nextMonday, 3)]) {
-      const square = button(page.getByRole('dialog'), formatDayAs(day, 'cccc d LLLL yyyy'));
-      if (!(await square.isVisible())) await button(page, 'Next month').click();
-      await square.click();
-    }
+    await pickDays(page, [addDays(nextMonday, 2), addDays(nextMonday, 3)]);
     await screenshots(page, 'copy', ['phone', 'tablet']);
     await button(page, 'Copy to 2 days').click();
     await button(page, 'Cancel appointment').click();

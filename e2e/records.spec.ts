@@ -1,6 +1,4 @@
 import { completeTest, Scenario } from '@airtest/domain/samples';
-import { renderCertificate } from '@airtest/report';
-import { readFont } from '@airtest/report/node';
 import { unzipSync } from 'fflate';
 import { downloaded, expect, expectAccessible, pdfText, screenshots, test } from './testing';
 
@@ -11,27 +9,16 @@ test("an admin finds a certificate from two years ago, reopens it, and reads the
   analyst,
   openTablet,
 }) => {
-  async function issue(scenario: Scenario) {
-    const report = await scenario.finalise(async (snapshot) =>
-      analyst.files.add(
-        scenario.content.id,
-        await renderCertificate(snapshot, { readFile: (ref) => analyst.files.read(ref), readFont }),
-        'pdf',
-      ),
-    );
-    await analyst.save(scenario.writes.splice(0));
-    return report;
-  }
   analyst.actor.wait(-730 * 24 * 60);
   const library = completeTest(
     'reassurance',
     await consultancy.visit(analyst, 'reassurance', { siteName: 'Sample Library', client: 'A&B <North> Ltd' }),
   );
-  const first = await issue(library);
+  const first = await analyst.issue(library);
   analyst.actor.wait(728 * 24 * 60);
   const leak = new Scenario('leak', await consultancy.visit(analyst, 'leak', { siteName: 'Sample Depot' }));
   leak.setUp().answerRest().sample({ fibres: '40' });
-  await issue(leak.answerRest().sign());
+  await analyst.issue(leak.answerRest().sign());
   await consultancy.book(analyst, 'dcu', { siteName: 'Sample Hospital', startsAt: daysAgo(3) });
 
   const { page } = await openTablet(consultancy.admin);
@@ -82,7 +69,7 @@ test("an admin finds a certificate from two years ago, reopens it, and reads the
   library.content = (await analyst.store.test(testId)).content;
   const [slide] = library.content.slides;
   library.slide({ id: slide.id, label: slide.label, pumpId: slide.pumpId, fibres: '5.5', fields: '200' });
-  const second = await issue(library.sign());
+  const second = await analyst.issue(library.sign());
 
   await page.goto(`/records/${testId}`);
   await expect(page.getByRole('button', { name: first.number })).toContainText('Replaced');

@@ -1,5 +1,7 @@
 import type { Appointment, Role, TestType, Write } from '@airtest/domain';
-import { sampleAppointment, sampleEquipment, scriptedActor, type Office } from '@airtest/domain/samples';
+import { sampleAppointment, sampleEquipment, scriptedActor, type Office, type Scenario } from '@airtest/domain/samples';
+import { renderCertificate } from '@airtest/report';
+import { readFont } from '@airtest/report/node';
 import { openReplica, request, Sessions, unsentCount } from '@airtest/sync';
 import { memoryFolder, memorySecrets, sha256, sqliteDriver } from '@airtest/sync/testing';
 import { randomUUID } from 'node:crypto';
@@ -43,6 +45,16 @@ export async function signInPerson(serverUrl: string, email: string, password = 
       await sync();
       await store.write(writes);
       await sync();
+    },
+
+    /** Finalises the scenario with a real PDF, and sends its writes. */
+    async issue(scenario: Scenario) {
+      const report = await scenario.finalise(async (snapshot) => {
+        const pdf = await renderCertificate(snapshot, { readFile: (ref) => files.read(ref), readFont });
+        return files.add(scenario.content.id, pdf, 'pdf');
+      });
+      await this.save(scenario.writes.splice(0));
+      return report;
     },
 
     /** The consultancy's reference data, as the server has it now. */

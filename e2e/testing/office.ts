@@ -1,4 +1,5 @@
 /** What an admin does, through the screens. */
+import { formatDayAs } from '@airtest/domain';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 export const button = (within: Page | Locator, name: string | RegExp) =>
@@ -20,6 +21,16 @@ export async function choose(page: Page, field: string, option: string) {
     .getByRole('dialog', { name: field, exact: true })
     .getByRole('radio', { name: option, exact: true })
     .click();
+}
+
+/** Presses these days, earliest first, in the calendar that is open. */
+export async function pickDays(page: Page, days: string[]) {
+  await expect(button(page, 'Next month')).toBeVisible();
+  for (const day of days) {
+    const square = button(page.getByRole('dialog'), formatDayAs(day, 'cccc d LLLL yyyy'));
+    if (!(await square.isVisible())) await button(page, 'Next month').click();
+    await square.click();
+  }
 }
 
 /** Adds a person, and returns their one-time link. */
