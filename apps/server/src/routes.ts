@@ -11,6 +11,7 @@ import { openApiRoute } from './openapi';
 import { reviewRoutes } from './sync/review-routes';
 import { recordsRoutes } from './records/routes';
 import { syncRoutes } from './sync/routes';
+import { verifyRoutes } from './verify/routes';
 
 /** The whole API. */
 export const ROUTES: Route[] = [
@@ -24,6 +25,7 @@ export const ROUTES: Route[] = [
   ...syncRoutes,
   ...recordsRoutes,
   ...reviewRoutes,
+  ...verifyRoutes,
   ...calendarRoutes,
   earlierSitesRoute,
 ];

@@ -37,6 +37,14 @@ program
   .action(async (file, options) => (await import('./commands/calc')).calc(file, options));
 
 program
+  .command('verify')
+  .description(
+    'Exit 0 only if this server holds a certificate with these exact bytes, in force, whose results recompute',
+  )
+  .argument('<file>', "a certificate's PDF")
+  .action(async (file) => (await import('./commands/verify')).verify(file));
+
+program
   .command('backup')
   .description('Save the database and every file. The server may be running')
   .argument('<file>', 'the tar file to write')

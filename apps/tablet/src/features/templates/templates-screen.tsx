@@ -114,7 +114,7 @@ function Settings({
             key={kind}
             icon="add"
             title={name}
-            name={`New template: ${name}`}
+
             subtitle={NEW_TEMPLATES[kind as Template['kind']]}
             onPress={() => open(kind)}
           />
