@@ -54,7 +54,15 @@ export function fitting(schema, known: string[]): fc.Arbitrary<unknown> {
   if (schema.type === 'array') return fc.array(fitting(schema.items ?? {}, known), { maxLength: 3 });
   if (schema.type === 'object') {
     const properties = Object.entries(schema.properties ?? {}).map(([name, part]) => [name, fitting(part, known)]);
-    return fc.record(Object.fromEntries(properties), { requiredKeys: schema.required ?? [] });
+    return fc.oneof(
+      fc.record(Object.fromEntries(properties), { requiredKeys: schema.required ?? [] }),
+      // With few of the optional parts, a call is more often valid.
+      fc
+        .subarray(properties, { maxLength: Math.min(2, properties.length) })
+        .chain((some) =>
+          fc.record(Object.fromEntries([...properties.filter(([name]) => schema.required?.includes(name)), ...some])),
+        ),
+    );
   }
   if (schema.type !== 'string') return awkwardValue;
   const matching = [...known, ...AWKWARD_TEXT].filter((text) => new RegExp(schema.pattern ?? '').test(text));

@@ -31,6 +31,7 @@ export function LongList<T>({
   const styles = useStyles();
   return (
     <FlashList
+      tabIndex={0}
       data={items}
       keyExtractor={keyOf}
       keyboardShouldPersistTaps="handled"

@@ -19,6 +19,7 @@ import { Template } from './template';
 import { FileRef, Instant, Key, Line, Name, oneOf, Paragraph, Uuid } from './values';
 
 const Outcome = oneOf(OUTCOMES);
+const Figure = type(/^\d+(\.\d+)?$/);
 const listed = { id: Key };
 
 const Content = type({
@@ -40,11 +41,22 @@ const Content = type({
   acceptances: { '[string]': Acceptance },
 });
 
-/** Only the outline is checked: the server works the results out again, which is the stronger test. */
+const SlideResult = type({
+  slideId: Key,
+  reported: 'string',
+  'minutes?': 'number',
+  'volumeL?': Figure,
+  'measurement?': { calculated: Figure, limit: Figure },
+  'pool?': 'string',
+  'verdict?': Outcome,
+  'note?': 'string',
+});
+
+/** Only the outline, and what exports show, is checked: the server works the results out again, which is the stronger test. */
 const Results = type({
   outcome: Outcome,
   findings: 'object[]',
-  slides: 'object[]',
+  slides: SlideResult.array(),
   wearers: 'object[]',
   stages: 'object[]',
   asked: 'string[]',
