@@ -37,6 +37,7 @@ describe('the same counts, saved another way', () => {
       'empty rows, repeated headings and a total',
       utf8(HEAD, ',,,', ...LINES.slice(0, 3), HEAD, ...LINES.slice(3), 'Total,1'),
     ],
+    ['quotation marks after spaces', utf8(...GRID.map((row) => row.map((cell) => `"${cell}"`).join(', ')))],
     ['scientific format', utf8(CLEAN.replaceAll(',12.1,', ',1.21E+01,'))],
     ['an Excel workbook', workbook({ Notes: [['Read me']], Counts: [['March'], [], ...GRID] })],
     ['an old Excel workbook', workbook({ Counts: GRID }, 'xls')],
@@ -118,11 +119,17 @@ test('every bad row is named by its line and column', async () => {
 
 test('times that are backwards, ambiguous or at odds with the minutes are refused', async () => {
   const row = (start, end, minutes) => `s,8,8,${start},${end},0,200,22,100,${minutes}`;
-  const rows = [row('10:00', '09:00', ''), row('2027-10-31 01:15', '2027-10-31 03:00', ''), row('09:00', '10:00', 90)];
+  const rows = [
+    row('10:00', '09:00', ''),
+    row('2027-10-31 01:15', '2027-10-31 03:00', ''),
+    row('09:00', '10:00', 90),
+    row(0.25, 0.75, ''),
+  ];
   expect(await problemsIn(utf8(`${TIMED},minutes`, ...rows))).toEqual([
     expect.stringContaining('column "end": The end must be after the start'),
     expect.stringContaining('column "start": 01:15 happens twice'),
     expect.stringContaining('column "minutes": This says 90, but the start and end are 60'),
+    expect.stringContaining('column "start": "0.25" is not a date and time'),
   ]);
 });
 

@@ -67,7 +67,8 @@ const COLUMNS = {
 type Key = keyof typeof COLUMNS;
 
 const NEEDED: Key[] = ['sample', 'flowStart', 'flowEnd', 'fibres', 'fields', 'filterDiamMm', 'graticuleDiamUm'];
-const TIME_ALONE = /^(\d{1,2}[:.]?\d{2})(?::\d{2})?( ?(?:GMT|BST))?$/i;
+/** `0.25` is not one: it is 06:00 in a cell that has lost its format. */
+const TIME_ALONE = /^(?!0\.)(\d{1,2}[:.]?\d{2})(?::\d{2})?( ?(?:GMT|BST))?$/i;
 /** Times without a date are taken on a day when the clocks do not change. */
 const ORDINARY_DAY = '2001-01-01';
 

@@ -5,8 +5,8 @@ import { LIMITS, valueOf, type Grid, type GridRow } from './grid';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 
-/** Undoes the two ways in which a CSV cell is marked as text: `="007"` and `'=1+1`. */
-const unguarded = (cell: string): string => cell.replace(/^="(.*)"$|^'(?=\s*[=+\-@])/, '$1');
+/** Takes off the marks that say a cell is text: `="007"`, `'=1+1`, and quotation marks that follow a space. */
+const unguarded = (cell: string): string => cell.replace(/^(?:=| +)"(.*)" *$|^'(?=\s*[=+\-@])/, '$1');
 
 function parse(text: string, separator: string, preview = 0): { rows: GridRow[]; brokenQuoteLine?: number } {
   const { data, errors } = Papa.parse<string[]>(text, { delimiter: separator, newline: '\n', preview });
