@@ -14,7 +14,14 @@ it('makes the same bytes with no JIT, a UTF-8-only TextDecoder, no Buffer and an
   onTestFinished(() => rmSync(folder, { recursive: true }));
   const [program, job] = [path.join(folder, 'like-hermes.mjs'), path.join(folder, 'job.json')];
   const entryPoints = [path.join(import.meta.dirname, 'testing/like-hermes.ts')];
-  await build({ entryPoints, outfile: program, bundle: true, format: 'esm', platform: 'browser', external: ['node:*'] });
+  await build({
+    entryPoints,
+    outfile: program,
+    bundle: true,
+    format: 'esm',
+    platform: 'browser',
+    external: ['node:*'],
+  });
 
   const plain = await issue(passing('fourStage'));
   const nextPages = { file: files.add('branding', await letterhead(), 'pdf'), page: 1 };

@@ -4,11 +4,23 @@ import { newHouseStyle } from '@airtest/domain/templates';
 import { describe, expect, it } from 'vitest';
 import { readFont } from './node';
 import { missingGlyphs, renderCertificate } from './render';
-import { amended, eventfulLeakTest, failedAtStageTwo, files, issue, LOGO, passing, readPdf, render, setting } from './testing';
+import {
+  amended,
+  eventfulLeakTest,
+  failedAtStageTwo,
+  files,
+  issue,
+  LOGO,
+  passing,
+  readPdf,
+  render,
+  setting,
+} from './testing';
 
 const read = async (...args: Parameters<typeof render>) => readPdf(await render(...args));
 
-const leaves = (value: unknown): string[] => (typeof value === 'object' ? Object.values(value!).flatMap(leaves) : [String(value)]);
+const leaves = (value: unknown): string[] =>
+  typeof value === 'object' ? Object.values(value!).flatMap(leaves) : [String(value)];
 const squeezed = (text: string) => text.replace(/\s/g, '');
 
 describe('what every certificate carries', () => {
@@ -73,14 +85,18 @@ describe('what every certificate carries', () => {
     const snapshot = await issue(failedAtStageTwo());
     const later = { ...snapshot.content.answers, enclosureAreaM2: '4321' };
     const { text, pages, results } = await read({ ...snapshot, content: { ...snapshot.content, answers: later } });
-    expect(pages[0].text).toMatch(/Fail The clearance failed. The area must not be reoccupied.*3. Air test Not reached/);
+    expect(pages[0].text).toMatch(
+      /Fail The clearance failed. The area must not be reoccupied.*3. Air test Not reached/,
+    );
     expect(text).not.toContain('Stage 3:');
     expect(text + JSON.stringify(results)).not.toContain('4321');
   });
 
   it("prints a wearer's averages and what unsampled time was", async () => {
     const { text } = await read(passing('personal').snapshot());
-    expect(text).toMatch(/Exposure of Sample Operative 1 Pass 4-hour average [\d.]+ to [\d.]+ f\/ml \(limit 0.1 f\/ml\)/);
+    expect(text).toMatch(
+      /Exposure of Sample Operative 1 Pass 4-hour average [\d.]+ to [\d.]+ f\/ml \(limit 0.1 f\/ml\)/,
+    );
     expect(text).toContain('Unsampled time taken as No exposure');
   });
 
@@ -112,14 +128,19 @@ describe('what every certificate carries', () => {
   });
 
   it('leaves off a signature on earlier content', async () => {
-    const { text } = await read(passing('leak').setUp({ tempC: '4' }).sign().snapshot());
+    const test = passing('leak');
+ test.sample({ fibres: '60' });
+ const { text } = await read(test.sign().snapshot());
     expect(text).not.toContain('Client representative');
   });
 
   it('carries the accreditation mark only on the types that are accredited', async () => {
     const template = { ...DEFAULT_TEMPLATE, accreditationMark: LOGO };
     const marks = async (testType) => {
-      const { pages } = await readPdf(await render(completeTest(testType, setting(testType, { logo: undefined })).snapshot(), template), { pictures: true });
+      const { pages } = await readPdf(
+        await render(completeTest(testType, setting(testType, { logo: undefined })).snapshot(), template),
+        { pictures: true },
+      );
       return [pages[0].images.length, pages[0].text.includes('not claimed for this test')];
     };
     expect(await marks('leak')).toEqual([1, false]);
@@ -133,12 +154,16 @@ describe('text', () => {
     const test = new Scenario('leak', setting('leak', { name: 'R&D <Labs>' }, job)).setUp();
     test.sample({ comment: 'debris <LOQ near riser & duct' });
     const { text } = await read(test.snapshot(), { ...DEFAULT_TEMPLATE, layout });
-    for (const words of ['<0.010', 'debris <LOQ near riser & duct', 'R&D <Labs>', ...Object.values(job)]) expect(text).toContain(words);
+    for (const words of ['<0.010', 'debris <LOQ near riser & duct', 'R&D <Labs>', ...Object.values(job)])
+      expect(text).toContain(words);
   });
 
   it.each(TYPEFACES)('F7: prints Polish, Romanian, Welsh, Cyrillic, Greek and units in %s', async (typeface) => {
     const job = { client: 'Łukasz żółw ș ŵ', siteName: 'Олена Щукіна Γιώργος', siteAddress: 'µm μm °C m³ Zoe\u0308' };
-    const snapshot = { ...completeTest('fourStage', setting('fourStage', {}, job)).snapshot(), template: { ...newHouseStyle(), typeface } };
+    const snapshot = {
+      ...completeTest('fourStage', setting('fourStage', {}, job)).snapshot(),
+      template: { ...newHouseStyle(), typeface },
+    };
     const { text } = await read(snapshot);
     for (const words of Object.values(job)) expect(text).toContain(words.normalize('NFC'));
     expect(await missingGlyphs(snapshot, readFont)).toEqual([]);
@@ -161,7 +186,11 @@ describe('making the file', () => {
 
   it('reports progress that rises to 1', async () => {
     const seen: number[] = [];
-    await renderCertificate(passing('dcu').snapshot(), { readFile: files.read, readFont, onProgress: (done) => seen.push(done) });
+    await renderCertificate(passing('dcu').snapshot(), {
+      readFile: files.read,
+      readFont,
+      onProgress: (done) => seen.push(done),
+    });
     expect(seen.length).toBeGreaterThan(3);
     expect(seen).toEqual(seen.toSorted((a, b) => a - b));
     expect(seen.at(-1)).toBe(1);
@@ -171,7 +200,10 @@ describe('making the file', () => {
     const snapshot = passing('dcu').snapshot();
     const { file, description } = snapshot.content.photos[0];
     const failing = (instead: () => Promise<Uint8Array>) =>
-      renderCertificate(snapshot, { readFont, readFile: (wanted) => (wanted === file ? instead() : files.read(wanted)) });
+      renderCertificate(snapshot, {
+        readFont,
+        readFile: (wanted) => (wanted === file ? instead() : files.read(wanted)),
+      });
     await expect(failing(() => Promise.reject(new Error()))).rejects.toThrow(`${description} is missing`);
     await expect(failing(async () => new Uint8Array(9))).rejects.toThrow(`${description} is damaged`);
   });

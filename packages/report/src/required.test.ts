@@ -1,4 +1,13 @@
-import { COLUMN_IDS, LAYOUTS, OUTCOME_NAMES, SECTION_IDS, TEMPLATE_LIMITS, TYPEFACES, type Snapshot, type Template } from '@airtest/domain';
+import {
+  COLUMN_IDS,
+  LAYOUTS,
+  OUTCOME_NAMES,
+  SECTION_IDS,
+  TEMPLATE_LIMITS,
+  TYPEFACES,
+  type Snapshot,
+  type Template,
+} from '@airtest/domain';
 import { newForm, newHouseStyle } from '@airtest/domain/templates';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
@@ -23,17 +32,26 @@ function required({ consultancy, job, content, results, equipment, deviations, a
     content.signatures.analyst!.name,
     ...content.slides.map(({ label, fibres }) => [label, fibres]),
     ...content.pumps.map(({ location, equipmentRef, flowEndLpm }) => [location, equipmentRef, flowEndLpm]),
-    ...samples.map(({ volumeL, reported, note, measurement }) => [volumeL, reported, note, measurement?.calculated, measurement?.limit]),
+    ...samples.map(({ volumeL, reported, note, measurement }) => [
+      volumeL,
+      reported,
+      note,
+      measurement?.calculated,
+      measurement?.limit,
+    ]),
     ...content.wearers.map(({ name, employer }) => [name, employer]),
     ...equipment.map(({ ref }) => ref),
     ...results.findings.map(({ text }) => text),
     ...deviations,
     amendment && [amendment.reason, amendment.replaces[0].number, ...amendment.changes],
-  ].flat().filter(Boolean) as string[];
+  ]
+    .flat()
+    .filter(Boolean) as string[];
 }
 
 const mm = (max: number) => fc.integer({ min: 5, max });
-const titled = <Id>(ids: Id[], maxLength: number) => fc.array(fc.record({ id: fc.constantFrom(...ids), title: fc.string() }), { maxLength });
+const titled = <Id>(ids: Id[], maxLength: number) =>
+  fc.array(fc.record({ id: fc.constantFrom(...ids), title: fc.string() }), { maxLength });
 
 const houseStyles = fc
   .record({
@@ -49,9 +67,14 @@ const houseStyles = fc
   .map((house): Template => ({ ...newHouseStyle(), ...house }));
 
 function forms(snapshot: Snapshot) {
-  const items = formItems(snapshot).map(({ id }) => id).filter((id) => !id.startsWith('answer:'));
+  const items = formItems(snapshot)
+    .map(({ id }) => id)
+    .filter((id) => !id.startsWith('answer:'));
   const box = fc.record({
-    item: fc.oneof(fc.constantFrom(...items), fc.constantFrom('column:sample', 'column:reported', 'client', 'number', 'page', 'outcome')),
+    item: fc.oneof(
+      fc.constantFrom(...items),
+      fc.constantFrom('column:sample', 'column:reported', 'client', 'number', 'page', 'outcome'),
+    ),
     page: fc.nat(2),
     x: fc.nat(620),
     y: fc.nat(860),
@@ -61,7 +84,9 @@ function forms(snapshot: Snapshot) {
   });
   const rows = fc.record({ count: fc.integer({ min: 1, max: 12 }), pitchPt: fc.integer({ min: 1, max: 70 }) });
   const paper = { file: 'branding/form.pdf', pages: Array(2).fill({ w: 595, h: 842 }) };
-  return fc.record({ placements: fc.array(box, { maxLength: 60, size: 'max' }), rows }).map((form): Template => ({ ...newForm('Any', 'leak', paper), ...form }));
+  return fc
+    .record({ placements: fc.array(box, { maxLength: 60, size: 'max' }), rows })
+    .map((form): Template => ({ ...newForm('Any', 'leak', paper), ...form }));
 }
 
 const squeezed = (text: string) => text.replace(/\s/g, '');
@@ -70,7 +95,12 @@ it.each(snapshots)('no template can drop a required item of certificate %#', asy
   const property = fc.asyncProperty(fc.oneof(houseStyles, forms(snapshot)), async (template) => {
     const { pages } = await typeset({ ...snapshot, template }, readFont);
     const texts = pages.map(({ items, w, h }) =>
-      squeezed(placed(items, 'text').filter(({ x, y }) => x >= 0 && x < w && y > 0 && y < h).map(({ text }) => text).join('')),
+      squeezed(
+        placed(items, 'text')
+          .filter(({ x, y }) => x >= 0 && x < w && y > 0 && y < h)
+          .map(({ text }) => text)
+          .join(''),
+      ),
     );
     expect(required(snapshot).filter((words) => !texts.join('').includes(squeezed(words)))).toEqual([]);
     expect(texts[0]).toContain(squeezed(OUTCOME_NAMES[snapshot.results.outcome]));

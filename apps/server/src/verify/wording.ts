@@ -8,7 +8,12 @@ export interface Answer {
   message: string;
 }
 
-export const OUTCOME_TONES: Record<Outcome, Answer['tone']> = { pass: 'good', fail: 'bad', inconclusive: 'caution', 'n/a': 'plain' };
+export const OUTCOME_TONES: Record<Outcome, Answer['tone']> = {
+  pass: 'good',
+  fail: 'bad',
+  inconclusive: 'caution',
+  'n/a': 'plain',
+};
 
 const NOT_YET =
   'It should not be relied on until it is. A certificate made on site with no signal arrives when the tablet next ' +
@@ -20,7 +25,11 @@ export function standingOf(held: Held | undefined): Answer {
   switch (standing) {
     case 'genuine':
       // A genuine certificate may record a failure, and "Genuine" alone, in green, would be read as a pass.
- return { tone: OUTCOME_TONES[outcome], title: `Genuine. Outcome: ${OUTCOME_NAMES[outcome]}`, message: `${issuer} issued certificate ${number}, and it is in force.` };
+      return {
+        tone: OUTCOME_TONES[outcome],
+        title: `Genuine. Outcome: ${OUTCOME_NAMES[outcome]}`,
+        message: `${issuer} issued certificate ${number}, and it is in force.`,
+      };
     case 'underReview':
       return {
         tone: 'caution',

@@ -7,7 +7,7 @@ export interface Fact {
   id: string;
   label: string;
   value: string;
-  /** What a tick box compares with, when that is not the printed value. */
+  /** What a tick box compares with. A fact without it can only be written out. */
   raw?: string;
   tone?: Outcome;
 }

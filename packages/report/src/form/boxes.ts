@@ -37,7 +37,7 @@ export function textBox(type: Typesetter, box: Placement, { value, tone }: Pick<
   return { items: pointer ?? [], whole: false };
 }
 
-export function tickBox(box: Placement, { value, raw = value }: Fact): Filled {
+export function tickBox(box: Placement, { raw }: Fact): Filled {
   const { x, y, w } = contain({ w: 1, h: 1 }, box);
   const tick: Item = { kind: 'path', d: 'M1.8 5.4 L4.2 7.9 L8.4 2.2', stroke: INK, width: 1.3 };
   const whole = raw === box.tickWhen;

@@ -3,7 +3,18 @@ import { newForm } from '@airtest/domain/templates';
 import { describe, expect, it } from 'vitest';
 import { compose } from '../content/compose';
 import { inspectPaper } from '../pdf/paper';
-import { blankForm, eventfulLeakTest, files, FORM_BOXES, FORM_ROWS, issue, passing, readPdf, render, type Found } from '../testing';
+import {
+  blankForm,
+  eventfulLeakTest,
+  files,
+  FORM_BOXES,
+  FORM_ROWS,
+  issue,
+  passing,
+  readPdf,
+  render,
+  type Found,
+} from '../testing';
 import { formItems } from './catalogue';
 import { fieldsOf } from './fields';
 
@@ -13,7 +24,10 @@ const FORM: FormTemplate = {
   ...newForm('AT-7', 'leak', { file: files.add('branding', blank, 'pdf'), pages: await inspectPaper(blank) }),
   rows: FORM_ROWS,
   placements: [
-    ...Object.entries({ client, site, number, plan, 'signature:analyst': signature }).map(([item, box]) => ({ item, ...box })),
+    ...Object.entries({ client, site, number, plan, 'signature:analyst': signature }).map(([item, box]) => ({
+      item,
+      ...box,
+    })),
     ...Object.entries({ sample, location, volume, reported }).map(([id, box]) => ({ item: `column:${id}`, ...box })),
     { item: 'outcome', tickWhen: 'pass', ...pass },
     { item: 'outcome', tickWhen: 'fail', ...fail },
@@ -21,7 +35,10 @@ const FORM: FormTemplate = {
 };
 
 const textIn = ({ runs }, box: Found, down = 0) =>
-  runs.filter(({ x, y, w }) => x >= box.x && x + w <= box.x + box.w && y >= box.y + down && y < box.y + box.h + down).map(({ text }) => text).join(' ');
+  runs
+    .filter(({ x, y, w }) => x >= box.x && x + w <= box.x + box.w && y >= box.y + down && y < box.y + box.h + down)
+    .map(({ text }) => text)
+    .join(' ');
 
 describe("a consultancy's own form", () => {
   it('is filled in where its boxes are, and what it shows is not repeated', async () => {
@@ -43,7 +60,7 @@ describe("a consultancy's own form", () => {
 
   it('carries over the samples and the text that it has no room for', async () => {
     const snapshot = await issue(eventfulLeakTest());
-    const job = { ...snapshot.job, client: 'A very long name. '.repeat(20).trim() };
+    const job = { ...snapshot.job, client: 'A VERY LONG NAME. '.repeat(27).trim() };
     const { pages, text } = await readPdf(await render({ ...snapshot, job }, FORM));
     expect(textIn(pages[0], client)).toBe('See the continuation page');
     expect(text).toContain(job.client);
@@ -55,7 +72,9 @@ describe("a consultancy's own form", () => {
   it('puts the number, the outcome and DRAFT on a page that has no box for them', async () => {
     const bare = { ...FORM, placements: [] };
     const issued = await issue(eventfulLeakTest());
-    expect((await readPdf(await render(issued, bare))).pages[0].text).toContain(`${issued.issue!.number} · Outcome: Fail · Page 1 of`);
+    expect((await readPdf(await render(issued, bare))).pages[0].text).toContain(
+      `${issued.issue!.number} · Outcome: Fail · Page 1 of`,
+    );
     const { pages } = await readPdf(await render(passing('leak').snapshot(), bare));
     for (const page of pages) expect(page.runs.some(({ text, level }) => text === 'DRAFT' && !level)).toBe(true);
   });
@@ -64,7 +83,9 @@ describe("a consultancy's own form", () => {
     const snapshot = passing(testType).snapshot();
     const offered = formItems(snapshot).map(({ id }) => id);
     const listed = /^(finding|deviation|change):|^replaces$/;
-    expect(offered).toEqual(expect.arrayContaining([...fieldsOf(compose(snapshot)).keys()].filter((id) => !listed.test(id))));
+    expect(offered).toEqual(
+      expect.arrayContaining([...fieldsOf(compose(snapshot)).keys()].filter((id) => !listed.test(id))),
+    );
     expect(new Set(offered).size).toBe(offered.length);
   });
 });

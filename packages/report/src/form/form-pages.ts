@@ -86,7 +86,12 @@ function withRemainingSamples(certificate: Certificate, clear: Slot[], placedIte
 }
 
 function strip(type: Typesetter, { w, h }: { w: number; h: number }, text: string): Item[] {
-  const style = { size: Math.min(7.5, (w - 40) / type.width(text, { size: 1, colour: INK, bold: true })), colour: INK, bold: true, align: 'centre' } as const;
+  const style = {
+    size: Math.min(7.5, (w - 40) / type.width(text, { size: 1, colour: INK, bold: true })),
+    colour: INK,
+    bold: true,
+    align: 'centre',
+  } as const;
   const taken = type.width(text, style) + 8;
   const ground = rect({ x: (w - taken) / 2, y: h - STRIP.top, w: taken, h: STRIP.h }, { fill: WHITE });
   return text ? [ground, type.line(text, style, 0, h - STRIP.top + STRIP.h / 2, w)] : [];
@@ -124,16 +129,18 @@ export async function layOutForm(
   const rest = withRemainingSamples(certificate, clear, placedItems);
   const continuation = await layOutPages(rest, design, pace, { pages: form.pages.length, shown });
   // A form that seems to list every sample must say when it does not: a failure may be among the rest.
- const listed = new Set(filled.flatMap(({ slot }) => slot.sample ?? []));
- const carried = listed.size > 0 ? samplesOf(certificate).length - listed.size : 0;
- const total = form.pages.length + continuation.length;
+  const listed = new Set(filled.flatMap(({ slot }) => slot.sample ?? []));
+  const carried = listed.size > 0 ? samplesOf(certificate).length - listed.size : 0;
+  const total = form.pages.length + continuation.length;
   const pages = form.pages.map((size, page): Page => {
     const lacks = (item: string): boolean => !clear.some((slot) => slot.page === page && slot.item === item);
     const line = [
       lacks('number') && numberLine(certificate),
       page === 0 && lacks('outcome') && `Outcome: ${certificate.verdict.word}`,
-      page === 0 && carried > 0 && `${counted(carried, 'more sample')} ${carried > 1 ? 'are' : 'is'} on the continuation pages`,
- lacks('page') && pageLine(page + 1, total),
+      page === 0 &&
+        carried > 0 &&
+        `${counted(carried, 'more sample')} ${carried > 1 ? 'are' : 'is'} on the continuation pages`,
+      lacks('page') && pageLine(page + 1, total),
     ];
     const entries = filled
       .filter(({ slot }) => slot.page === page)

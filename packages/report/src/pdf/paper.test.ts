@@ -16,16 +16,24 @@ describe('an uploaded PDF', async () => {
 
   it('gives the size of each page as it is seen', async () => {
     expect(await inspectPaper(await letterhead({ turned: 90 }))).toEqual(Array(2).fill({ w: 595.28, h: 841.89 }));
-    expect(await inspectPaper(await made((pdf) => pdf.addPage([700, 900]).setCropBox(50, 20, 600, 800)))).toEqual([{ w: 600, h: 800 }]);
+    expect(await inspectPaper(await made((pdf) => pdf.addPage([700, 900]).setCropBox(50, 20, 600, 800)))).toEqual([
+      { w: 600, h: 800 },
+    ]);
   });
 
   it('may be a fillable form', async () => {
-    expect(await inspectPaper(await made((pdf) => pdf.getForm().createTextField('client').addToPage(pdf.addPage())))).toHaveLength(1);
+    expect(
+      await inspectPaper(await made((pdf) => pdf.getForm().createTextField('client').addToPage(pdf.addPage()))),
+    ).toHaveLength(1);
   });
 
   it.each([
     ['with a password', () => letterhead({ password: 'secret' }), /encrypted/],
-    ['restricted by its owner', () => made((pdf) => (pdf.addPage(), pdf.encrypt({ ownerPassword: 'secret' })), false), /encrypted/],
+    [
+      'restricted by its owner',
+      () => made((pdf) => (pdf.addPage(), pdf.encrypt({ ownerPassword: 'secret' })), false),
+      /encrypted/,
+    ],
     ['cut short', () => form.subarray(0, form.length - 200), /damaged/],
     ['hollow', () => Buffer.from('%PDF-1.7\nnothing here\n%%EOF'), /damaged/],
     ['empty', () => new Uint8Array(), /not a PDF/],

@@ -74,8 +74,8 @@ export async function inspectPaper(bytes: Uint8Array): Promise<{ w: number; h: n
   } catch (error) {
     if (error instanceof Refusal) throw error;
     // To a strict reading, encrypted objects are just broken ones. A lenient reading gets as far as the cause.
- const cause: unknown = await PDFDocument.load(bytes).catch((lenient: unknown) => lenient);
- if (cause instanceof EncryptedPDFError)
+    const cause: unknown = await PDFDocument.load(bytes).catch((lenient: unknown) => lenient);
+    if (cause instanceof EncryptedPDFError)
       throw new Refusal('This PDF is encrypted. Save a copy without a password or restrictions, and upload that.');
     throw damaged;
   }

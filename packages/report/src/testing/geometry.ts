@@ -5,13 +5,19 @@ type Page = Awaited<ReturnType<typeof readPdf>>['pages'][number];
 const SLACK_PT = 0.3;
 
 const overlap = (a: Found, b: Found) =>
-  Math.min(a.x + a.w, b.x + b.w) - Math.max(a.x, b.x) > SLACK_PT && Math.min(a.y + a.h, b.y + b.h) - Math.max(a.y, b.y) > SLACK_PT;
+  Math.min(a.x + a.w, b.x + b.w) - Math.max(a.x, b.x) > SLACK_PT &&
+  Math.min(a.y + a.h, b.y + b.h) - Math.max(a.y, b.y) > SLACK_PT;
 
 /** Whatever on a page runs into its edge, or into something else. */
 export function collisions({ w, h, runs, images }: Page): string[] {
   const things = [...runs.filter(({ level }) => level), ...images.map((image) => ({ ...image, text: 'a picture' }))];
   return things.flatMap((thing, i) => [
-    ...(thing.x < 10 || thing.y < 10 || thing.x + thing.w > w - 10 || thing.y + thing.h > h - 10 ? [`${thing.text} is cut off`] : []),
-    ...things.slice(i + 1).filter((other) => overlap(thing, other)).map((other) => `${thing.text} overlaps ${other.text}`),
+    ...(thing.x < 10 || thing.y < 10 || thing.x + thing.w > w - 10 || thing.y + thing.h > h - 10
+      ? [`${thing.text} is cut off`]
+      : []),
+    ...things
+      .slice(i + 1)
+      .filter((other) => overlap(thing, other))
+      .map((other) => `${thing.text} overlaps ${other.text}`),
   ]);
 }

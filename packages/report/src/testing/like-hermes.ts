@@ -3,7 +3,9 @@ import { readFileSync, writeFileSync } from 'node:fs';
 
 const path = process.argv[2]!;
 const job = JSON.parse(readFileSync(path, 'utf8'));
-const held = new Map(Object.entries<string>(job.files).map(([name, data]) => [name, new Uint8Array(Buffer.from(data, 'base64'))]));
+const held = new Map(
+  Object.entries<string>(job.files).map(([name, data]) => [name, new Uint8Array(Buffer.from(data, 'base64'))]),
+);
 
 globalThis.TextDecoder = class extends TextDecoder {
   constructor(label = 'utf-8', options?: TextDecoderOptions) {
