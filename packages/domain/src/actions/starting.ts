@@ -19,6 +19,9 @@ const CARRIED_ANSWERS = new Set([
   'countedWhere',
 ]);
 
+/** A next attempt is on the same area and the same work, so these carry over to it as well. */
+const REPEATED_ANSWERS = new Set(['areaCovered', 'workStarted', 'dcuMaker', 'dcuSerial', 'dcuAreaM2', 'enclosure']);
+
 /** The set that new tests start on. Two sets can share a version number; the later published wins. */
 export function currentQuestionSet(sets: WithId<QuestionSet>[], testType: TestType): WithId<QuestionSet> | undefined {
   return sets
@@ -72,7 +75,8 @@ export function startTest(start: TestStart, actor: Actor): { testId: string; wri
   const source = previousAttempt?.snapshot.content ?? start.after;
   const setup = Object.entries({ filterDiamMm: FIGURES.defaultFilterDiamMm, ...source?.setup });
   const answers = questionSet.questions.flatMap((question) => {
-    const value = source && CARRIED_ANSWERS.has(question.id) && answerTo(question, source.answers);
+    const carried = CARRIED_ANSWERS.has(question.id) || (previousAttempt && REPEATED_ANSWERS.has(question.id));
+    const value = source && carried && answerTo(question, source.answers);
     return value ? childWrite(testId, 'answer', question.id, { value }) : [];
   });
   const writes: Write[] = [

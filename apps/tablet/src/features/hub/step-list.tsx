@@ -2,6 +2,7 @@ import type { Step } from '@airtest/domain';
 import { useRef, type ComponentRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon, makeStyles, RADIUS, SIZE, Text, Touchable } from '../../ui';
+import { SyncBadge } from '../sync/sync-badge';
 import { useHub } from './hub-context';
 import { STEP_LOOKS, STEPS } from './steps';
 
@@ -69,6 +70,9 @@ export function StepStrip(): ReactElement {
           <StepTab key={step} step={step} compact onPlaced={step === current ? reveal : undefined} />
         ))}
       </View>
+      <View style={styles.badge}>
+        <SyncBadge />
+      </View>
     </ScrollView>
   );
 }
@@ -77,6 +81,7 @@ const useStyles = makeStyles((colors) => ({
   list: { gap: 2 },
   bleed: { flexGrow: 0, marginHorizontal: -16 },
   strip: { flexDirection: 'row', gap: 6, paddingHorizontal: 16 },
+  badge: { paddingRight: 8 },
   tab: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -103,6 +108,6 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.accent,
   },
   tickOnAccent: { backgroundColor: colors.onAccent },
-  unticked: { backgroundColor: 'transparent', borderWidth: 1.5, borderColor: colors.line },
+  unticked: { backgroundColor: 'transparent', borderWidth: 1.5, borderColor: `${colors.muted}80` },
   untickedOnAccent: { borderColor: colors.onAccent },
 }));

@@ -1,6 +1,7 @@
 import { formatInstant, type Report } from '@airtest/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useWorkspace } from '../../data';
 import { printPdf } from '../../platform/print';
 import { shareFile } from '../../platform/share';
@@ -59,9 +60,18 @@ export function IssuedReport({ report }: { report: Report }): ReactElement {
             />
           )}
         </Inline>
-        {visit && <IssuedNotices report={report} visit={visit} />}
+        {visit && (
+          <ScrollView style={styles.notices} contentContainerStyle={styles.noticeList}>
+            <IssuedNotices report={report} visit={visit} />
+          </ScrollView>
+        )}
         <StoredPdf file={report.pdf} label={`Certificate ${number}`} />
       </Column>
     </StepScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  notices: { flexGrow: 0, maxHeight: '45%' },
+  noticeList: { gap: 12 },
+});

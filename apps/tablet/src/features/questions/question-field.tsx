@@ -54,13 +54,13 @@ export function QuestionField(props: QuestionFieldProps): ReactElement {
   );
 }
 
-function Wording({ question, value }: Omit<QuestionFieldProps, 'onSave'>): ReactElement {
+function Wording({ question }: { question: Question }): ReactElement {
   return (
     <View style={styles.wording}>
       <Text>
         {question.text}
         {question.required && (
-          <Text variant="caption" color={value ? 'muted' : 'accent'}>
+          <Text variant="caption" color="muted">
             {'  Required'}
           </Text>
         )}
@@ -104,7 +104,7 @@ function TappedAnswer({ question, value, onSave }: QuestionFieldProps): ReactEle
     );
   return (
     <View style={[styles.question, beside && styles.beside]}>
-      <Wording question={question} value={value} />
+      <Wording question={question} />
       <Control
         label={question.text}
         hideLabel
@@ -125,11 +125,11 @@ function TypedAnswer({ question, value = '', onSave }: QuestionFieldProps): Reac
   return (
     <View style={styles.question}>
       <Inline>
-        <Wording question={question} value={value} />
+        <Wording question={question} />
         {allowNotApplicable && (
           <Button
             label="N/A"
-            name={`${text}: ${skipped ? 'applies after all' : 'not applicable'}`}
+            name={`${text}: N/A${skipped ? ', chosen' : ''}`}
             icon={skipped ? 'check' : undefined}
             variant={skipped ? 'secondary' : 'plain'}
             style={styles.skip}

@@ -26,7 +26,6 @@ export function QuestionsFooter(): ReactElement {
         )}
         <Button
           label={phone ? `Next unanswered (${unanswered.length})` : 'Next unanswered'}
-          name="Next unanswered"
           variant="primary"
           onPress={() => go(first.place)}
         />

@@ -20,7 +20,13 @@ export function WearerResults({ wearer, result }: { wearer: Wearer; result: Wear
       <Columns min={190}>
         <AverageFigure label="4-hour average" average={result.fourHour} />
         <AverageFigure label="10-minute average" average={result.tenMinute} />
-        <Figure small label="Air sampled" value={result.volumeL} unit="l" note={`${result.sampledMinutes} minutes`} />
+        <Figure
+          small
+          label="Air sampled"
+          value={result.volumeL}
+          unit="litres"
+          note={`${result.sampledMinutes} minutes`}
+        />
       </Columns>
     </Group>
   );

@@ -13,7 +13,7 @@ export function LiveFigures({ preview: { volumeL, result } }: { preview: Preview
   const unit = measurement && 'f/ml';
   return (
     <Inline gap={phone ? 16 : 32} style={styles.figures}>
-      <Figure small={phone} label="Volume" value={volumeL ?? NONE} unit={volumeL && 'l'} />
+      <Figure small={phone} label="Volume" value={volumeL ?? NONE} unit={volumeL && 'litres'} />
       {!phone && <Figure label="Calculated" value={measurement?.calculated ?? NONE} />}
       <Figure
         small={phone}

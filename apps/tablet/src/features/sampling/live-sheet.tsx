@@ -23,7 +23,7 @@ function Handle(): ReactElement {
   const styles = useStyles();
   const { open, toggle } = use(HandleContext);
   return (
-    <Touchable aria-label="Working" aria-expanded={open} onPress={toggle} style={styles.handle}>
+    <Touchable aria-expanded={open} onPress={toggle} style={styles.handle}>
       <Text variant="label" color="muted" style={styles.fill}>
         Live result
       </Text>
@@ -87,6 +87,8 @@ const useStyles = makeStyles((colors) => ({
     borderTopLeftRadius: RADIUS.group,
     borderTopRightRadius: RADIUS.group,
     backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.line,
     boxShadow: FLOATING_SHADOW,
   },
   handle: {

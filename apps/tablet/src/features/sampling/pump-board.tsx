@@ -77,8 +77,8 @@ function PumpCard({
           </Text>
         </Column>
         <Columns min={120}>
-          <Figure label="So far" value={litres} unit="l" />
-          {need && <Figure label="Needs" value={need.litres} unit="l" color="muted" />}
+          <Figure label="So far" value={litres} unit="litres" />
+          {need && <Figure label="Needs" value={need.litres} unit="litres" color="muted" />}
         </Columns>
         <RunMeter progress={progress} />
         <Button

@@ -31,14 +31,13 @@ export function RunningPumps({
 
   const open = (): void => router.push(`/pumps/${appointmentId}`);
   const title = running.length === 1 ? '1 pump running' : `${running.length} pumps running`;
-  const label = `Pump board: ${title}`;
-  if (compact) return <IconButton icon="pump" label={label} variant="secondary" onPress={open} />;
+  if (compact) return <IconButton icon="pump" label={title} variant="secondary" onPress={open} />;
 
   const needs = running.flatMap(({ content, pump }) => runProgress(content, pump, now).need ?? []);
   const ready = needs.filter(({ minutesLeft }) => minutesLeft === 0).length;
   const [soonest] = needs.map(({ at }) => at).sort();
   return (
-    <Touchable aria-label={label} feedback="dim" onPress={open} style={styles.link}>
+    <Touchable feedback="dim" onPress={open} style={styles.link}>
       <Icon name="pump" color="accent" />
       <Column gap={0} grow>
         <Text variant="headline" color="accent">

@@ -37,7 +37,7 @@ export function StopSheet({ content, pump, onClose }: RunningPump & { onClose():
       }
     >
       <Columns min={120}>
-        <Figure label="Volume" value={litres} unit="l" />
+        <Figure label="Volume" value={litres} unit="litres" />
         <Figure label="Run time" value={String(minutes)} unit="min" />
       </Columns>
       {cost && <Notice tone="warn" title="It does not have enough air yet" message={cost} />}

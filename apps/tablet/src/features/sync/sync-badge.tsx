@@ -17,7 +17,7 @@ export function SyncBadge(): ReactElement | null {
 
   return (
     <Touchable
-      aria-label={`Sync status: ${[...new Set([headline, ...outstanding])].join(', ')}. ${lastSync}`}
+      aria-label={[`Sync status: ${headline}`, lastSync, ...outstanding.filter((text) => text !== headline)].join('. ')}
       onPress={() => router.push('/settings/sync')}
       style={styles.badge}
     >
