@@ -174,7 +174,7 @@ test('check 11: a dirty slide blocks a pass until it is replaced, and a failing 
   await type(page, { Fibres: '4' });
   await button(page, 'Save slide').click();
   await type(dialog(page, 'Correct a result'), { 'Reason for the correction': 'The key was pressed twice' });
-  await look(page, 'correction');
+  await screenshots(page, 'correction');
   await saveForm(page, 'Save correction');
   await expect(button(page, /^S3.*Replaced by S4/)).toBeVisible();
   await screenshots(page, 'replaced');

@@ -51,12 +51,11 @@ function Key({ count, onKey }: KeyProps): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-label={name}
       onPress={() => onKey(count)}
       style={({ pressed }) => [styles.key, { backgroundColor: colors[ground] }, pressed && styles.pressed]}
     >
       {typeof face === 'string' ? (
-        <Text variant="figure" color={ink} style={main && styles.face}>
+        <Text aria-hidden variant="figure" color={ink} style={main && styles.face}>
           {face}
         </Text>
       ) : (
@@ -66,7 +65,7 @@ function Key({ count, onKey }: KeyProps): ReactElement {
         {name}
       </Text>
       {!phone && (
-        <Text variant="caption" color={ink} style={styles.shortcut}>
+        <Text aria-hidden variant="caption" color={ink} style={styles.shortcut}>
           {keys[0]}
         </Text>
       )}

@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FLOATING_SHADOW, Icon, makeStyles, RADIUS, SIZE, Text, Touchable, useLayout } from '../../ui';
 
 const FIGURES_PX = { phone: 112, wide: 124 };
-const WORKING_PX = 172;
+const WORKING_PX = 132;
 
 export interface LiveSheetProps {
   /** Always in sight. */
@@ -67,7 +67,7 @@ export default function LiveSheet({ figures, working, children }: LiveSheetProps
           handleComponent={Handle}
           backgroundComponent={Background}
           containerStyle={!phone ? { marginHorizontal: gutter } : undefined}
-          onChange={(index) => setOpen(index > 0)}
+          onAnimate={(_from, to) => setOpen(to > 0)}
         >
           <View style={styles.content}>
             <View style={{ minHeight: restPx - SIZE.target }}>{figures}</View>

@@ -28,7 +28,7 @@ export function useEditing(testId: string): Editor {
   const key = `editing/${testId}`;
   const [state, setState] = useState<{ editing?: Editing; recovered?: boolean }>({});
   // A device too full for the note says so when it matters, at the save.
-  const keep = useCallback((typed?: Editing) => void device.set(key, typed).catch(() => undefined), [device, key]);
+  const keep = useCallback((typed?: Editing) => device.set(key, typed).catch(() => undefined), [device, key]);
 
   useEffect(() => {
     void device
@@ -41,8 +41,8 @@ export function useEditing(testId: string): Editor {
     keep,
     open: (editing) => setState({ editing }),
     onClose() {
-      keep(undefined);
-      setState({});
+      // The note goes first, or a kill just after a save would bring the form back.
+      void keep(undefined).then(() => setState({}));
     },
   };
 }
