@@ -119,7 +119,7 @@ test('F8, F9 and F18: numbers and times as people type them, a kill in mid-form,
   await button(page, /^S2.*Awaiting count/).click();
   await type(page, { Fibres: '4', Fields: '200' });
   await button(page, 'Save slide').click();
-  await expect(page.getByRole('alert')).toContainText('Not saved');
+  await expect(page.getByRole('alert')).toContainText("Not saved. This device's storage is full.");
   await expect(textbox(page, 'Fibres')).toHaveValue('4');
   await screenshots(page, 'full', ['phone']);
   await devTools.send('Storage.overrideQuotaForOrigin', { origin: server.url });

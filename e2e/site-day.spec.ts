@@ -72,12 +72,12 @@ test('check 6: a whole day at one site with no network', async ({ consultancy, a
     await at('08:10');
     await startPump(page, 'P-02', 'Left shoulder', '2');
     await at('08:30');
-    await expect(shown(page, '40 l so far')).toBeVisible();
+    await expect(shown(page, '40 litres so far')).toBeVisible();
     await look(page, 'running');
 
     await button(page, /^2 pumps running/).click();
-    await expect(figure(page, 'Pump P-01')).toContainText(/240 litres.*Enough at 09:00, in 30 min/);
-    await expect(figure(page, 'Pump P-02')).toContainText(/40 litres.*Enough at 10:10/);
+    await expect(figure(page, 'Pump P-01')).toContainText(/240 litres.*Enough at09:00.*30 min to go/);
+    await expect(figure(page, 'Pump P-02')).toContainText(/40 litres.*Enough at10:10/);
     await look(page, 'board');
     await button(page, 'Stop P-01').click();
     await expect(dialog(page, 'Stop pump')).toContainText(/240 l short of 480 l.*<0\.020 f\/ml, so it cannot pass/);

@@ -43,6 +43,7 @@ function checkAndroid(project: string): void {
     'ACCESS_WIFI_STATE',
     'CAMERA',
     'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
     'VIBRATE',
   ]);
   // A backup restored on a second tablet would give two devices one id.

@@ -17,6 +17,7 @@ export const device = {
   keychain: new Map<string, { username: string; password: string; accessible?: string }>(),
   shared: [] as { uri: string; mimeType?: string; bytes: Uint8Array }[],
   printed: [] as Uint8Array[],
+  played: [] as Uint8Array[],
   cancelPrinting: false,
   /** The URI of the file that the user picks next. Without one, they cancel. */
   picks: undefined as string | undefined,

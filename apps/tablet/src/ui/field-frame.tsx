@@ -52,7 +52,6 @@ export function FieldFrame(props: FieldFrameProps & { messageId?: string; childr
           </Text>
         </View>
       ) : null}
-      {hideLabel && status}
     </View>
   );
 }

@@ -18,6 +18,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
@@ -54,7 +55,6 @@ import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Signature from 'lucide-react-native/icons/signature';
-import Square from 'lucide-react-native/icons/square';
 import Tablet from 'lucide-react-native/icons/tablet';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Trash from 'lucide-react-native/icons/trash';
@@ -120,7 +120,7 @@ export const ICONS = {
   signOut: LogOut,
   signature: Signature,
   start: Play,
-  stop: Square,
+  stop: CircleStop,
   sync: RefreshCw,
   synced: CloudCheck,
   tablet: Tablet,

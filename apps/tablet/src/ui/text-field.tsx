@@ -77,6 +77,8 @@ export function TextField(props: TextFieldProps): ReactElement {
           {...input}
           style={[styles.input, input.multiline && styles.multiline, input.readOnly && styles.readOnly]}
         />
+        {/* With no label's line to sit on, it goes in the box: a new line would move what is about to be tapped. */}
+        {hideLabel && status ? <View style={styles.unit}>{status}</View> : null}
         {unit ? (
           <Text color="muted" style={styles.unit}>
             {unit}

@@ -34,7 +34,14 @@ export function showToast(message: string, options: Pick<Toast, 'undo'> = {}): v
 
 export const dismissToast = (): void => changeToasts({ toast: undefined });
 
-export const messageOf = (error: unknown): string => (error instanceof Error ? error.message : String(error));
+/** How SQLite, the browsers and the two phone systems each say it. */
+const STORAGE_FULL = /disk is full|no space|not enough space|QuotaExceeded|exceed.* quota/i;
+
+export function messageOf(error: unknown): string {
+  const message = error instanceof Error ? error.message : String(error);
+  const full = !(error instanceof Refusal) && error instanceof Error && STORAGE_FULL.test(`${error.name} ${message}`);
+  return full ? "Not saved. This device's storage is full. Free some space, then try again." : message;
+}
 
 export const saveFailure = (error: unknown): string => {
   const message = messageOf(error);

@@ -46,6 +46,16 @@ export function copyPlan(testId: string, { shapes, diagram }: Pick<TestContent, 
   ];
 }
 
+/** What a visit's tests, oldest first, hand on to the next: the latest of each value, and the latest plan. */
+export function carriedOver(tests: TestContent[]): TestContent | undefined {
+  const last = tests.at(-1);
+  if (!last) return undefined;
+  const { shapes, diagram } = tests.filter((test) => test.shapes.length > 0 || test.diagram.background).at(-1) ?? last;
+  const merged = (part: 'setup' | 'answers'): Record<string, string> =>
+    Object.fromEntries(tests.flatMap((test) => Object.entries(test[part])));
+  return { ...last, setup: merged('setup'), answers: merged('answers'), shapes, diagram };
+}
+
 export interface TestStart {
   appointmentId: string;
   testType: TestType;

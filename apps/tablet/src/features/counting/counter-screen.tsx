@@ -6,6 +6,7 @@ import {
   measure,
   opticsOf,
   press,
+  pressesOf,
   runOf,
   saveSlide,
   slideForm,
@@ -95,6 +96,12 @@ function Counter({ content, slide, count }: Subject & { count: Count }): ReactEl
     goBack(back);
   }
 
+  function leave(): void {
+    if (count.latest() !== pressesOf(slide.tally))
+      showToast(`The count of ${slide.label} is kept. It goes on the slide when you finish it.`);
+    goBack(back);
+  }
+
   function restart(): void {
     const before = count.latest();
     count.set('');
@@ -105,7 +112,7 @@ function Counter({ content, slide, count }: Subject & { count: Count }): ReactEl
     <Screen
       title={`Count ${slide.label}`}
       subtitle={pump?.location ?? 'Field blank'}
-      back={back}
+      back={leave}
       width="wide"
       scroll={false}
       actions={

@@ -2,7 +2,7 @@ import type { StageResult } from '@airtest/domain';
 import type { ReactElement } from 'react';
 import { Button, Empty } from '../../ui';
 import { useHub, type Hub } from './hub-context';
-import { StepScreen } from './step-screen';
+import { NextStep, StepScreen } from './step-screen';
 import { currentStage } from './steps';
 
 /** The locked stage that this step belongs to. Samples already taken stay in reach, so that a pump can be stopped. */
@@ -13,12 +13,21 @@ export function lockOf({ content, results, step, stage }: Hub): StageResult | un
 }
 
 export function LockedStage({ lock }: { lock: StageResult }): ReactElement {
-  const { results, readOnly, go } = useHub();
+  const { results, readOnly, done, go } = useHub();
   const stage = currentStage(results);
+  const over = !readOnly && done.questions;
   return (
     <StepScreen
       footer={
-        <Button label={`Go to stage ${stage}`} variant="primary" onPress={() => go({ step: 'questions', stage })} />
+        <>
+          <Button
+            label={`Go to stage ${stage}`}
+            variant={over ? 'secondary' : 'primary'}
+            large
+            onPress={() => go({ step: 'questions', stage })}
+          />
+          {over && <NextStep />}
+        </>
       }
     >
       {readOnly ? (

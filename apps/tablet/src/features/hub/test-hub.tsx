@@ -54,7 +54,9 @@ function OpenTest({ test, appointment }: { test: StoredTest; appointment: WithId
   const report = shownReport(test.reports);
   const content = report?.snapshot.content ?? test.content;
   const results = report?.snapshot.results ?? evaluateTest(content);
-  const done = report ? ALL_DONE : stepsDone(content, appointment);
+  const done = report
+    ? { ...ALL_DONE, photos: content.photos.length > 0, diagram: content.shapes.length > 0 }
+    : stepsDone(content, appointment);
   const step = STEPS.find((each) => each === params.step) ?? STEPS.find((each) => !done[each] && !report) ?? 'report';
   const asked = results.stages.length > 0 ? STAGES.find((each) => String(each) === params.stage) : undefined;
   const stage = isStaged(step) ? (asked ?? currentStage(results)) : undefined;

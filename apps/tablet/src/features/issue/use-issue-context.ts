@@ -1,8 +1,8 @@
-import { shownReport, type IssueContext } from '@airtest/domain';
+import type { IssueContext } from '@airtest/domain';
 import { useMemo } from 'react';
 import { useConsultancy, useEquipment, useTemplates, useUsers } from '../../data';
 import { useHub } from '../hub/hub-context';
-import { useVisit } from '../visit/use-visit';
+import { shownContent, useVisit } from '../visit/use-visit';
 
 /** Everything that the open test's certificate draws on. It keeps its identity until some of it changes. */
 export function useIssueContext(): IssueContext | undefined {
@@ -11,9 +11,7 @@ export function useIssueContext(): IssueContext | undefined {
   const visit = useVisit(appointment.id);
   return useMemo(() => {
     if (!consultancy || !templates || !equipment || !users || !visit) return undefined;
-    const otherTests = visit.standing
-      .filter((test) => test.content.id !== content.id)
-      .map((test) => shownReport(test.reports)?.snapshot.content ?? test.content);
+    const otherTests = visit.standing.filter((test) => test.content.id !== content.id).map(shownContent);
     const reports = visit.tests.flatMap((test) => test.reports);
     return { content, appointment, consultancy, templates, equipment, users, otherTests, reports };
   }, [content, appointment, consultancy, templates, equipment, users, visit]);

@@ -1,4 +1,4 @@
-import { assessTest, type Stage } from '@airtest/domain';
+import { assessTest, missingPhotos, type Stage } from '@airtest/domain';
 import type { ReactElement } from 'react';
 import { Button, Column, Text, useLayout } from '../../ui';
 import { useHub } from '../hub/hub-context';
@@ -42,8 +42,23 @@ export function QuestionsFooter(): ReactElement {
     const { step } = elsewhere.place;
     return <Button label={`Next: ${STEP_LOOKS[step].name}`} variant="primary" onPress={() => go({ step })} />;
   }
-  if (!result.signed && result.evidence !== 'inconclusive')
-    return <SignStage stage={stage} fails={result.evidence === 'fail'} />;
+  if (!result.signed && result.evidence !== 'inconclusive') {
+    // Once the stage is over, what it looked like cannot be photographed.
+    const photos = result.omitted ? 0 : missingPhotos(content, stage).length;
+    return (
+      <>
+        {photos > 0 && (
+          <Button
+            label={`${photos} ${photos === 1 ? 'photo' : 'photos'} to take`}
+            icon="camera"
+            large
+            onPress={() => go({ step: 'photos', stage })}
+          />
+        )}
+        <SignStage stage={stage} fails={result.evidence === 'fail'} />
+      </>
+    );
+  }
   if (result.verdict !== 'pass' || stage === 4) return <NextStep />;
   const next = (stage + 1) as Stage;
   return (

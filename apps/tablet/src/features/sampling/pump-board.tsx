@@ -11,6 +11,7 @@ import { runningPumps, type RunningPump } from './running-pumps';
 import { StopSheet } from './stop-sheet';
 
 const CARD_PX = 340;
+/** Sorts after any instant. */
 const NEVER = '9';
 
 /** Every running pump of a visit, whichever test it belongs to, with the first to have enough at the top. */
@@ -26,7 +27,7 @@ export function PumpBoard(): ReactElement {
     .map((each) => ({ ...each, progress: runProgress(each.content, each.pump, now) }))
     .sort((a, b) => (a.progress.need?.at ?? NEVER).localeCompare(b.progress.need?.at ?? NEVER));
   const stopping = running.find(({ pump }) => pump.id === stoppingId);
-  const across = Math.min(3, Math.max(1, Math.floor(width / CARD_PX)));
+  const across = Math.min(running.length > 4 ? 3 : 2, Math.max(1, Math.floor(width / CARD_PX)));
   const back = `/appointment/${id}`;
 
   return (
@@ -59,6 +60,13 @@ export function PumpBoard(): ReactElement {
   );
 }
 
+function standing({ need, minutes }: RunProgress): string {
+  if (!need) return `Running for ${minutes} min`;
+  return need.minutesLeft === 0
+    ? `It has its ${need.litres} litres`
+    : `Needs ${need.litres} litres: ${need.minutesLeft} min to go`;
+}
+
 function PumpCard({
   content,
   pump,
@@ -66,6 +74,7 @@ function PumpCard({
   onStop,
 }: RunningPump & { progress: RunProgress; onStop(): void }): ReactElement {
   const { litres, need } = progress;
+  const ready = need?.minutesLeft === 0;
   const wearer = content.wearers.find(({ id }) => id === pump.wearerId);
   return (
     <View role="group" aria-label={`Pump ${pump.equipmentRef}`}>
@@ -78,15 +87,15 @@ function PumpCard({
         </Column>
         <Columns min={120}>
           <Figure label="So far" value={litres} unit="litres" />
-          {need && <Figure label="Needs" value={need.litres} unit="litres" color="muted" />}
+          {need && <Figure label="Enough at" value={formatTime(need.at)} color={ready ? 'accent' : undefined} />}
         </Columns>
-        <RunMeter progress={progress} />
+        <RunMeter progress={progress} words={standing(progress)} />
         <Button
           label="Stop"
           name={`Stop ${pump.equipmentRef}`}
           icon="stop"
           large
-          variant={need?.minutesLeft === 0 ? 'primary' : 'secondary'}
+          variant={ready ? 'primary' : 'secondary'}
           onPress={onStop}
         />
       </Group>

@@ -19,7 +19,9 @@ export function runSummary(pump: Pump): string {
 
 function Running({ pump }: { pump: WithId<Pump> }): ReactElement {
   const progress = runProgress(useHub().content, pump, useMinute());
-  return <RunMeter progress={progress} lead={`${progress.litres} l so far`} />;
+  const { litres, need } = progress;
+  const enough = need ? ` · Enough ${need.minutesLeft > 0 ? 'at' : 'since'} ${formatTime(need.at)}` : '';
+  return <RunMeter progress={progress} words={`${litres} litres so far${enough}`} />;
 }
 
 interface PumpRowProps {

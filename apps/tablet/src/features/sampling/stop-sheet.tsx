@@ -25,11 +25,12 @@ export function StopSheet({ content, pump, onClose }: RunningPump & { onClose():
       onClose={onClose}
       footer={
         <Columns min={160} gap={8}>
-          {cost && <Button label="Keep it running" large onPress={onClose} />}
+          {cost && <Button label="Keep it running" variant="primary" onPress={onClose} />}
           <Button
             label={cost ? 'Stop early' : 'Stop pump'}
             icon="stop"
-            variant="primary"
+            variant={cost ? 'destructive' : 'primary'}
+            large
             busy={form.busy}
             onPress={form.submit}
           />

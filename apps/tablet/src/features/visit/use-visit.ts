@@ -1,3 +1,4 @@
+import { shownReport, type TestContent } from '@airtest/domain';
 import type { Job, StoredTest } from '@airtest/sync';
 import { useMemo } from 'react';
 import { useJob } from '../diary/use-jobs';
@@ -10,6 +11,10 @@ export interface Visit {
   /** Without those that an amendment has replaced. */
   standing: StoredTest[];
 }
+
+/** A finalised test is what its certificate says, whatever has been edited since. */
+export const shownContent = ({ content, reports }: StoredTest): TestContent =>
+  shownReport(reports)?.snapshot.content ?? content;
 
 export function useVisit(appointmentId: string): Visit | null | undefined {
   const job = useJob(appointmentId);

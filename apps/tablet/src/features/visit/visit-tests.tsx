@@ -1,4 +1,4 @@
-import { formatDay, shownReport, type TestType } from '@airtest/domain';
+import { carriedOver, formatDay, type TestType } from '@airtest/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useStoreQuery } from '../../data';
@@ -8,7 +8,7 @@ import { AddTestSheet } from './add-test-sheet';
 import { awaitingAttempt, NextAttempt } from './next-attempt';
 import { TestRow } from './test-row';
 import { useStartTest } from './use-start-test';
-import { useVisit, type Visit } from './use-visit';
+import { shownContent, useVisit, type Visit } from './use-visit';
 
 /** The tests of one appointment, and the ways to start another. */
 export function VisitTests({ appointmentId }: { appointmentId: string }): ReactElement | null {
@@ -28,8 +28,7 @@ function Tests({ visit }: { visit: Visit }): ReactElement {
     ({ type, id }) => type === 'sitePlan' || type === 'report' || id === appointment.id,
   );
 
-  const last = standing.at(-1);
-  const after = last && (shownReport(last.reports)?.snapshot.content ?? last.content);
+  const after = carriedOver(standing.map(shownContent));
   const plan = after && (after.shapes.length > 0 || after.diagram.background) ? undefined : lastPlan;
   const start = (testType: TestType): Promise<void> =>
     startTest({ appointmentId: appointment.id, testType, after, plan: reusePlan && plan ? plan : undefined });
