@@ -158,7 +158,9 @@ describe('an amendment', () => {
     expect(() => reopenTest([first], ' ')).toThrow('Give the reason');
     const reopened = reopenTest([first], 'Count mistyped');
     expect(reopenTest([first], 'Another admin').testId).toBe(reopened.testId);
+    test.actor.userId = 'the admin';
     test.open(reopened);
+    expect(test.content.answeredBy).toEqual(first.snapshot.content.answeredBy);
     expect(test.results.outcome).toBe('pass');
     expect(test.snapshot().signedBy).toEqual(['client', 'contractor']);
 

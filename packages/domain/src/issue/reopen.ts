@@ -1,7 +1,7 @@
 import { v5 as uuidV5 } from 'uuid';
 import { itemWrite } from '../actions/items';
 import { reportLink } from '../actions/starting';
-import { requiredText } from '../actions/typed-text';
+import { defined, requiredText } from '../actions/typed-text';
 import { LIST_PARTS, type TestContent } from '../records/content';
 import { OUTCOMES } from '../records/kinds';
 import type { Report, Signature, Test } from '../records/types';
@@ -23,7 +23,9 @@ export function contentWrites(testId: string, content: TestContent): Write[] {
     Object.entries(all).map(([key, signature]) => childWrite(testId, type, key, signature));
   return [
     ...Object.entries(content.setup).map(([field, value]) => childWrite(testId, 'setup', field, { value })),
-    ...Object.entries(content.answers).map(([id, value]) => childWrite(testId, 'answer', id, { value })),
+    ...Object.entries(content.answers).map(([id, value]) =>
+      childWrite(testId, 'answer', id, defined({ value, givenBy: content.answeredBy[id] })),
+    ),
     ...Object.entries(LIST_PARTS).flatMap(([type, part]) =>
       content[part].map((item) => itemWrite(testId, type as keyof typeof LIST_PARTS, item)),
     ),

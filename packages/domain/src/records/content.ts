@@ -1,6 +1,7 @@
 import type { SetupField, Signer, Stage } from './kinds';
 import type {
   Acceptance,
+  Answer,
   Correction,
   Diagram,
   Photo,
@@ -59,7 +60,8 @@ const MAP_PARTS = {
 } as const;
 
 /** Pads runs of digits, so that S2 sorts before S10 alike on every platform. */
-export const natural = (label: string): string => label.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(9, '0'));
+export const natural = (label: string): string =>
+  label.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(9, '0'));
 
 const ORDER: { [P in ListPart]: (item: TestContent[P][number]) => string | number } = {
   pumps: (pump) => `${Date.parse(pump.startAt)} ${natural(pump.equipmentRef)}`,
@@ -119,7 +121,12 @@ export function applyRecords(content: TestContent, records: readonly StoredRecor
       parts[part] = changedMap<unknown>(content[part], changes, ({ data }) => (isValue ? (data as Value).value : data));
   }
   const answers = byType.get('answer');
-  if (answers) parts.answeredBy = changedMap(content.answeredBy, answers, (record) => record.author);
+  if (answers)
+    parts.answeredBy = changedMap(
+      content.answeredBy,
+      answers,
+      ({ data, author }) => (data as Answer).givenBy ?? author,
+    );
   const diagram = byType.get('diagram')?.at(-1);
   if (diagram) parts.diagram = diagram.deleted ? {} : diagram.data;
   const test = byType.get('test')?.at(-1);

@@ -160,6 +160,11 @@ export interface Value {
   value: string;
 }
 
+export interface Answer extends Value {
+  /** On an amendment's copy, who first gave it. Otherwise that is the record's author. */
+  givenBy?: string;
+}
+
 /** One run of one pump. It is running until it has an end. */
 export interface Pump {
   equipmentId: string;
@@ -318,7 +323,7 @@ export interface RecordData {
   appointment: Appointment;
   test: Test;
   setup: Value;
-  answer: Value;
+  answer: Answer;
   pump: Pump;
   slide: Slide;
   wearer: Wearer;

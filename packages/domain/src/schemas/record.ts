@@ -35,7 +35,7 @@ export const DATA_SCHEMAS = {
   appointment: office.Appointment,
   test: site.Test,
   setup: site.Value,
-  answer: site.Value,
+  answer: site.Answer,
   pump: site.Pump,
   slide: site.Slide,
   wearer: site.Wearer,

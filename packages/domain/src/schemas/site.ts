@@ -21,6 +21,8 @@ export const Test = type({
 
 export const Value = type({ value: Paragraph });
 
+export const Answer = Value.and({ 'givenBy?': Uuid });
+
 const Flow = quantity(QUANTITIES.flowLpm);
 
 export const Pump = type({

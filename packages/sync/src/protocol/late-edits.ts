@@ -3,7 +3,8 @@ import { isTestChildType } from './rules';
 
 /** What a record says, as a certificate would see it. A cleared value says nothing, and nor does a plan's picture. */
 function meaning({ type, data, deleted }: { type: string; data: object; deleted?: boolean }): string | undefined {
-  if (deleted || (data as Value).value === '') return undefined;
+  if (deleted) return undefined;
+  if (type === 'setup' || type === 'answer') return (data as Value).value || undefined;
   if (type !== 'diagram') return digest(data);
   const { background } = data as Diagram;
   return background && digest(background);
