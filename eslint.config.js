@@ -6,7 +6,7 @@ import tseslint from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', '*.config.ts'];
 const APPS = ['@airtest/server', '@airtest/server/*', '@airtest/tablet', '**/apps/**'];
-const HOST = ['node:*', 'react', 'react-native', 'expo*'];
+const HOST = ['node:*', 'react', 'react-native', 'expo', 'expo-*'];
 
 const forbid = (files, group, message, ignores = []) => ({
   files,
