@@ -129,9 +129,9 @@ describe('what every certificate carries', () => {
 
   it('leaves off a signature on earlier content', async () => {
     const test = passing('leak');
- test.sample({ fibres: '60' });
- const { text } = await read(test.sign().snapshot());
-    expect(text).not.toContain('Client representative');
+    test.sample({ fibres: '60' });
+    const { text } = await read(test.sign().snapshot());
+    expect(text).not.toContain('Sample Client');
   });
 
   it('carries the accreditation mark only on the types that are accredited', async () => {

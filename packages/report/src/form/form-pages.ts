@@ -133,7 +133,9 @@ export async function layOutForm(
   const carried = listed.size > 0 ? samplesOf(certificate).length - listed.size : 0;
   const total = form.pages.length + continuation.length;
   const pages = form.pages.map((size, page): Page => {
-    const lacks = (item: string): boolean => !clear.some((slot) => slot.page === page && slot.item === item);
+    // Only words will do: what a tick means depends on what is printed beside it.
+    const lacks = (item: string): boolean =>
+      !clear.some((slot) => slot.page === page && slot.item === item && slot.tickWhen === undefined);
     const line = [
       lacks('number') && numberLine(certificate),
       page === 0 && lacks('outcome') && `Outcome: ${certificate.verdict.word}`,
