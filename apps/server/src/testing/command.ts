@@ -4,8 +4,8 @@ import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import type { Fetch } from './client';
 
-/** The built command, as users run it. `npm run build:server` brings it up to date. */
-const AIRTEST = fileURLToPath(new URL('../../../../bin/airtest.js', import.meta.url));
+/** The built command, as users run it. `npm run build:server` brings it up to date. AIRTEST_COMMAND names an installed one. */
+const AIRTEST = process.env.AIRTEST_COMMAND ?? fileURLToPath(new URL('../../../../bin/airtest.js', import.meta.url));
 
 type Env = Record<string, string>;
 
@@ -18,8 +18,8 @@ export function airtest(args: string[], env: Env) {
 }
 
 /** `airtest serve` in a process of its own, on a free port. */
-export async function serveProcess(env: Env, command = AIRTEST) {
-  const child = spawn(process.execPath, [command, 'serve'], { env: { ...process.env, PORT: '0', ...env } });
+export async function serveProcess(env: Env) {
+  const child = spawn(process.execPath, [AIRTEST, 'serve'], { env: { ...process.env, PORT: '0', ...env } });
   let log = '';
   child.stderr.on('data', (chunk) => (log += chunk));
   const closed = once(child, 'close');
