@@ -8,7 +8,8 @@ import {
   type PlanScene,
   type ToolResult,
 } from '@airtest/domain/plan-editing';
-import { useRef, useState, type ReactElement } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFileUri, useWorkspace } from '../../data';
 import type { KeyPress } from '../../platform/canvas-input/types';
@@ -50,6 +51,13 @@ export function DiagramStep({ content: stored, readOnly, save }: StepProps): Rea
     newId: () => actor.newId(),
   };
 
+  // iOS would take a wall drawn from left to right for a swipe back.
+  const navigation = useNavigation();
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
+
   function onResult(result: ToolResult): void {
     take(result.tool);
     change(result.change);
@@ -87,7 +95,7 @@ export function DiagramStep({ content: stored, readOnly, save }: StepProps): Rea
     take(SELECT);
     const file = await files.add(content.id, await png.capture(plan, background.uri), 'png');
     await act((latest) => savePlanPicture(latest, file));
-    showToast('Diagram saved');
+    showToast('Diagram saved.');
   }
 
   const unsaved = !diagram.png && (items.length > 0 || !!diagram.background);

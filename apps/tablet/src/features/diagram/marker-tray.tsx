@@ -66,7 +66,11 @@ const MarkerChip = memo(function MarkerChip(
       // Sideways, the tray scrolls; upwards, the marker comes with the finger.
       onMoveShouldSetResponderCapture={({ nativeEvent }) => pressedAtY.current - nativeEvent.pageY > TAP_SLOP_PX}
       onResponderTerminationRequest={() => false}
-      onResponderGrant={carry}
+      onResponderGrant={(event) => {
+        carry(event);
+        // Stops Android's scroll view from taking the touch back.
+        return true;
+      }}
       onResponderMove={carry}
       onResponderRelease={() => canvas.current?.end(false)}
       onResponderTerminate={() => canvas.current?.end(true)}

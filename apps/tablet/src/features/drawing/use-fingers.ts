@@ -45,6 +45,8 @@ export function useFingers(listeners: FingerListeners): ViewProps {
   return {
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
+    // Returning true stops Android's own views from taking the touch.
+    onResponderGrant: () => true,
     onResponderStart: start,
     onResponderMove(event) {
       const fingers = fingersOf(event);

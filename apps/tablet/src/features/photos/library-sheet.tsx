@@ -31,7 +31,7 @@ export function LibrarySheet({ content, subject, saver, onSubject, onClose }: Li
     setProgress(undefined);
     setFailures(failed);
     if (failed.length === 0) onClose();
-    if (failed.length < shots.length) showToast(`${photoCount(shots.length - failed.length)} saved`);
+    if (failed.length < shots.length) showToast(`${photoCount(shots.length - failed.length)} saved.`);
   }
 
   return (

@@ -22,7 +22,7 @@ export function PhotoImage({ photo, fit, style }: PhotoImageProps): ReactElement
       {missing && (
         <>
           <Icon name="warning" color="warn" />
-          <Text variant="caption" color="warn" align="center">
+          <Text variant="caption" color="warn" align="center" style={styles.missing}>
             This photo is not on this device
           </Text>
         </>
@@ -32,5 +32,6 @@ export function PhotoImage({ photo, fit, style }: PhotoImageProps): ReactElement
 }
 
 const useStyles = makeStyles((colors) => ({
+  missing: { paddingHorizontal: 12 },
   frame: { alignItems: 'center', justifyContent: 'center', gap: 4, overflow: 'hidden', backgroundColor: colors.fill },
 }));

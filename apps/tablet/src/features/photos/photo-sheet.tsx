@@ -46,7 +46,7 @@ export function PhotoSheet({ content, photos, photo, readOnly, save, onShow }: P
     const removal = [itemRemoval(content, 'photo', photo.id)];
     await save(removal);
     onShow(undefined);
-    showToast('Photo deleted', { undo: () => save(restored(removal)) });
+    showToast('Photo deleted.', { undo: () => save(restored(removal)) });
   }
 
   const [previous, next] = [photos[index - 1], photos[index + 1]];
