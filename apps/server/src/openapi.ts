@@ -15,8 +15,8 @@ const json = (schema: object): object => ({ 'application/json': { schema } });
 
 const binary = (types: string[]): object => Object.fromEntries(types.map((mediaType) => [mediaType, {}]));
 
-export function errorsOf({ access, body, query, errors = [] }: Route): ErrorCode[] {
-  const codes: ErrorCode[] = ['throttled', ...errors];
+function errorsOf({ access, unthrottled, body, query, errors = [] }: Route): ErrorCode[] {
+  const codes: ErrorCode[] = unthrottled ? [...errors] : ['throttled', ...errors];
   if (access !== 'public') codes.push('unauthenticated');
   if (access === 'admin') codes.push('forbidden');
   if (body || query) codes.push('invalid');
@@ -69,7 +69,7 @@ function operation(route: Route): object {
   };
 }
 
-export function openApiDocument(routes: Route[]): object {
+function openApiDocument(routes: Route[]): object {
   const paths: Record<string, object> = {};
   for (const route of routes) {
     const path = route.path.replace(PARAMETER, '{$1}');

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import type { Context } from 'hono';
-import { buffer } from 'node:stream/consumers';
+import { text } from 'node:stream/consumers';
 import { fail } from '../errors';
 import { LIMITS, MEGABYTE } from '../limits';
 import type { Schema } from './route';
@@ -30,10 +30,10 @@ function deeperThan(levels: number, value: unknown): boolean {
 }
 
 export async function readJson(c: Context, maxBytes: number = LIMITS.bodyBytes): Promise<unknown> {
-  const text = (await buffer(bodyChunks(c, maxBytes))).toString();
+  const json = await text(bodyChunks(c, maxBytes));
   let value: unknown;
   try {
-    value = JSON.parse(text || '{}');
+    value = JSON.parse(json || '{}');
   } catch {
     fail('bad_json');
   }

@@ -21,9 +21,9 @@ export function mountRoutes(app: Hono, deps: AppDeps, routes: Route[]): void {
   const limitDevice = perMinute(LIMITS.deviceRequestsPerMin);
   const limitAddress = perMinute(LIMITS.publicRequestsPerMin);
 
-  async function admit(c: Context, { access }: Route): Promise<Session | undefined> {
+  async function admit(c: Context, { access, unthrottled }: Route): Promise<Session | undefined> {
     if (access === 'public') {
-      await limitAddress(clientAddress(c, deps.proxies));
+      if (!unthrottled) await limitAddress(clientAddress(c, deps.proxies));
       return undefined;
     }
     const session = await authenticate(deps, c.req.header('authorization'));

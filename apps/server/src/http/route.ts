@@ -32,6 +32,8 @@ export interface Route<A extends Access = Access, Body = unknown, Query = unknow
   /** In Hono's syntax, such as `/api/people/:id`. */
   path: string;
   access: A;
+  /** Spared the limit on rate. */
+  unthrottled?: boolean;
   summary: string;
   /** A JSON body. */
   body?: Schema<Body>;
