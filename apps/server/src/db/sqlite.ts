@@ -45,6 +45,10 @@ export function sqliteDialect(file: string): Dialect {
   database.pragma('journal_mode = WAL');
   // A change is on disk before its reply, even if the power fails.
   database.pragma('synchronous = FULL');
+  // Each push touches the same index pages again, so copying them back from the log less often halves the writing.
+  database.pragma('wal_autocheckpoint = 16000');
+  // Otherwise every insert of many rows writes its own undo log to a file.
+  database.pragma('temp_store = MEMORY');
   database.pragma('foreign_keys = ON');
   const config = { database: reusingStatements(database) };
   return Object.assign(new SqliteDialect(config), {

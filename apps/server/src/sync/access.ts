@@ -2,6 +2,7 @@
 import { DIAGRAM_KEY, type FileRef } from '@airtest/domain';
 import type { Db } from '../db/database';
 import type { Session } from '../http/route';
+import { EVERYONE } from './records';
 
 type Caller = Pick<Session, 'consultancyId' | 'userId' | 'role'>;
 
@@ -80,9 +81,27 @@ async function hasNamed(db: Db, { consultancyId, userId }: Caller, ref: FileRef)
   return version !== undefined;
 }
 
+/** Anyone may supply a logo or letterhead that an admin has chosen, since its name fixes its bytes. */
+async function isNamedByOffice(db: Db, { consultancyId }: Caller, ref: FileRef): Promise<boolean> {
+  const branded = db
+    .selectFrom('records')
+    .select('id')
+    .where('consultancyId', '=', consultancyId)
+    .where('scope', '=', EVERYONE)
+    .where('type', 'in', ['consultancy', 'template']);
+  const version = await db
+    .selectFrom('history')
+    .select('id')
+    .where('consultancyId', '=', consultancyId)
+    .where('id', 'in', branded)
+    .where('body', 'like', `%"${ref}"%`)
+    .executeTakeFirst();
+  return version !== undefined;
+}
+
 /** `ref` is a media key of the caller's own consultancy, without that first part. */
 export async function mayUseMedia(db: Db, caller: Caller, ref: FileRef, use: 'read' | 'write'): Promise<boolean> {
-  if (ownerOf(ref) === 'branding') return use === 'read' || caller.role === 'admin';
+  if (ownerOf(ref) === 'branding') return use === 'read' || caller.role === 'admin' || isNamedByOffice(db, caller, ref);
   if (ownerOf(ref) === 'users') return use === 'write' || hasUploaded(db, caller, ref);
   if (caller.role === 'admin') return true;
   const test = await testOwning(db, caller, ref);

@@ -27,7 +27,7 @@ export interface Stored extends Current {
 export interface Admitted {
   /** The records whose version in force has changed, by `keyOf`. */
   changed: Map<string, Stored>;
-  history: (Arrival & { testId: string | null; seq: number; won: boolean })[];
+  history: { arrival: Arrival; testId: string | null; seq: number; won: boolean }[];
   held: (Arrival & { seq: number; parentId: string | null })[];
   members: { userId: string; jobId: string }[];
   rejected: Rejection[];
@@ -141,7 +141,7 @@ export class Admission {
     if (lost) this.recordConflict(lost, scope, testId);
     if (won) this.store({ version, scope, testId }, body);
     if (lost || !won) this.outcome.tell.add(keyOf(version));
-    this.outcome.history.push({ ...arrival, testId, won, seq: won ? this.seq : ++this.seq });
+    this.outcome.history.push({ arrival, testId, won, seq: won ? this.seq : ++this.seq });
     this.known.received.add(versionKeyOf(version));
     this.learnFrom(version);
     // The backup may predate the assignment. By accepting someone's own work, an admin gives them the job back.
@@ -156,9 +156,10 @@ export class Admission {
   }
 
   private store(current: Current, body: string): void {
-    const key = keyOf(current.version);
+    const { version, scope, testId } = current;
+    const key = keyOf(version);
     this.known.current.set(key, current);
-    this.outcome.changed.set(key, { ...current, body, seq: ++this.seq });
+    this.outcome.changed.set(key, { version, scope, testId, body, seq: ++this.seq });
   }
 
   /** What later arrivals in the same batch depend on. */

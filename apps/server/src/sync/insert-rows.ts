@@ -1,28 +1,36 @@
 import { batches } from '@airtest/sync';
-import type { Kysely } from 'kysely';
+import { CompiledQuery, PostgresAdapter } from 'kysely';
 import type { Tx } from '../db/database';
 import type { Tables } from '../db/schema';
 
 type Column<T extends keyof Tables> = keyof Tables[T] & string;
 
-/** Inserts any number of rows. A row whose `key` is taken updates those columns, or with none is passed over. */
+const quoted = (name: string): string => `"${name}"`;
+
+/**
+ * Inserts any number of rows, which all have the same columns. A row whose `key` is taken updates those columns, or
+ * with none is passed over. The SQL is written out here because building it value by value took a sixth of a push.
+ */
 export async function insertRows<T extends keyof Tables>(
   tx: Tx,
   table: T,
   rows: Tables[T][],
   taken?: { key: Column<T>[]; update: Column<T>[] },
 ): Promise<void> {
-  const db = tx as unknown as Kysely<Record<string, Record<string, unknown>>>;
-  for (const batch of batches(rows))
-    await db
-      .insertInto(table as string)
-      .values(batch as Record<string, unknown>[])
-      .onConflict((conflict) =>
-        taken
-          ? conflict
-              .columns(['consultancyId', ...taken.key])
-              .doUpdateSet((eb) => Object.fromEntries(taken.update.map((name) => [name, eb.ref(`excluded.${name}`)])))
-          : conflict.doNothing(),
-      )
-      .execute();
+  if (rows.length === 0) return;
+  const columns = Object.keys(rows[0]!) as Column<T>[];
+  const numbered = tx.getExecutor().adapter instanceof PostgresAdapter;
+  const updates = taken?.update.map(quoted).map((column) => `${column} = excluded.${column}`);
+  const otherwise = taken ? `("consultancyId", ${taken.key.map(quoted)}) do update set ${updates}` : 'do nothing';
+
+  for (const batch of batches(rows)) {
+    const values: unknown[] = [];
+    const tuples = batch.map((row) => {
+      const places = columns.map((_, index) => (numbered ? `$${values.length + index + 1}` : '?'));
+      for (const column of columns) values.push(row[column]);
+      return `(${places.join()})`;
+    });
+    const sql = `insert into ${quoted(table)} (${columns.map(quoted)}) values ${tuples.join()} on conflict ${otherwise}`;
+    await tx.executeQuery(CompiledQuery.raw(sql, values));
+  }
 }

@@ -62,14 +62,21 @@ async function indexTests(tx: Tx, consultancyId: string, changed: Stored[]): Pro
   );
 }
 
-function bookingOf({ version: { data, deleted } }: Stored): Pick<JobRow, (typeof BOOKING)[number]> {
+function bookedJob(consultancyId: string, { version: { id, data, deleted } }: Stored, before?: JobRow): JobRow {
   const appointment = data as Appointment;
   return {
+    consultancyId,
+    id,
     analystId: appointment.analystId,
     startsAtMs: Date.parse(appointment.startsAt),
     siteKey: siteKeyOf(appointment),
     deleted: deleted ? 1 : 0,
     cancelled: appointment.cancelled ? 1 : 0,
+    drafts: before?.drafts ?? 0,
+    finalised: before?.finalised ?? 0,
+    keepUntilMs: 0,
+    seq: 0,
+    planTestId: before?.planTestId ?? null,
   };
 }
 const BOOKING = ['analystId', 'startsAtMs', 'siteKey', 'deleted', 'cancelled'] as const;
@@ -82,18 +89,8 @@ export async function indexJobs(
   changed: Stored[],
 ): Promise<Map<string, JobRow>> {
   const jobs = new Map<string, JobRow>();
-  for (const record of changed.filter(({ version }) => version.type === 'appointment')) {
-    const fresh = {
-      consultancyId,
-      id: record.scope,
-      drafts: 0,
-      finalised: 0,
-      keepUntilMs: 0,
-      seq: 0,
-      planTestId: null,
-    };
-    jobs.set(record.scope, { ...(before.get(record.scope) ?? fresh), ...bookingOf(record) });
-  }
+  for (const record of changed.filter(({ version }) => version.type === 'appointment'))
+    jobs.set(record.scope, bookedJob(consultancyId, record, before.get(record.scope)));
   for (const { scope, seq, testId, version } of changed.filter((record) => isJobScope(record.scope))) {
     const job = jobs.get(scope) ?? { ...before.get(scope)! };
     job.seq = Math.max(job.seq, seq);

@@ -156,7 +156,8 @@ export class Ledger {
     await insertRows(
       tx,
       'history',
-      history.map(({ version: { id, type, stamp }, testId, seq, won, userId, receivedAt, body }) => {
+      history.map(({ arrival: { version, userId, receivedAt, body }, testId, seq, won }) => {
+        const { id, type, stamp } = version;
         return { consultancyId, id, type, stamp, testId, seq, won: won ? 1 : 0, userId, receivedAt, body };
       }),
     );
@@ -181,9 +182,9 @@ export class Ledger {
     const ofConsultancy = this.tx.selectFrom('held').where('consultancyId', '=', this.consultancyId);
     if (!(await ofConsultancy.select('id').limit(1).executeTakeFirst())) return [];
 
-    const arrived = new Set(history.map(({ version }) => versionKeyOf(version)));
+    const arrived = new Set(history.map(({ arrival }) => versionKeyOf(arrival.version)));
     const namesakes = await among(
-      history.map(({ version }) => version.id),
+      history.map(({ arrival }) => arrival.version.id),
       (ids) => ofConsultancy.select(['type', 'id', 'stamp']).where('id', 'in', ids).execute(),
     );
     for (const { type, id, stamp } of namesakes.filter((row) => arrived.has(versionKeyOf(row))))

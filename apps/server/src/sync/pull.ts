@@ -3,7 +3,7 @@
  * Every pull after that follows the counter.
  */
 import { horizonAt } from '@airtest/sync';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import type { Tables } from '../db/schema';
 import type { Deps } from '../deps';
@@ -13,7 +13,7 @@ import { readCounter, requireKnownHead } from './counter';
 import { EVERYONE, PRIVATE, privateScope } from './records';
 
 /** Characters of JSON in one page. A single larger record goes alone. */
-const PAGE_LENGTH = 1_000_000;
+const PAGE_LENGTH = 2_000_000;
 
 export const CURSOR_PATTERN = /^(\d{0,15}|\d{1,15}_\d{1,15}_\d{1,15}_[0-9a-f-]{0,36})$/;
 
@@ -67,9 +67,14 @@ const recordsOf = (db: Db, { consultancyId }: Session): Ordered =>
 
 async function jobsInWalk(db: Db, session: Session, walk: Walk, limit: number): Promise<string[]> {
   const { consultancyId, userId, role } = session;
-  const jobs = db.selectFrom('jobs').select('id').where('consultancyId', '=', consultancyId);
+  // Not plain `id`, or SQLite would read every year's jobs in order of id to save itself a sort.
+  const jobs = db
+    .selectFrom('jobs')
+    .select('id')
+    .where('consultancyId', '=', consultancyId)
+    .where(sql<string>`id || ''`, '>=', walk.jobId);
   // A job that leaves the set during the walk is finished all the same, because its last changes are still to come.
-  const inSet = jobs.where('keepUntilMs', '>=', walk.horizonMs).union(jobs.where('seq', '>', walk.upTo));
+  const inSet = jobs.where('keepUntilMs', '>=', walk.horizonMs).unionAll(jobs.where('seq', '>', walk.upTo));
   const rows = await db
     .with(
       (cte) => cte('inSet').materialized(),
@@ -77,7 +82,6 @@ async function jobsInWalk(db: Db, session: Session, walk: Walk, limit: number): 
     )
     .selectFrom('inSet')
     .select('id')
-    .where('id', '>=', walk.jobId)
     .$if(role !== 'admin', (query) =>
       query.where(({ exists, selectFrom }) =>
         exists(
@@ -153,7 +157,7 @@ async function userChangedSince(db: Db, session: Session, seq: number): Promise<
   return user !== undefined && user.seq > seq;
 }
 
-/** A cursor that comes back shows that the device has stored all that came before it. */
+/** A cursor that comes back shows that the device has stored all that came before it, unless it says `ahead`. */
 async function noteReceipt({ database }: Deps, { consultancyId, userId }: Session, seq: number): Promise<void> {
   await database.db
     .insertInto('receipts')
@@ -168,7 +172,7 @@ async function noteReceipt({ database }: Deps, { consultancyId, userId }: Sessio
 export async function pull(
   deps: Deps,
   session: Session,
-  { cursor, limit, seen }: { cursor: string; limit: number; seen?: string },
+  { cursor, limit, seen, ahead }: { cursor: string; limit: number; seen?: string; ahead: boolean },
 ): Promise<string> {
   const now = deps.now();
   const page = new Page(limit);
@@ -187,6 +191,6 @@ export async function pull(
     const walk = await walkOn(tx, session, start, page);
     return { head, cursor: walk ? cursorOf(walk) : String(start.upTo), more: walk !== undefined || start.upTo < seq };
   });
-  if (since > 0) await noteReceipt(deps, session, since);
+  if (since > 0 && !ahead) await noteReceipt(deps, session, since);
   return `${JSON.stringify({ ...end, serverTime: now }).slice(0, -1)},"records":[${page.bodies.join()}]}`;
 }

@@ -25,8 +25,9 @@ export async function push(
   const read = changes.map(readChange);
   const arrivals = read
     .filter((change) => 'version' in change)
-    .map((change): Arrival => ({
-      ...change,
+    .map(({ version, body }): Arrival => ({
+      version,
+      body,
       userId,
       receivedAt,
       rights: author.role,

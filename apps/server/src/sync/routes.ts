@@ -43,13 +43,19 @@ const pullRoute = defineRoute({
   path: '/sync/pull',
   access: 'user',
   summary: 'Get the records of this user’s working set that have changed since the cursor. Start from 0',
-  query: type({ 'cursor?': CURSOR_PATTERN, 'limit?': /^([1-9]\d{0,14})?$/, 'seen?': 'string', 'protocol?': /^\d+$/ }),
+  query: type({
+    'cursor?': CURSOR_PATTERN,
+    'limit?': /^([1-9]\d{0,14})?$/,
+    'seen?': 'string',
+    'protocol?': /^\d+$/,
+    'ahead?': 'string',
+  }),
   reply: PullReply,
   errors: ['unknown_head', 'upgrade_required'],
-  async handle({ deps, session, query: { cursor = '', limit, seen, protocol }, c }) {
+  async handle({ deps, session, query: { cursor = '', limit, seen, protocol, ahead }, c }) {
     requireProtocol(Number(protocol ?? PROTOCOL));
     const size = Math.min(Number(limit || DEFAULT_PULL), SYNC_LIMITS.recordsPerPull);
-    const reply = await pull(deps, session, { cursor, limit: size, seen });
+    const reply = await pull(deps, session, { cursor, limit: size, seen, ahead: ahead !== undefined });
     return c.body(reply, 200, { 'content-type': 'application/json' });
   },
 });

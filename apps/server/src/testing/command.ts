@@ -37,6 +37,7 @@ export async function serveProcess(env: Env) {
   const url = await printed(/http:\S+/);
   return {
     url,
+    pid: child.pid!,
     fetch: ((path, init) => fetch(url + path, init)) as Fetch,
     setUpToken: () => printed(/(?<=\/setup#)\S+/),
     log: () => log,

@@ -21,10 +21,10 @@ export interface RejectedChange {
 const BATCH_LENGTH = 1_000_000;
 
 /** The oldest versions that are waiting. */
-export async function nextBatch(sql: Sql, limit: number): Promise<Batch | undefined> {
+export async function nextBatch(sql: Sql, limit: number, afterSeq: number): Promise<Batch | undefined> {
   const rows = await sql.all<{ seq: number; resend: number; record: string }>(
-    'SELECT seq, resend, record FROM outbox WHERE rejection IS NULL ORDER BY seq LIMIT ?',
-    [limit],
+    'SELECT seq, resend, record FROM outbox WHERE seq > ? AND rejection IS NULL ORDER BY seq LIMIT ?',
+    [afterSeq, limit],
   );
   const [first] = rows;
   if (!first) return undefined;

@@ -1,19 +1,24 @@
 import type { Instant, SyncRecord } from '@airtest/domain';
 import { horizonAt } from '../protocol/jobs';
-import { PROTOCOL, SYNC_LIMITS, type PushRequest } from '../protocol/wire';
+import { PROTOCOL, SYNC_LIMITS, type PullReply, type PushReply, type PushRequest } from '../protocol/wire';
 import type { Api } from '../session/api';
 import { checked, ServerError } from '../session/http';
 import type { Sql } from '../store/database';
 import type { LocalStore } from '../store/local-store';
 import { receive } from './inbox';
 import { appendLog } from './log';
-import { nextBatch, requeueEverything, settleBatch } from './outbox';
-import { readPosition, updatePosition } from './position';
+import { nextBatch, requeueEverything, settleBatch, type Batch } from './outbox';
+import { readPosition, updatePosition, type Position } from './position';
 import { pruneOldJobs } from './prune';
 
-const PULL_SIZE = 2000;
 /** After a time-out, requests shrink by up to this much, so that a weak signal still makes progress. */
 const MOST_SHRINK = 100;
+
+/** For a request that is awaited only later, or not at all if storing the reply before it fails. */
+function early<T>(request: Promise<T>): Promise<T> {
+  request.catch(() => undefined);
+  return request;
+}
 
 /** Push, then pull. Each reply is applied in one transaction. The caller runs one at a time. */
 export class RecordSync {
@@ -55,43 +60,59 @@ export class RecordSync {
     return received;
   }
 
+  /** While one reply is being stored, the next batch is already on its way. A crash between only causes a replay. */
   private async push(): Promise<number> {
     const { database } = this.store;
-    for (let sent = 0; ;) {
-      const limit = Math.ceil(SYNC_LIMITS.changesPerPush / this.shrink);
-      const batch = await database.read((sql) => nextBatch(sql, limit));
-      if (!batch) return sent;
-      const request: PushRequest = {
-        protocol: PROTOCOL,
-        seen: (await database.read(readPosition)).head,
-        changes: batch.entries.map(({ version }) => version),
-        ...(batch.resend && { resend: true }),
-      };
-      const reply = await checked('push', await this.api.post('/sync/push', request));
+    const limit = Math.ceil(SYNC_LIMITS.changesPerPush / this.shrink);
+    let sent = 0;
+    let batch = await database.read((sql) => nextBatch(sql, limit, 0));
+    let sending = batch && this.send(batch, (await database.read(readPosition)).head);
+    while (batch && sending) {
+      const done: Batch = batch;
+      const reply: PushReply = await sending;
+      batch = await database.read((sql) => nextBatch(sql, limit, done.entries.at(-1)!.seq));
+      sending = batch && this.send(batch, reply.head);
       await this.apply([...reply.conflicts, ...reply.current], async (sql) => {
-        await settleBatch(sql, batch, reply.rejected);
+        await settleBatch(sql, done, reply.rejected);
         const { cursor } = await readPosition(sql);
         await updatePosition(sql, { head: reply.head, cursor: cursor === reply.skip?.from ? reply.skip.to : cursor });
       });
-      sent += batch.entries.length - reply.rejected.length;
+      sent += done.entries.length - reply.rejected.length;
+    }
+    return sent;
+  }
+
+  private send({ entries, resend }: Batch, seen: string | null): Promise<PushReply> {
+    const changes = entries.map(({ version }) => version);
+    const request: PushRequest = { protocol: PROTOCOL, seen, changes, ...(resend && { resend }) };
+    return early(this.api.post('/sync/push', request).then((body) => checked('push', body)));
+  }
+
+  /** While one page is being stored, the next is already on its way. */
+  private async pull(): Promise<{ received: number; serverTime: Instant }> {
+    const { database, owner } = this.store;
+    let fetching = this.fetchPage(await database.read(readPosition));
+    let unconfirmed = false;
+    for (let received = 0; ;) {
+      const reply = await fetching;
+      const { head, cursor, serverTime, more } = reply;
+      const clockAheadMs = owner.now().getTime() - Date.parse(serverTime);
+      if (more) fetching = this.fetchPage(reply, '&ahead');
+      received += await this.apply(reply.records, (sql) => updatePosition(sql, { head, cursor, clockAheadMs }));
+      unconfirmed ||= reply.records.some(({ type }) => type === 'appointment');
+      if (more) continue;
+      if (!unconfirmed) return { received, serverTime };
+      unconfirmed = false;
+      // The next pull is what tells the office that an appointment has arrived, so it does not wait.
+      fetching = this.fetchPage(reply);
     }
   }
 
-  private async pull(): Promise<{ received: number; serverTime: Instant }> {
-    const { database, owner } = this.store;
-    for (let received = 0; ;) {
-      const { head, cursor } = await database.read(readPosition);
-      const query = `cursor=${encodeURIComponent(cursor)}&limit=${Math.ceil(PULL_SIZE / this.shrink)}`;
-      const seen = head === null ? '' : `&seen=${encodeURIComponent(head)}`;
-      const reply = await checked('pull', await this.api.get(`/sync/pull?${query}${seen}&protocol=${PROTOCOL}`));
-      const clockAheadMs = owner.now().getTime() - Date.parse(reply.serverTime);
-      received += await this.apply(reply.records, (sql) =>
-        updatePosition(sql, { head: reply.head, cursor: reply.cursor, clockAheadMs }),
-      );
-      // The next pull is what tells the office that an appointment has arrived, so it does not wait.
-      const confirm = reply.records.some(({ type }) => type === 'appointment');
-      if (!reply.more && !confirm) return { received, serverTime: reply.serverTime };
-    }
+  private fetchPage({ head, cursor }: Pick<Position, 'head' | 'cursor'>, ahead = ''): Promise<PullReply> {
+    const limit = Math.ceil(SYNC_LIMITS.recordsPerPull / this.shrink);
+    const seen = head === null ? '' : `&seen=${encodeURIComponent(head)}`;
+    const path = `/sync/pull?cursor=${encodeURIComponent(cursor)}&limit=${limit}${seen}&protocol=${PROTOCOL}${ahead}`;
+    return early(this.api.get(path).then((body) => checked('pull', body)));
   }
 
   private async refetchOldJobs(serverTime: Date): Promise<void> {

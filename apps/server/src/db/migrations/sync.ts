@@ -35,7 +35,7 @@ const INDEXES: [table: string, name: string, columns: string[], whereNotNull?: s
   ['records', 'Scope', ['consultancyId', 'scope', 'seq']],
   ['history', 'Test', ['consultancyId', 'testId', 'seq'], 'testId'],
   ['held', 'Parent', ['consultancyId', 'parentId']],
-  ['jobs', 'KeepUntil', ['consultancyId', 'keepUntilMs', 'id']],
+  ['jobs', 'KeepUntil', ['consultancyId', 'keepUntilMs']],
   ['jobs', 'Seq', ['consultancyId', 'seq']],
   ['jobs', 'Site', ['consultancyId', 'siteKey']],
   ['tests', 'Appointment', ['consultancyId', 'appointmentId']],

@@ -112,8 +112,10 @@ export async function watched(state: State, tablet: Tablet, work: () => Promise<
   const rows = disk.database.prepare('SELECT type, id, stamp FROM records').all() as never[];
   const shown = new Map(rows.map((row: { type: string; id: string; stamp: string }) => [keyOf(row), row.stamp]));
   const stop = tablet.store.subscribe((versions, origin) => {
-    for (const version of origin === 'local' ? versions : []) {
+    for (const version of versions) {
       const over = shown.get(keyOf(version));
+      shown.set(keyOf(version), version.stamp);
+      if (origin === 'remote') continue;
       state.note(tablet, version, over);
       state.trace.push(`    wrote ${versionKeyOf(version)} over ${over}`);
       for (const ref of filesOf(version).filter((file) => disk.files.has(file)))

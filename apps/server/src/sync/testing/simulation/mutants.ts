@@ -34,8 +34,8 @@ export const MUTANTS: Mutant[] = [
   device('engine/outbox')('Only the stamp that was sent is cleared', 'old.seq = sent.seq OR', '1 OR'),
   device('engine/outbox')(
     'Every version is pushed',
-    'WHERE rejection IS NULL ORDER',
-    'WHERE rejection IS NULL AND seq IN (SELECT max(seq) FROM outbox GROUP BY id, type) ORDER',
+    'rejection IS NULL ORDER',
+    'rejection IS NULL AND seq IN (SELECT max(seq) FROM outbox GROUP BY id, type) ORDER',
   ),
   device('engine/outbox')('After a restore, conflicts are resent', '(record.data as Conflict).lost', 'record'),
   device('engine/outbox')('After a restore, files are resent', "SET state = 'check'", "SET state = 'stored'"),

@@ -1,4 +1,5 @@
 /** One seeded run: real tablets and the real server, under every fault that we know of. */
+import { setImmediate } from 'node:timers/promises';
 import type { Review } from '@airtest/sync/api';
 import { NETWORKS, type Network, type Tablet } from '../tablet';
 import { book, start } from '../work';
@@ -15,7 +16,7 @@ const CLOCK_ERRORS_MS = [0, 0, 365 * DAY_MS, -365 * DAY_MS, -600_000];
 /** Each request may be lost, answered by something else, delivered twice, cut into small pages or raced by an edit. */
 function faultyNetwork(state: State, tablet: Tablet): Network {
   const { dice, world } = state;
-  const network: Network = async (exchange) => {
+  const deliver: Network = async (exchange) => {
     const { path, init } = exchange;
     const roll = dice.below(100);
     const fault = roll < 5 ? 'down' : roll < 13 ? 'losingReplies' : roll < 16 ? 'loginPage' : undefined;
@@ -32,6 +33,7 @@ function faultyNetwork(state: State, tablet: Tablet): Network {
     }
     return reply;
   };
+  const network: Network = (exchange) => (state.inFlight = deliver(exchange));
   return network;
 }
 
@@ -106,6 +108,9 @@ async function step(state: State, { office, deputy, stranger, shared, sharers }:
     state.trace.push('the office accepts what is held');
     await acceptHeld(office);
   }
+  // The engine sends ahead, so a request can outlive a crash.
+  await setImmediate();
+  await state.inFlight?.catch(() => undefined);
   if (tablet.crashed) {
     log('crashed');
     await tablet.restart();

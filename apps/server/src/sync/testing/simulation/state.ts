@@ -68,6 +68,7 @@ export class State {
   readonly trace: string[] = [];
   /** A violation seen inside the network, where the engine would take it for a fault. */
   violation?: Error;
+  inFlight?: Promise<unknown>;
   restored = false;
   private readonly jobOfTest = new Map<string, string>();
 
