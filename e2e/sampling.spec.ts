@@ -1,7 +1,7 @@
 import type { Method } from '@airtest/domain';
 import { completeTest, Scenario } from '@airtest/domain/samples';
 import type { Page } from '@playwright/test';
-import { expect, screenshots, test } from './testing';
+import { expect, screenshots, SIZES, test } from './testing';
 import { button, textbox } from './testing/office';
 import {
   addPump,
@@ -93,7 +93,10 @@ test('F8, F9 and F18: numbers and times as people type them, a kill in mid-form,
   await expect(textbox(page, 'Start flow')).toHaveValue('1.2.3');
   await type(page, { 'Start flow': '1,5' });
   await expect(figure(page, 'Volume')).toContainText('90 litres');
-  await screenshots(page, 'pump-phone', ['phone']);
+  for (const size of [SIZES.tablet, SIZES.upright, SIZES.phone]) {
+    await page.setViewportSize(size);
+    await expect(figure(page, 'Volume')).toBeInViewport({ ratio: 1 });
+  }
   await saveForm(page, 'Save pump');
 
   await addPump(page, { pump: 'P-02', location: 'Clocks forward', day: '29/03/2026', start: '00:30', end: '02:30' });

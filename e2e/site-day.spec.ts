@@ -24,7 +24,7 @@ import {
   type,
 } from './testing/site';
 
-const leaveTest = (page: Page) => button(page, 'Back to the appointment').click();
+const leaveTest = (page: Page) => button(page, 'Back').click();
 
 async function addTest(page: Page, name: string) {
   await leaveTest(page);
@@ -186,8 +186,7 @@ test('a background test and a certificate of cleanliness reach their PDFs offlin
 }) => {
   const lastWeek = new Date(Date.now() - 7 * 86_400_000).toISOString();
   const earlier = completeTest('leak', await consultancy.visit(analyst, 'leak', { startsAt: lastWeek }));
-  await earlier.finalise(() => analyst.files.add(earlier.content.id, new TextEncoder().encode('%PDF-1.7'), 'pdf'));
-  await analyst.save(earlier.writes);
+  await analyst.issue(earlier);
   await consultancy.book(analyst, 'background', { startsAt: new Date().toISOString() });
   const tablet = await openTablet(analyst, { size: 'upright' });
   const { page } = tablet;

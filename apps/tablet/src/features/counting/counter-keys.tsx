@@ -91,7 +91,9 @@ export const CounterKeys = memo(function CounterKeys({ listening, onKey }: Count
     <View style={styles.pad}>
       {listening && <KeyListener onKey={heard} />}
       <View style={[styles.row, styles.lesser]}>
-        <Key count="half" onKey={onKey} />
+        <View style={styles.row}>
+          <Key count="half" onKey={onKey} />
+        </View>
         <View style={styles.row}>
           <Key count="rejectField" onKey={onKey} />
           <Key count="undo" onKey={onKey} />
@@ -118,6 +120,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: RADIUS.group + 6,
     outlineColor: colors.accent,
     outlineOffset: 2,
+    paddingHorizontal: 6,
     overflow: 'hidden',
     userSelect: 'none',
   },

@@ -18,12 +18,12 @@ import {
   type WithId,
 } from '@airtest/domain';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '../../data';
 import { playCue } from '../../platform/cues';
-import { Button, goBack, IconButton, Notice, Screen, showToast, useLayout } from '../../ui';
+import { Button, IconButton, Notice, Screen, showToast, useLayout } from '../../ui';
 import { useLiveTest } from '../hub/live-tests';
 import { NotHeld } from '../hub/not-held';
 import { useAct } from '../hub/use-act';
@@ -54,7 +54,8 @@ function Counter({ content, slide, count }: Subject & { count: Count }): ReactEl
   const { actor } = useWorkspace();
   const { phone, gutter } = useLayout();
   const { act, correctionSheet } = useAct(content.id);
-  const back = `/test/${content.id}?step=sampling`;
+  // Not simply back: after a kill the counter is opened straight from the diary.
+  const close = (): void => router.dismissTo(`/test/${content.id}?step=sampling`);
   const { pump, rule } = useMemo(
     () => ({ pump: content.pumps.find(({ id }) => id === slide.pumpId), rule: stoppingRule(content, slide) }),
     [content, slide],
@@ -93,19 +94,19 @@ function Counter({ content, slide, count }: Subject & { count: Count }): ReactEl
       saveSlide(latest, { ...slideForm(itemOf(latest, 'slide', slide.id)), ...totals, ...correction }, actor),
     );
     await count.forget();
-    goBack(back);
+    close();
   }
 
   function leave(): void {
     if (count.latest() !== pressesOf(slide.tally))
       showToast(`The count of ${slide.label} is kept. It goes on the slide when you finish it.`);
-    goBack(back);
+    close();
   }
 
   function restart(): void {
     const before = count.latest();
     count.set('');
-    showToast('Count cleared', { undo: () => count.set(before) });
+    showToast('Count cleared.', { undo: () => count.set(before) });
   }
 
   return (

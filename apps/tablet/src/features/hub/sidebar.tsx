@@ -25,8 +25,7 @@ export function Sidebar(): ReactElement {
     <View role="navigation" aria-label="Test" style={[styles.sidebar, frame]}>
       <ScrollView contentContainerStyle={styles.content}>
         <Button
-          label="Appointment"
-          name="Back to the appointment"
+          label="Back"
           icon="back"
           variant="plain"
           style={styles.back}

@@ -20,7 +20,7 @@ function StepTab({ step, compact, onPlaced }: StepTabProps): ReactElement {
   const { name, icon } = STEP_LOOKS[step];
   const selected = hub.step === step;
   const done = hub.done[step];
-  const ink = selected ? 'onAccent' : 'text';
+  const ink = selected ? 'accent' : 'text';
   return (
     <Touchable
       role="tab"
@@ -29,18 +29,18 @@ function StepTab({ step, compact, onPlaced }: StepTabProps): ReactElement {
       feedback={selected || compact ? 'dim' : 'fill'}
       onPress={() => hub.go({ step })}
       onLayout={onPlaced && (({ nativeEvent }) => onPlaced(nativeEvent.layout.x))}
-      style={[styles.tab, compact && styles.pill, selected && styles.selected]}
+      style={[styles.tab, compact && styles.pill, selected && [styles.selected, compact && styles.selectedPill]]}
     >
-      {!compact && <Icon name={icon} color={selected ? 'onAccent' : 'accent'} />}
+      {!compact && <Icon name={icon} color={selected ? 'accent' : 'muted'} />}
       <Text variant={compact ? 'label' : selected ? 'headline' : 'body'} color={ink} style={!compact && styles.name}>
         {name}
       </Text>
       {done ? (
-        <View style={[styles.tick, selected && styles.tickOnAccent]}>
-          <Icon name="check" size={14} color={selected ? 'accent' : 'onAccent'} />
+        <View style={styles.tick}>
+          <Icon name="check" size={14} color="onAccent" />
         </View>
       ) : (
-        !compact && <View style={[styles.tick, styles.unticked, selected && styles.untickedOnAccent]} />
+        !compact && <View style={[styles.tick, styles.unticked]} />
       )}
     </Touchable>
   );
@@ -93,11 +93,14 @@ const useStyles = makeStyles((colors) => ({
   pill: {
     gap: 8,
     minHeight: SIZE.target,
-    paddingHorizontal: 16,
+    paddingHorizontal: 14,
     borderRadius: RADIUS.round,
+    borderWidth: 2,
+    borderColor: 'transparent',
     backgroundColor: colors.surface,
   },
-  selected: { backgroundColor: colors.accent },
+  selectedPill: { borderColor: colors.accent },
+  selected: { backgroundColor: colors.accentSoft },
   name: { flex: 1 },
   tick: {
     width: 20,
@@ -107,7 +110,5 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: RADIUS.round,
     backgroundColor: colors.accent,
   },
-  tickOnAccent: { backgroundColor: colors.onAccent },
   unticked: { backgroundColor: 'transparent', borderWidth: 1.5, borderColor: `${colors.muted}80` },
-  untickedOnAccent: { borderColor: colors.onAccent },
 }));

@@ -5,6 +5,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FLOATING_SHADOW, Icon, makeStyles, RADIUS, SIZE, Text, Touchable, useLayout } from '../../ui';
 
 const FIGURES_PX = { phone: 112, wide: 124 };
+/** Quick, because the sheet also moves whenever the keyboard opens or the tablet is turned. */
+const SLIDE = { duration: 120 };
 const WORKING_PX = 132;
 
 export interface LiveSheetProps {
@@ -61,6 +63,7 @@ export default function LiveSheet({ figures, working, children }: LiveSheetProps
           snapPoints={[restPx, restPx + WORKING_PX]}
           enableDynamicSizing={false}
           animateOnMount={false}
+          animationConfigs={SLIDE}
           accessible={false}
           accessibilityRole="summary"
           accessibilityLabel="Live result"

@@ -65,7 +65,7 @@ export function PumpEditor({ entry, recovered, keep, onClose }: EditorProps<Pump
   async function remove(id: string): Promise<void> {
     const writes = await act((latest) => removePump(latest, id));
     onClose();
-    showToast('Pump deleted', { undo: () => save(restored(writes)) });
+    showToast('Pump deleted.', { undo: () => save(restored(writes)) });
   }
 
   return (

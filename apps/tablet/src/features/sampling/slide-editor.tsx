@@ -76,7 +76,7 @@ export function SlideEditor({ entry, recovered, keep, onClose }: EditorProps<Sli
   async function remove(): Promise<void> {
     const writes = await act((latest) => removeSlide(latest, id, actor));
     onClose();
-    showToast('Slide deleted', { undo: () => save(restored(writes)) });
+    showToast('Slide deleted.', { undo: () => save(restored(writes)) });
   }
 
   return (

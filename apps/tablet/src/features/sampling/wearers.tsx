@@ -65,7 +65,7 @@ export function WearerSheet({ wearer, onClose }: { wearer: WearerForm; onClose()
   async function remove(wearerId: string): Promise<void> {
     const writes = await act((latest) => removeWearer(latest, wearerId));
     onClose();
-    showToast('Wearer removed', { undo: () => save(restored(writes)) });
+    showToast('Wearer removed.', { undo: () => save(restored(writes)) });
   }
 
   return (

@@ -37,7 +37,7 @@ export function TestRow({ test: { content, reports }, job, replaced }: TestRowPr
   async function discard(): Promise<void> {
     const writes = discardTest(content);
     await store.write(writes);
-    showToast(`${name} discarded`, { undo: () => store.write(restored(writes)) });
+    showToast(`${name} discarded.`, { undo: () => store.write(restored(writes)) });
   }
 
   return (

@@ -46,6 +46,9 @@ function Tests({ visit }: { visit: Visit }): ReactElement {
 
   return (
     <Column gap={12}>
+      {draft && <Button label="Carry on" variant="primary" onPress={() => router.push(`/test/${draft.content.id}`)} />}
+      {open && unpassed && <NextAttempt report={unpassed} />}
+      <RunningPumps appointmentId={appointment.id} />
       {tests.length > 0 && (
         <Group title="Tests">
           {tests.map((test) => (
@@ -54,9 +57,6 @@ function Tests({ visit }: { visit: Visit }): ReactElement {
           {open && <Row title="Add a test" icon="add" color="accent" onPress={() => setAdding(true)} />}
         </Group>
       )}
-      <RunningPumps appointmentId={appointment.id} />
-      {open && unpassed && <NextAttempt report={unpassed} />}
-      {draft && <Button label="Carry on" variant="primary" onPress={() => router.push(`/test/${draft.content.id}`)} />}
       {open && tests.length === 0 && (
         <>
           {planOffer && <Group padded>{planOffer}</Group>}
