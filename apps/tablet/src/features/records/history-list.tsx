@@ -18,7 +18,7 @@ function EntryRow({ entry }: { entry: HistoryEntry }): ReactElement {
   const { subject, action, who, editedAt, revision = 1, note } = entry;
   return (
     <Row title={subject} trailing={action !== 'Recorded' && <Chip label={action} tone="accent" />}>
-      <Text variant={action === 'Changed' ? 'headline' : 'label'} selectable>
+      <Text variant={action === 'Changed' ? 'label' : 'caption'} selectable>
         {linesOf(entry)}
       </Text>
       <Text variant="caption" color="muted">
