@@ -1,7 +1,8 @@
 import { completeTest } from '@airtest/domain/samples';
-import { blankForm, drawJpeg, drawLogo, FORM_BOXES, FORM_ROWS, letterhead, readPdf } from '@airtest/report/testing';
+import { blankForm, drawLogo, FORM_BOXES, FORM_ROWS, letterhead, readPdf, textIn } from '@airtest/report/testing';
 import type { Locator, Page } from '@playwright/test';
-import { downloaded, expect, expectAccessible, screenshots, test } from './testing';
+import { expect, expectAccessible, screenshots, test } from './testing';
+import { issueOffline } from './testing/issuing';
 import { button, choose, openOfficePage, textbox } from './testing/office';
 
 const MM = 25.4 / 72;
@@ -78,12 +79,13 @@ test('an admin matches a paper form on the screens alone, and an analyst issues 
 
   // By tapping.
   await place('Site');
-  await page.mouse.click(...(Object.values(await onScreen({ x: site.x, y: site.y + 12 })) as [number, number]));
+  const spot = await onScreen({ x: site.x - 6, y: site.y + 3 });
+  await page.mouse.click(spot.x, spot.y);
   await expect
-    .poll(async () => Number(await textbox(page, 'From the top').inputValue()))
-    .toBeCloseTo((site.y + 12) * MM, 0);
+    .poll(async () => Number(await textbox(page, 'From the left').inputValue()))
+    .toBeCloseTo((site.x - 6) * MM, 0);
   // By keyboard.
-  for (let step = 0; step < 9; step++) await button(page, 'Site box').press('ArrowUp');
+  for (let step = 0; step < 7; step++) await button(page, 'Site box').press('ArrowRight');
   await done();
 
   await place('Certificate number', number);
@@ -119,7 +121,28 @@ test('an admin matches a paper form on the screens alone, and an analyst issues 
   await button(page, 'Save template').click();
   await expect(page.getByRole('combobox', { name: 'Reassurance test' })).toContainText('Form AT-7');
   await expect.poll(async () => (await analyst.office()).templates.length).toBe(1);
-  // ISSUE
+
+  const work = completeTest('reassurance', await consultancy.visit(analyst, 'reassurance'));
+  await analyst.save(work.writes);
+  const tablet = await openTablet(analyst);
+  const { bytes, number: issued } = await issueOffline(tablet, work.content.id);
+  const { pages } = await readPdf(bytes);
+  expect(pages[0]!.text).toContain('SAMPLE PAPER FORM AT-7');
+  const filled = [client, site, number, sample, location, volume, reported].map((box) => textIn(pages[0]!, box));
+  expect(filled).toEqual([
+    'Sample Borough Council',
+    'Sample Primary School',
+    issued,
+    'S1',
+    'Centre of the room',
+    '492',
+    '<0.010',
+  ]);
+  expect(textIn(pages[0]!, sample, FORM_ROWS.pitchPt)).toBe('S2');
+  expect(textIn(pages[0]!, plan)).toContain('Transit route');
+  expect(textIn(pages[0]!, signature)).toContain('Sample Analyst');
+  expect(pages.at(-1)!.text).toContain('End of certificate');
+  await screenshots(tablet.page, 'issued-on-form', ['upright']);
 });
 
 test('an admin brands a layout and builds a house style, with a live preview', async ({ consultancy, openTablet }) => {

@@ -88,6 +88,7 @@ describe('what every certificate carries', () => {
     expect(pages[0].text).toMatch(
       /Fail The clearance failed. The area must not be reoccupied.*3. Air test Not reached/,
     );
+    expect(text).toContain('25 minutes (fails)');
     expect(text).not.toContain('Stage 3:');
     expect(text + JSON.stringify(results)).not.toContain('4321');
   });

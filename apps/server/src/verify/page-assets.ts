@@ -22,7 +22,7 @@ a { display: inline-block; padding: 12px 0; color: var(--accent); font-weight: 6
 .banner strong { color: var(--ink, var(--text)); font-size: 22px; line-height: 28px }
 .banner[hidden] { display: none }
 dl { padding-left: 16px; border-radius: 14px; background: var(--surface) }
-dl div { display: grid; grid-template-columns: 7.5em 1fr; gap: 8px; padding: 14px 16px 14px 0 }
+dl div { display: grid; grid-template-columns: 5.5em 1fr; gap: 8px; padding: 14px 16px 14px 0 }
 dl div + div { border-top: 1px solid var(--line) }
 dt { color: var(--muted) }
 dd { white-space: pre-line }

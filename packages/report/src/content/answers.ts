@@ -20,17 +20,22 @@ export const signed = (id: string, role: string, { name, signedAt, ink }: Signat
   ink: drawInk(ink),
 });
 
-function answerFact(question: Question, raw: string | undefined): Fact {
+function answerFact(question: Question, raw: string | undefined, fails: boolean): Fact {
   const id = `answer:${question.id}`;
   if (raw === undefined) return fact(id, question.text, question.required ? 'Not answered' : '');
   const value = formatAnswer(question, raw);
-  return question.failsOn?.includes(raw)
+  return fails
     ? { id, label: question.text, value: `${value} (fails)`, raw, tone: 'fail' }
     : { id, label: question.text, value, raw };
 }
 
 function questionBlocks({ content, results }: Snapshot, stage: Stage | undefined): Block[] {
   const asked = new Set(results.asked);
+  const failing = new Set(
+    results.findings
+      .filter(({ verdict, place }) => verdict === 'fail' && place.step === 'questions')
+      .map(({ place }) => place.id),
+  );
   const staged = results.stages.length > 0;
   const blocks: Block[] = [];
   let section: string | undefined;
@@ -42,7 +47,7 @@ function questionBlocks({ content, results }: Snapshot, stage: Stage | undefined
       if (section) blocks.push({ kind: 'subheading', text: section, minor: true });
       blocks.push({ kind: 'answers', facts });
     }
-    facts.push(answerFact(question, content.answers[question.id]));
+    facts.push(answerFact(question, content.answers[question.id], failing.has(question.id)));
   }
   return blocks;
 }

@@ -14,7 +14,10 @@ import { fact, joined, type Block } from './certificate';
 
 const MEASURED = ['tempC', 'pressureHpa', 'graticuleDiamUm', 'filterDiamMm'] as const;
 
-export function equipmentBlocks({ content: { setup }, equipment }: Snapshot): Block[] {
+export function equipmentBlocks({ content, equipment, results }: Snapshot): Block[] {
+  // Every test starts with the usual filter diameter, which means nothing when no filter was used.
+  const sampled = results.samplesPrinted && content.slides.length > 0;
+  const setup = sampled ? content.setup : { ...content.setup, filterDiamMm: undefined };
   const conditions = MEASURED.map((field) =>
     fact(field, SETUP_NAMES[field], setup[field] && `${setup[field]} ${QUANTITIES[field].unit}`),
   );

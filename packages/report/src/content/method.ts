@@ -4,10 +4,14 @@ import { fact, joined, type Block } from './certificate';
 const INDICATOR = `${FIGURES.clearanceIndicatorFml} f/ml`;
 
 const TECHNIQUE =
-  'Air is drawn through a membrane filter, and the fibres on it are counted by phase contrast microscopy, following ' +
+  'An air sample is drawn through a membrane filter, and the fibres on it are counted by phase contrast microscopy, following ' +
   'HSE guidance HSG248. Concentration in f/ml = 1000 × N × D² ÷ (V × n × d²), for N fibres in n fields, V litres of ' +
   'air, a filter of D mm and a graticule of d µm, rounded to three decimal places. Field blanks are not subtracted. ' +
   'Temperature and pressure are recorded, and no correction is made to the flow for them.';
+
+const INSPECTED: TestType[] = ['fourStage', 'dcu', 'cleanliness'];
+const INSPECTION =
+  'The area is inspected by eye for dust, debris and waste, against the questions answered on this certificate.';
 
 function limitRule({ method }: Test): string {
   const { standardLitreFields, maxFieldsCredited, clearanceIndicatorFml } = FIGURES;
@@ -67,7 +71,7 @@ export function methodBlocks({ content: { test } }: Snapshot): Block[] {
     {
       kind: 'notes',
       facts: [
-        fact('method', 'Method', TECHNIQUE),
+        fact('method', 'Method', joined([INSPECTED.includes(test.testType) && INSPECTION, TECHNIQUE], ' ')),
         fact('limitRule', 'Reporting limit', limitRule(test)),
         fact('verdictRule', 'Rule for the verdict', joined(rule, ' ')),
         fact('limitations', 'Limitations', limitations.join(' ')),

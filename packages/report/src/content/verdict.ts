@@ -16,7 +16,7 @@ const STATEMENTS: Record<TestType, Partial<Record<Outcome, string>>> = {
     inconclusive: 'The clearance has not been passed. The area must not be reoccupied.',
   },
   dcu: {
-    pass: 'The decontamination unit passed its inspection and air test.',
+    pass: 'The unit passed its inspection and air test.',
     fail: 'The decontamination unit is not cleared. It must be cleaned and tested again.',
     inconclusive: 'The decontamination unit is not cleared. This must not be taken as a pass.',
   },
@@ -64,7 +64,7 @@ export function verdictOf(snapshot: Snapshot): Verdict {
         passedByEightyPercentRule && `The air test passed by the ${FIGURES.looseRulePercent}% rule.`,
         testType !== 'fourStage' && 'This is not a certificate for reoccupation.',
       ],
-      ' ',
+      '\n',
     ),
   };
 }

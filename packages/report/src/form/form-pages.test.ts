@@ -13,7 +13,7 @@ import {
   passing,
   readPdf,
   render,
-  type Found,
+  textIn,
 } from '../testing';
 import { formItems } from './catalogue';
 import { fieldsOf } from './fields';
@@ -33,12 +33,6 @@ const FORM: FormTemplate = {
     { item: 'outcome', tickWhen: 'fail', ...fail },
   ].map((box) => ({ ...box, page: 0 })),
 };
-
-const textIn = ({ runs }, box: Found, down = 0) =>
-  runs
-    .filter(({ x, y, w }) => x >= box.x && x + w <= box.x + box.w && y >= box.y + down && y < box.y + box.h + down)
-    .map(({ text }) => text)
-    .join(' ');
 
 describe("a consultancy's own form", () => {
   it('is filled in where its boxes are, and what it shows is not repeated', async () => {

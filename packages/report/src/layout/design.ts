@@ -81,7 +81,8 @@ export function designOf(
     accreditationMark: accredited ? template.accreditationMark : undefined,
     firstPage: house?.firstPage,
     nextPages: house?.nextPages,
-    footer: template.footer ?? '',
+    // Line breaks could make a footer taller than the room left for it.
+    footer: (template.footer ?? '').trim().replace(/\s*\n\s*/g, ' · '),
     formCode: joined(
       [house?.formCode && `Form ${house.formCode}`, house?.formIssue && `issue ${house.formIssue}`],
       ', ',

@@ -2,12 +2,13 @@
 import type { Fact } from '../content/certificate';
 import { INK, MUTED, toneColour } from './colours';
 import type { Design } from './design';
-import type { Slab } from './flow';
+import { withoutStrays, type Slab } from './flow';
 import { row, type Cell } from './row';
 import { isBoxed, labelFill, ruled, unruled } from './ruling';
 import type { Paragraph } from './typesetter';
 
 const GUTTER_PT = 14;
+const FEW_ROWS = 4;
 
 const cell = (x: number, w: number, text: string, style: Paragraph, fill?: string): Cell => ({
   x,
@@ -56,7 +57,7 @@ export function answers(design: Design, facts: Fact[]): Slab[] {
   const style = ruled(design);
   const gutter = isBoxed(design) ? 0 : GUTTER_PT;
   const split = width * 0.64;
-  return facts.flatMap(({ label, value, tone }) => {
+  const rows = facts.map(({ label, value, tone }) => {
     const answer = { ...body, colour: toneColour(tone), bold: true };
     if (type.width(value, answer) < (width - split) * 3.6)
       return row(type, [cell(0, split - gutter, label, body), cell(split, width - split, value, answer)], style);
@@ -66,6 +67,7 @@ export function answers(design: Design, facts: Fact[]): Slab[] {
     ];
     return row(type, [{ x: 0, w: width, runs }], style);
   });
+  return withoutStrays(rows, FEW_ROWS);
 }
 
 export function notes(design: Design, facts: Fact[]): Slab[] {
@@ -73,7 +75,7 @@ export function notes(design: Design, facts: Fact[]): Slab[] {
   const side = 92;
   const style = { ...unruled(design, 2.5), leading: design.leading - 1 };
   const words = { ...body, size: body.size - 0.75 };
-  return facts.flatMap(({ label: name, value }) => {
+  const rows = facts.map(({ label: name, value }) => {
     const heading = cell(
       0,
       isBoxed(design) ? side : side - 6,
@@ -83,9 +85,11 @@ export function notes(design: Design, facts: Fact[]): Slab[] {
     );
     return row(type, [heading, cell(side, width - side, value, words)], style);
   });
+  return withoutStrays(rows, FEW_ROWS);
 }
 
-export function list(design: Design, facts: Fact[], style = unruled(design, 1.5)): Slab[] {
+export function list(design: Design, facts: Fact[]): Slab[] {
+  const style = unruled(design, 1.5);
   const { type, width, body } = design;
   return facts.flatMap(({ value, tone }) => {
     if (style.boxed || (facts.length === 1 && !tone)) return row(type, [cell(0, width, value, body)], style);

@@ -25,6 +25,12 @@ export function flow(slabs: Slab[], first: Span, next: Span): Item[][] {
   for (let i = slabs.length - 2; i >= 0; i--) if (slabs[i]!.keep) kept[i]! += (slabs[i + 1]!.gap ?? 0) + kept[i + 1]!;
   const tallest = (next.bottom - next.top) * TALLEST_KEPT;
 
+  // Where a run must be broken, a heading still stays with its first row, and a photograph with its caption.
+  const withFollowers = (i: number, count: number): number => {
+    const following = count > 0 && slabs[i]!.keep ? slabs[i + 1] : undefined;
+    return slabs[i]!.h + (following ? (following.gap ?? 0) + withFollowers(i + 1, count - 1) : 0);
+  };
+
   const pages: Item[][] = [[]];
   let { top: y, bottom } = first;
   let fresh = true;
@@ -34,7 +40,8 @@ export function flow(slabs: Slab[], first: Span, next: Span): Item[][] {
   };
   for (const [i, slab] of slabs.entries()) {
     const gap = fresh ? 0 : (slab.gap ?? 0);
-    const needs = kept[i]! > tallest || slabs[i - 1]?.keep ? slab.h : kept[i]!;
+    const midRun = slabs[i - 1]?.keep;
+    const needs = midRun ? withFollowers(i, 1) : kept[i]! > tallest ? withFollowers(i, 2) : kept[i]!;
     if (!fresh && y + gap + needs > bottom) {
       pages.push([]);
       ({ top: y, bottom } = next);
@@ -53,3 +60,9 @@ export const keptWithNext = (slabs: Slab[]): Slab[] =>
 
 export const under = (heading: Stack, slabs: Slab[]): Slab[] =>
   slabs.map((slab) => ({ ...slab, repeat: [heading, ...(slab.repeat ?? [])] }));
+
+/** Rows one after another. A page never has only the first or only the last, and a few rows are not parted at all. */
+export function withoutStrays(rows: Slab[][], few: number): Slab[] {
+  const holds = (n: number): boolean => n < rows.length - 1 && (rows.length <= few || n === 0 || n === rows.length - 2);
+  return rows.flatMap((slabs, n) => (holds(n) ? keptWithNext(slabs) : slabs));
+}

@@ -81,10 +81,12 @@ function runningHead({ type, width, label }: Design, certificate: Certificate, s
 
 async function sectionSlabs(design: Design, { sections }: Certificate, pace: Pace): Promise<Slab[]> {
   let slabs: Slab[] = [];
-  for (const [i, { title, blocks }] of sections.entries()) {
+  for (const [i, { id, title, blocks }] of sections.entries()) {
     const heading = design.theme.heading(design, title, i + 1);
     const body = setBlocks(design, blocks);
     const continued = design.theme.heading(design, `${title} (continued)`, i + 1);
+    // A page that held only signatures could be put behind any other certificate.
+    if (id === 'signatures') slabs = keptWithNext(slabs);
     slabs = slabs.concat({ ...heading, gap: 16, keep: true }, under(continued, body));
     await pace('layout', (i + 1) / sections.length);
   }

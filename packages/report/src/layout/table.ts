@@ -1,7 +1,7 @@
 import type { Column, TableRow } from '../content/certificate';
 import { INK, LINE, MUTED, toneColour } from './colours';
 import type { Design } from './design';
-import { keptWithNext, under, type Slab } from './flow';
+import { keptWithNext, under, withoutStrays, type Slab } from './flow';
 import { rule, stacked } from './items';
 import { row, type Cell, type RowStyle } from './row';
 import { isBoxed, labelFill, ruled } from './ruling';
@@ -100,7 +100,7 @@ export function table(design: Design, columns: Column[], rows: TableRow[]): Slab
   );
   if (theme.ruling === 'open') heading.items.push(rule(0, 0, width, INK, 0.8));
 
-  const lines = rows.flatMap(({ cells: texts, tones, note }, n) => {
+  const lines = rows.map(({ cells: texts, tones, note }, n) => {
     const last = n === rows.length - 1;
     const line = theme.ruling === 'open' && last ? { under: INK, underWeight: 0.8 } : boxes ? {} : { under: LINE };
     const styleOf = (i: number): Paragraph => ({ ...body, bold: columns[i]!.strong, colour: toneColour(tones?.[i]) });
@@ -111,11 +111,7 @@ export function table(design: Design, columns: Column[], rows: TableRow[]): Slab
       ? row(type, remark, { ...base, leading: label.size * 1.3, padY: boxes ? 2.5 : 0, under: undefined })
       : [];
     const foot = note && line.under ? [{ h: 3, items: [rule(0, 3, width, line.under, line.underWeight ?? 0.4)] }] : [];
-    const slabs = note
-      ? [...keptWithNext(figures), ...(foot.length > 0 ? keptWithNext(remarks) : remarks), ...foot]
-      : figures;
-    const holds = !last && (rows.length <= SHORT_TABLE || n === 0 || n === rows.length - 2);
-    return holds ? keptWithNext(slabs) : slabs;
+    return note ? [...keptWithNext(figures), ...(foot.length > 0 ? keptWithNext(remarks) : remarks), ...foot] : figures;
   });
-  return [{ ...heading, keep: true }, ...under(heading, lines)];
+  return [{ ...heading, keep: true }, ...under(heading, withoutStrays(lines, SHORT_TABLE))];
 }

@@ -21,3 +21,10 @@ export function collisions({ w, h, runs, images }: Page): string[] {
       .map((other) => `${thing.text} overlaps ${other.text}`),
   ]);
 }
+
+/** The words within a box, or within the same box `down` the page. */
+export const textIn = ({ runs }: Page, box: Found, down = 0) =>
+  runs
+    .filter(({ x, y, w }) => x >= box.x && x + w <= box.x + box.w && y >= box.y + down && y < box.y + box.h + down)
+    .map(({ text }) => text)
+    .join(' ');

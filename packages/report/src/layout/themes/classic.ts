@@ -1,16 +1,20 @@
 /** A formal certificate: a serif, centred, in a ruled border, with numbered sections. */
+import type { Box } from '@airtest/domain';
 import { INK, TONES } from '../colours';
-import { A4, rect, rule, stacked } from '../items';
+import { A4, moved, rect, rule, stacked } from '../items';
 import { joined } from '../../content/certificate';
 import { logoIn } from './emblems';
 import type { Theme } from './theme';
 
-const inset = (by: number, w: number, h: number): Parameters<typeof rect>[0] => ({
+const inset = (by: number, w: number, h: number): Box => ({
   x: by,
   y: by,
   w: w - 2 * by,
   h: h - 2 * by,
 });
+
+/** Room for the QR code inside the frame. */
+const LEAST_VERDICT_PT = 86;
 
 export const classic: Theme = {
   typeface: 'sourceSerif',
@@ -55,16 +59,22 @@ export const classic: Theme = {
     const words = stacked(
       13,
       type.paragraph(word, { size: 22, colour: strong, bold: true, align: 'centre', leading: 27 }, inner, side),
-      type.paragraph(statement, { size: body.size + 1.25, colour: INK, bold: true, align: 'centre' }, inner, side),
+      type.paragraph(
+        statement.replace('. ', '.\n'),
+        { size: body.size + 1.25, colour: INK, bold: true, align: 'centre' },
+        inner,
+        side,
+      ),
       1,
       type.paragraph(detail, { ...body, align: 'centre' }, inner, side),
       17,
     );
+    const h = Math.max(words.h, LEAST_VERDICT_PT);
     const frame = [
-      rect(inset(0.8, width, words.h), { stroke: strong, width: 1.6 }),
-      rect(inset(4, width, words.h), { stroke: strong, width: 0.4 }),
+      rect(inset(0.8, width, h), { stroke: strong, width: 1.6 }),
+      rect(inset(4, width, h), { stroke: strong, width: 0.4 }),
     ];
-    return { h: words.h, items: [...frame, ...words.items] };
+    return { h, items: [...frame, moved(0, (h - words.h) / 2, words.items)] };
   },
 
   heading({ type, width, accent, brand }, text, number) {
