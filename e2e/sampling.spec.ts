@@ -105,6 +105,10 @@ test('F8, F9 and F18: numbers and times as people type them, a kill in mid-form,
   await page.getByRole('button', { name: /Working$/ }).click();
   await expect(shown(page, '(8 + 8) ÷ 2 × 60 min = 480 l')).toBeInViewport();
   await screenshots(page, 'working', ['phone']);
+  // A sync waits its turn behind the note of what was typed, so once it ends the note is on the device.
+  await tablet.goOnline();
+  await expect(page.getByRole('button', { name: /^Sync status: Synced/ })).toBeAttached();
+  await tablet.goOffline();
   page = await tablet.kill();
   await expect(textbox(page, 'Location')).toHaveValue('Overnight');
   await saveForm(page, 'Save pump');

@@ -13,7 +13,7 @@ import {
   type Write,
 } from '@airtest/domain';
 import { LocalDatabase, type ChangeListener, type SqlDriver } from './database';
-import { readValue, writeValue } from './device-state';
+import { DeviceValues } from './device-state';
 import { LACKS_A_REPORT, selectJobs, selectLastPlan, selectTestRecords, type Job } from './jobs';
 import { migrate } from './migrations';
 import { selectRecords } from './records';
@@ -30,11 +30,15 @@ const withId = <Data extends object>({ id, data }: SyncRecord<Data>): WithId<Dat
 
 /** One user's records on this device. Every screen reads and writes through it. */
 export class LocalStore {
+  readonly device: DeviceValues;
+
   private constructor(
     /** For the sync engine. Screens use the methods. */
     readonly database: LocalDatabase,
     readonly owner: StoreOwner,
-  ) {}
+  ) {
+    this.device = new DeviceValues(database);
+  }
 
   static async open(driver: SqlDriver, owner: StoreOwner): Promise<LocalStore> {
     const database = new LocalDatabase(driver);
@@ -135,12 +139,6 @@ export class LocalStore {
   lastPlan(appointment: WithId<Appointment>): Promise<SitePlan | undefined> {
     return this.database.read((sql) => selectLastPlan(sql, appointment));
   }
-
-  /** JSON values that never leave the device. Setting `undefined` removes one. */
-  readonly device = {
-    get: <T>(key: string): Promise<T | undefined> => this.database.read((sql) => readValue<T>(sql, key)),
-    set: (key: string, value: unknown): Promise<void> => this.database.read((sql) => writeValue(sql, key, value)),
-  };
 
   close(): Promise<void> {
     return this.database.close();

@@ -15,7 +15,7 @@ const REVEAL_MARGIN_PX = 48;
 export function NextStep({ variant = 'primary' }: Pick<ButtonProps, 'variant'>): ReactElement {
   const hub = useHub();
   const next = nextPlace(hub);
-  const name = next.stage ? `Stage ${next.stage}` : STEP_LOOKS[next.step].name;
+  const name = next.step === 'questions' && next.stage ? `Stage ${next.stage}` : STEP_LOOKS[next.step].name;
   return <Button label={`Next: ${name}`} variant={variant} large onPress={() => hub.go(next)} />;
 }
 

@@ -21,7 +21,7 @@ import { PumpEditor } from './pump-editor';
 import { PumpRow } from './pump-row';
 import { SamplingNotices } from './sampling-notices';
 import { SlideEditor } from './slide-editor';
-import { SlideRow } from './slide-row';
+import { isCountable, SlideRow } from './slide-row';
 import { StopSheet } from './stop-sheet';
 import { useEditing } from './use-editing';
 import { newWearer, WearerGroup, WearerSheet } from './wearers';
@@ -72,6 +72,11 @@ export function SamplingStep(): ReactElement {
   useEffect(() => putRight(wanted?.id), [wanted]);
   useEffect(() => void loadLiveSheet(), []);
 
+  const { samplesNeeded, samplesTaken } = results;
+  const short = samplesTaken + free.length < (samplesNeeded ?? 1);
+  const next = done.sampling ? undefined : unmounted ? 'slide' : short ? 'pump' : 'count';
+  const toCount =
+    next === 'count' ? slides.find((slide, index) => isCountable(content, slide, results.slides[index])) : undefined;
   const needsWearer = personal && wearers.length === 0;
   const footer = needsWearer ? (
     <Button label="Add wearer" icon="add" variant="primary" onPress={addWearer} />
@@ -82,21 +87,20 @@ export function SamplingStep(): ReactElement {
           label="Add pump"
           icon="add"
           large
-          variant={done.sampling || unmounted ? 'secondary' : 'primary'}
+          variant={next === 'pump' ? 'primary' : 'secondary'}
           onPress={addPump}
         />
         <Button
           label="Add slide"
           icon="add"
           large
-          variant={!done.sampling && unmounted ? 'primary' : 'secondary'}
+          variant={next === 'slide' ? 'primary' : 'secondary'}
           onPress={addSlide}
         />
       </ButtonPair>
       {done.sampling && <NextStep />}
     </>
   );
-  const { samplesNeeded, samplesTaken } = results;
 
   return (
     <StepScreen footer={readOnly ? null : footer}>
@@ -130,7 +134,17 @@ export function SamplingStep(): ReactElement {
         <Group title="Slides">
           {slides.map((slide, index) => {
             const result = results.slides[index];
-            return result && <SlideRow key={slide.id} slide={slide} result={result} onEdit={() => editSlide(slide)} />;
+            return (
+              result && (
+                <SlideRow
+                  key={slide.id}
+                  slide={slide}
+                  result={result}
+                  next={slide === toCount}
+                  onEdit={() => editSlide(slide)}
+                />
+              )
+            );
           })}
         </Group>
       )}

@@ -1,4 +1,4 @@
-import { isCounted, type Slide, type SlideResult, type WithId } from '@airtest/domain';
+import { isCounted, type Slide, type SlideResult, type TestContent, type WithId } from '@airtest/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Inline, Row, Text, useLayout } from '../../ui';
@@ -9,18 +9,26 @@ import { VerdictChip } from '../results/sample-table';
 interface SlideRowProps {
   slide: WithId<Slide>;
   result: SlideResult;
+  /** Counting it is the next thing to do. */
+  next: boolean;
   onEdit(): void;
 }
 
 const sentence = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1);
 
-export function SlideRow({ slide, result, onEdit }: SlideRowProps): ReactElement {
+/** It has no count yet, and its pump, if it has one, has stopped. */
+export function isCountable({ pumps }: TestContent, slide: Slide, result: SlideResult | undefined): boolean {
+  const stopped = pumps.some(({ id, endAt }) => id === slide.pumpId && endAt);
+  return !isCounted(slide) && (result?.state === 'blank' || (result?.state === 'awaiting' && stopped));
+}
+
+export function SlideRow({ slide, result, next, onEdit }: SlideRowProps): ReactElement {
   const { desktop } = useLayout();
   const { content, readOnly } = useHub();
   const pump = content.pumps.find(({ id }) => id === slide.pumpId);
   const replaced = content.slides.find(({ id }) => id === slide.replaces);
   const { state, reported } = result;
-  const countable = !readOnly && !isCounted(slide) && (state === 'blank' || (state === 'awaiting' && !!pump?.endAt));
+  const countable = !readOnly && isCountable(content, slide, result);
   const facts = [
     isCounted(slide) && `${slide.fibres} fibres in ${slide.fields} fields`,
     state !== 'counted' && !(state === 'blank' && isCounted(slide)) && sentence(reported),
@@ -45,6 +53,8 @@ export function SlideRow({ slide, result, onEdit }: SlideRowProps): ReactElement
             label="Count"
             name={`Count ${slide.label}`}
             icon="microscope"
+            variant={next ? 'primary' : 'secondary'}
+            large
             onPress={() => openCounter(content.id, slide.id)}
           />
         )
