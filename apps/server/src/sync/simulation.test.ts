@@ -5,7 +5,9 @@ import { MUTANTS } from './testing/simulation/mutants';
 import { mutated, runSeeds } from './testing/simulation/runner';
 import { simulate } from './testing/simulation/simulate';
 
-const SEEDS = Array.from({ length: 12 }, (_, seed) => seed);
+/** Each of these once showed a fault. */
+const KEPT_SEEDS = [90, 281];
+const SEEDS = [...Array(10).keys(), ...KEPT_SEEDS];
 
 // It always runs on SQLite in memory, so once is enough.
 describe.skipIf(HOSTED)('the seeded simulation', () => {

@@ -16,6 +16,8 @@ export interface Position {
   prunedAt?: Instant;
   /** The old jobs that the last pruning found, each with a mark of its contents then. */
   idleJobs: Record<string, string>;
+  /** Colleagues' jobs that a former admin keeps only until their own work on them has been sent. */
+  lingering: string[];
   /** A pull from the start leaves out old jobs, so those that this device holds must be fetched one by one. */
   refetchOld?: boolean;
 }
@@ -25,7 +27,14 @@ export const FROM_THE_START = { cursor: FIRST_CURSOR, refetchOld: true };
 const KEY = 'sync.position';
 
 export async function readPosition(sql: Sql): Promise<Position> {
-  const start: Position = { head: null, cursor: FIRST_CURSOR, clockAheadMs: 0, lostJobs: [], idleJobs: {} };
+  const start: Position = {
+    head: null,
+    cursor: FIRST_CURSOR,
+    clockAheadMs: 0,
+    lostJobs: [],
+    idleJobs: {},
+    lingering: [],
+  };
   return { ...start, ...(await readValue<Position>(sql, KEY)) };
 }
 

@@ -33,16 +33,22 @@ async function dropJob(sql: Sql, owners: string): Promise<void> {
   await sql.run(`DELETE FROM file_uses WHERE owner IN ${LIST}`, [owners]);
 }
 
+export async function dropIfSent(sql: Sql, appointmentId: string): Promise<boolean> {
+  const owners = await ownersOf(sql, appointmentId);
+  if (await hasUnsentWork(sql, owners)) return false;
+  await dropJob(sql, owners);
+  return true;
+}
+
 /** For an admin who has become an analyst. */
 export async function dropColleaguesJobs(sql: Sql, userId: string): Promise<void> {
   const jobs = await sql.all<{ id: string }>(
     "SELECT id FROM records WHERE type = 'appointment' AND data ->> 'analystId' <> ?",
     [userId],
   );
-  for (const { id } of jobs) {
-    const owners = await ownersOf(sql, id);
-    if (!(await hasUnsentWork(sql, owners))) await dropJob(sql, owners);
-  }
+  const lingering: string[] = [];
+  for (const { id } of jobs) if (!(await dropIfSent(sql, id))) lingering.push(id);
+  await updatePosition(sql, { lingering });
 }
 
 const PRUNE_EVERY_MS = 14 * 86_400_000;

@@ -9,7 +9,7 @@ import { receive } from './inbox';
 import { appendLog } from './log';
 import { nextBatch, requeueEverything, settleBatch, type Batch } from './outbox';
 import { readPosition, updatePosition, type Position } from './position';
-import { pruneOldJobs } from './prune';
+import { dropIfSent, pruneOldJobs } from './prune';
 
 /** After a time-out, requests shrink by up to this much, so that a weak signal still makes progress. */
 const MOST_SHRINK = 100;
@@ -51,6 +51,7 @@ export class RecordSync {
     const sent = await this.push();
     const { received, serverTime } = await this.pull();
     await this.refetchOldJobs(new Date(serverTime));
+    await this.dropLingeringJobs();
     await database.transaction(async (sql) => {
       await updatePosition(sql, { lastSyncAt: owner.now().toISOString(), refetchOld: false });
       if (sent + received > 0) await appendLog(sql, owner.now(), { kind: 'synced', sent, received });
@@ -121,10 +122,28 @@ export class RecordSync {
     const old = await database.read((sql) =>
       sql.all<{ id: string }>('SELECT id FROM records WHERE starts_at < ?', [horizonAt(serverTime)]),
     );
-    for (const { id } of old)
-      await this.fetchJob(id).catch((error: unknown) => {
-        if (!(error instanceof ServerError && error.code === 'not_found')) throw error;
+    for (const { id } of old) await this.fetchIfReadable(id);
+  }
+
+  private async dropLingeringJobs(): Promise<void> {
+    const { database } = this.store;
+    for (const id of (await database.read(readPosition)).lingering) {
+      const readable = await this.fetchIfReadable(id);
+      await database.transaction(async (sql) => {
+        if (!readable && !(await dropIfSent(sql, id))) return;
+        await updatePosition(sql, { lingering: (await readPosition(sql)).lingering.filter((other) => other !== id) });
       });
+    }
+  }
+
+  private async fetchIfReadable(appointmentId: string): Promise<boolean> {
+    try {
+      await this.fetchJob(appointmentId);
+      return true;
+    } catch (error) {
+      if (error instanceof ServerError && error.code === 'not_found') return false;
+      throw error;
+    }
   }
 
   /** Brings a job that is outside the working set onto the device, for two weeks or more. */

@@ -165,6 +165,7 @@ async function run(state: State) {
   const before = await fingerprint(state);
   for (const { tablet, person } of disks) {
     if (tablet.person !== person) await signInAgain(tablet, person);
+    await tablet.sync();
     await checkTablet(state, tablet);
     const replay = dice.pick(state.pushes.filter(({ by }) => by === person));
     if (replay) await tablet.api.post('/sync/push', replay.body);
