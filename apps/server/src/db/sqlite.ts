@@ -42,11 +42,13 @@ function reusingStatements(connection: Sqlite.Database): SqliteDatabase {
 export function sqliteDialect(file: string): Dialect {
   mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
   const database = new Sqlite(file, { timeout: 30_000 });
+  // A push changes pages all over each index, and fewer, larger ones are quicker to write. It applies to a new file.
+  database.pragma('page_size = 16384');
   database.pragma('journal_mode = WAL');
   // A change is on disk before its reply, even if the power fails.
   database.pragma('synchronous = FULL');
   // Each push touches the same index pages again, so copying them back from the log less often halves the writing.
-  database.pragma('wal_autocheckpoint = 16000');
+  database.pragma('wal_autocheckpoint = 4000');
   // Otherwise every insert of many rows writes its own undo log to a file.
   database.pragma('temp_store = MEMORY');
   database.pragma('foreign_keys = ON');

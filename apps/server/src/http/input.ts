@@ -1,3 +1,4 @@
+import { isDeeperThan } from '@airtest/sync';
 import { type } from 'arktype';
 import type { Context } from 'hono';
 import { text } from 'node:stream/consumers';
@@ -24,11 +25,6 @@ export async function* bodyChunks(c: Context, maxBytes: number): AsyncGenerator<
   }
 }
 
-function deeperThan(levels: number, value: unknown): boolean {
-  if (typeof value !== 'object' || value === null) return false;
-  return levels === 0 || Object.values(value).some((part) => deeperThan(levels - 1, part));
-}
-
 export async function readJson(c: Context, maxBytes: number = LIMITS.bodyBytes): Promise<unknown> {
   const json = await text(bodyChunks(c, maxBytes));
   let value: unknown;
@@ -37,7 +33,7 @@ export async function readJson(c: Context, maxBytes: number = LIMITS.bodyBytes):
   } catch {
     fail('bad_json');
   }
-  if (deeperThan(LIMITS.nesting, value))
+  if (isDeeperThan(value, LIMITS.nesting))
     fail('too_deep', { message: `The request is nested more than ${LIMITS.nesting} levels deep.` });
   return value;
 }

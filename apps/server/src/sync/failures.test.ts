@@ -210,3 +210,11 @@ test('a rescue file gives its author no rights that they lack', async () => {
     expect.stringContaining('Only an admin'),
   ]);
 });
+
+test('pushes shrink until they pass a proxy that refuses large ones', async () => {
+  const { ann, testId } = await scene();
+  for (let left = 40; left > 0; left--) await answer(ann, testId, 'q1', String(left));
+  ann.network = async ({ init, send }) =>
+    String(init.body).length > 5000 ? new Response('<h1>Too large</h1>', { status: 413 }) : send();
+  expect([await ann.sync(), await ann.sync(), await ann.sync(), await ann.sync()]).toEqual([false, false, false, true]);
+});

@@ -2,17 +2,17 @@
 import { type, type Type } from 'arktype';
 import { DECIMAL_PATTERN, inRange, rangeMessage, type Quantity } from '../method/quantities';
 
-/** In characters. */
-export const TEXT_LIMITS = { line: 500, paragraph: 20_000 } as const;
+/** In characters. Wider than what forms take, because the domain also writes text of its own. */
+const LONGEST = { line: 500, paragraph: 20_000 } as const;
 
 export const UUID_PATTERN = /^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$/;
 const UUID = UUID_PATTERN.source.slice(1, -1);
 
 const matching = (pattern: RegExp, what: string): Type<string> => type.string.matching(pattern).describe(what);
 
-export const Line = type.string.atMostLength(TEXT_LIMITS.line);
-export const Name = Line.matching(/\S/).describe(`filled in, with at most ${TEXT_LIMITS.line} characters`);
-export const Paragraph = type.string.atMostLength(TEXT_LIMITS.paragraph);
+export const Line = type.string.atMostLength(LONGEST.line);
+export const Name = Line.matching(/\S/).describe(`filled in, with at most ${LONGEST.line} characters`);
+export const Paragraph = type.string.atMostLength(LONGEST.paragraph);
 
 export const Uuid = matching(UUID_PATTERN, 'a UUID in lower case');
 /** The last part of a child record's id. */

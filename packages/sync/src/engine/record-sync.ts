@@ -11,7 +11,7 @@ import { nextBatch, requeueEverything, settleBatch, type Batch } from './outbox'
 import { readPosition, updatePosition, type Position } from './position';
 import { dropIfSent, pruneOldJobs } from './prune';
 
-/** After a time-out, requests shrink by up to this much, so that a weak signal still makes progress. */
+/** After a time-out or a refusal for size, requests shrink by up to this much, so that a weak signal still makes progress. */
 const MOST_SHRINK = 100;
 
 /** For a request that is awaited only later, or not at all if storing the reply before it fails. */
@@ -36,7 +36,7 @@ export class RecordSync {
       return await this.exchange();
     } catch (error) {
       if (!(error instanceof ServerError)) throw error;
-      if (error.code === 'timeout') this.shrink = Math.min(this.shrink * 4, MOST_SHRINK);
+      if (['timeout', 'too_large'].includes(error.code)) this.shrink = Math.min(this.shrink * 4, MOST_SHRINK);
       if (error.code !== 'unknown_head') throw error;
       await this.store.database.transaction(async (sql) => {
         await requeueEverything(sql);

@@ -1,17 +1,12 @@
 /** Site wi-fi can answer 200 with anything, so every reply is checked. Loaded on first use, for arktype is large. */
-import { User, Uuid } from '@airtest/domain/schemas';
 import { type } from 'arktype';
+import { Refreshed, SignedIn } from '../api/accounts';
 import { JobRecords, PullReply, PushReply } from '../api/sync';
-
-const Access = type({ accessToken: 'string > 0', expiresInS: 'number > 0' });
 
 export const REPLIES = {
   error: type({ code: 'string', message: 'string', 'field?': 'string' }),
-  refresh: Access.merge({ user: { id: Uuid } }),
-  signIn: Access.merge({
-    'refreshToken?': 'string',
-    user: User.omit('active').merge({ id: Uuid, consultancyId: Uuid }),
-  }),
+  refresh: Refreshed,
+  signIn: SignedIn,
   push: PushReply,
   pull: PullReply,
   job: JobRecords,

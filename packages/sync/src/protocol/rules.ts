@@ -59,7 +59,7 @@ export function changeObjection(next: SyncRecord, held: SyncRecord | undefined, 
   return next.type === 'test' ? testObjection(next.data as Test, held?.data as Test | undefined, writer) : undefined;
 }
 
-function isDeeperThan(value: unknown, levels: number): boolean {
+export function isDeeperThan(value: unknown, levels: number): boolean {
   if (typeof value !== 'object' || value === null) return false;
   return levels === 0 || Object.values(value).some((part) => isDeeperThan(part, levels - 1));
 }

@@ -1,5 +1,5 @@
 /** What tablet and server say to each other. Other programs rely on these shapes. */
-import type { Conflict, Instant, Role, SyncRecord } from '@airtest/domain';
+import type { Conflict, Instant, SyncRecord } from '@airtest/domain';
 
 export const PROTOCOL = 1;
 
@@ -49,13 +49,7 @@ export interface PullReply {
   more: boolean;
 }
 
-export interface SessionUser {
-  id: string;
-  name: string;
-  email: string;
-  role: Role;
-  consultancyId: string;
-}
+export type { SessionUser } from '../api/accounts';
 
 /** Names a record. A user and their profile share an id, so the type is part of it. */
 export const keyOf = ({ type, id }: { type: string; id: string }): string => `${type} ${id}`;

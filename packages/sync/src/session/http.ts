@@ -7,7 +7,7 @@ export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
 export class ServerError extends Refusal {
   constructor(
     message: string,
-    /** The server's own code, or `unreachable`, `timeout`, `bad_reply` or `signed_out`. */
+    /** The server's own code, or `unreachable`, `timeout`, `too_large`, `bad_reply` or `signed_out`. */
     readonly code: string,
     /** Set only when it was certainly our server that answered. */
     readonly status?: number,
@@ -63,6 +63,8 @@ async function exchange(fetch: Fetch, url: string, call: Call, init: RequestInit
   if (response.ok) return { status, headers, body: call.expect === 'nothing' ? undefined : parsed(text) };
   if (status >= 502 && status <= 504 && !text.startsWith('{'))
     throw new ServerError('The server is not answering. Try again shortly.', 'unreachable');
+  if (status === 413 && !text.startsWith('{'))
+    throw new ServerError('A proxy in front of the server refuses uploads of this size.', 'too_large');
   const { code, message, field } = await checked('error', parsed(text));
   throw new ServerError(message, code, status, field);
 }
