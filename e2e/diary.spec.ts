@@ -108,6 +108,9 @@ test('the office moves, copies, cancels and deletes work, and the analyst sees t
     await expect(cell('Sample Analyst', 0)).toContainText('Sample Depot');
 
     await button(page, 'Move Sample Depot').press('Enter');
+    await page.keyboard.press('Escape');
+    await expect(button(page, /^Move here/)).toHaveCount(0);
+    await button(page, 'Move Sample Depot').press('Enter');
     await screenshots(page, 'board-moving');
     await button(cell('Second Analyst', 1), /^Move here/).press('Enter');
     await expect(page.getByText('Clash: Second Analyst is already booked')).toBeVisible();

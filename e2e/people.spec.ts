@@ -1,5 +1,6 @@
 import { expect, expectAccessible, screenshots, signInPerson, test } from './testing';
 import { button, invitePerson, openOfficePage, openSection, takeLink, textbox } from './testing/office';
+import { drawSignature } from './testing/site';
 
 test('an admin adds a person, revokes their tablet and feed, and cannot remove the last admin', async ({
   server,
@@ -83,21 +84,7 @@ test("the consultancy's settings, and a user's own", async ({ server, consultanc
   await button(page, 'Add a signature').click();
   await button(page, 'Save signature').click();
   await expect(page.getByRole('alert')).toContainText('Sign in the box');
-  const pad = (await page
-    .getByRole('dialog')
-    .getByLabel(/Signature pad/i)
-    .boundingBox())!;
-  await page.mouse.move(pad.x + 60, pad.y + 120);
-  await page.mouse.down();
-  for (const [x, y] of [
-    [110, 40],
-    [150, 130],
-    [210, 60],
-    [330, 110],
-  ])
-    await page.mouse.move(pad.x + x, pad.y + y, { steps: 4 });
-  await page.mouse.up();
-  await button(page, 'Save signature').click();
+  await drawSignature(page);
   await expect(button(page, 'Replace signature')).toBeVisible();
   await page.reload();
   await expect(textbox(page, 'Job title')).toHaveValue('Technical manager');

@@ -5,7 +5,7 @@ import { makeStyles, RADIUS } from './theme';
 
 /** A person's initials, beside their name. */
 export function Avatar({ name }: { name: string }): ReactElement {
-  const initials = name.match(/(?<!\S)\p{L}/gu) ?? [];
+  const initials = name.split(/\s+/).flatMap((word) => /\p{L}/u.exec(word) ?? []);
   return (
     <View aria-hidden style={useStyles().avatar}>
       <Text variant="label" color="muted" allowFontScaling={false}>

@@ -26,7 +26,6 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Copy from 'lucide-react-native/icons/copy';
 import Diff from 'lucide-react-native/icons/diff';
 import Download from 'lucide-react-native/icons/download';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
 import FileText from 'lucide-react-native/icons/file-text';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -53,7 +52,6 @@ import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Signature from 'lucide-react-native/icons/signature';
 import Tablet from 'lucide-react-native/icons/tablet';
 import Thermometer from 'lucide-react-native/icons/thermometer';
@@ -95,7 +93,6 @@ export const ICONS = {
   lock: Lock,
   microscope: Microscope,
   minus: Minus,
-  more: Ellipsis,
   moveDown: ArrowDown,
   moveUp: ArrowUp,
   next: ArrowRight,
@@ -130,7 +127,6 @@ export const ICONS = {
   undo: Undo2,
   up: ChevronUp,
   upload: Upload,
-  verified: ShieldCheck,
   view: Eye,
   warning: TriangleAlert,
 };

@@ -113,7 +113,7 @@ export function SavedField({ kind, value, onSave, error, ...props }: SavedFieldP
   );
 }
 
-export function SavedMark(): ReactElement {
+function SavedMark(): ReactElement {
   return (
     <Inline gap={4} role="status">
       <Icon name="check" color="muted" size={16} />

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { createContext, use, useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
@@ -27,6 +27,9 @@ export interface ScreenProps {
   children?: ReactNode;
 }
 
+/** The edge that the navigation bar takes, inset and all. Sheets cover the bar, so they still need every inset. */
+export const BarEdge = createContext<'bottom' | 'left' | undefined>(undefined);
+
 export function goBack(fallback: string): void {
   if (router.canGoBack()) router.back();
   else router.replace(fallback);
@@ -36,7 +39,8 @@ export function Screen(props: ScreenProps): ReactElement {
   const { title, toolbar, footer, width = 'form', scroll = true, onRefresh, children } = props;
   const styles = useStyles();
   const colors = useColors();
-  const insets = useSafeAreaInsets();
+  const barEdge = use(BarEdge);
+  const insets = { ...useSafeAreaInsets(), ...(barEdge && { [barEdge]: 0 }) };
   const { gutter, phone } = useLayout();
   const [scrolled, setScrolled] = useState(false);
   const refresh = useAction(onRefresh);
@@ -61,11 +65,12 @@ export function Screen(props: ScreenProps): ReactElement {
             {toolbar}
           </View>
         )}
+        {scroll && <View style={[styles.hairline, scrolled && styles.scrolled]} />}
         {scroll ? (
           <ScrollView
             ref={props.scrollRef}
             tabIndex={0}
-            style={[styles.scroller, scrolled && styles.scrolled]}
+            style={styles.scroller}
             scrollEventThrottle={100}
             onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
             keyboardShouldPersistTaps="handled"
@@ -92,36 +97,43 @@ export function Screen(props: ScreenProps): ReactElement {
 function TitleBar({ title, subtitle, back, actions }: ScreenProps): ReactElement {
   const styles = useStyles();
   const { phone } = useLayout();
+  const caption = subtitle && (
+    <Text variant={phone ? 'caption' : 'body'} color="muted" numberOfLines={2}>
+      {subtitle}
+    </Text>
+  );
+  // Beside a phone's large title, the actions leave no room for it.
+  const captionBelow = phone && !back;
   return (
-    <Inline gap={4} style={styles.titleBar}>
-      {back && (
-        <IconButton
-          icon="back"
-          label="Back"
-          style={styles.back}
-          onPress={typeof back === 'string' ? () => goBack(back) : back}
-        />
-      )}
-      <View style={styles.title}>
-        <Text variant={phone && back ? 'title' : 'largeTitle'} heading={1} numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle && (
-          <Text variant={phone ? 'caption' : 'body'} color="muted" numberOfLines={2}>
-            {subtitle}
-          </Text>
+    <View>
+      <Inline gap={4} style={styles.titleBar}>
+        {back && (
+          <IconButton
+            icon="back"
+            label="Back"
+            style={styles.back}
+            onPress={typeof back === 'string' ? () => goBack(back) : back}
+          />
         )}
-      </View>
-      {actions && <Inline>{actions}</Inline>}
-    </Inline>
+        <View style={styles.title}>
+          <Text variant={phone && back ? 'title' : 'largeTitle'} heading={1} numberOfLines={2}>
+            {title}
+          </Text>
+          {!captionBelow && caption}
+        </View>
+        {actions && <Inline>{actions}</Inline>}
+      </Inline>
+      {captionBelow && caption}
+    </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   fill: { flex: 1, minHeight: 0 },
-  scroller: { outlineColor: colors.accent, outlineOffset: -2, borderTopWidth: 1, borderTopColor: 'transparent' },
-  scrolled: { borderTopColor: colors.line },
+  scroller: { outlineColor: colors.accent, outlineOffset: -2 },
+  hairline: { height: 1 },
+  scrolled: { backgroundColor: colors.line },
   column: { width: '100%', alignSelf: 'center' },
   header: { gap: 12, paddingBottom: 8 },
   titleBar: { minHeight: SIZE.target },

@@ -61,7 +61,7 @@ export function DiaryScreen(): ReactElement {
   return (
     <Screen
       title="Diary"
-      subtitle={view === 'day' ? formatDayAs(day, phone ? 'LLLL yyyy' : 'cccc d LLLL yyyy') : weekHeading(day)}
+      subtitle={view === 'day' ? formatDayAs(day, 'cccc d LLLL yyyy') : weekHeading(day)}
       width={view === 'team' ? 'full' : 'wide'}
       scroll={view !== 'team'}
       onRefresh={() => sync.syncNow()}

@@ -1,9 +1,8 @@
 import { Stack, usePathname } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { View } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWorkspace } from '../../data';
-import { Empty, makeStyles, Screen, useColors, useLayout } from '../../ui';
+import { BarEdge, Empty, makeStyles, Screen, useColors, useLayout } from '../../ui';
 import { Navigation } from './navigation';
 import { sectionAt, SECTIONS } from './sections';
 
@@ -15,17 +14,14 @@ export function Frame(): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const { phone } = useLayout();
-  const insets = useSafeAreaInsets();
   const admin = useWorkspace().user.role === 'admin';
   const current = sectionAt(usePathname());
-  // The bar takes one edge's inset, so screens must not add it again.
-  const remaining = useMemo(() => ({ ...insets, [phone ? 'bottom' : 'left']: 0 }), [insets, phone]);
 
   return (
     <View style={[styles.frame, phone && styles.stacked]}>
       <Navigation sections={SECTIONS.filter((section) => admin || !section.adminOnly)} current={current} />
       <View role="main" style={styles.main}>
-        <SafeAreaInsetsContext value={remaining}>
+        <BarEdge value={phone ? 'bottom' : 'left'}>
           <Stack
             screenOptions={({ route }) => ({
               headerShown: false,
@@ -34,7 +30,7 @@ export function Frame(): ReactElement {
             })}
             screenLayout={({ route, children }) => (!admin && needsAdmin(route.name) ? <AdminsOnly /> : children)}
           />
-        </SafeAreaInsetsContext>
+        </BarEdge>
       </View>
     </View>
   );

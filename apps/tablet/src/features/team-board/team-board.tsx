@@ -49,6 +49,7 @@ export function TeamBoard({ week, today, deliveryOf }: TeamBoardProps): ReactEle
     <View
       style={styles.board}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onKeyDown={({ nativeEvent }) => nativeEvent.key === 'Escape' && moving.held && moving.stop()}
       onPointerLeave={() => moving.release()}
     >
       <ScrollView
