@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: SIZE.main, paddingHorizontal: 24 },
   plain: { paddingHorizontal: 12, outlineOffset: -2 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   square: {
     width: SIZE.target,
     height: SIZE.target,

@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.round,
   },
   target: { minHeight: SIZE.target, maxWidth: '100%', paddingHorizontal: 16, outlineOffset: 2 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

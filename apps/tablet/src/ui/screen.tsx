@@ -115,13 +115,17 @@ function TitleBar({ title, subtitle, back, actions }: ScreenProps): ReactElement
             onPress={typeof back === 'string' ? () => goBack(back) : back}
           />
         )}
-        <View style={styles.title}>
+        <View style={captionBelow ? styles.wholeTitle : styles.title}>
           <Text variant={phone && back ? 'title' : 'largeTitle'} heading={1} numberOfLines={2}>
             {title}
           </Text>
           {!captionBelow && caption}
         </View>
-        {actions && <Inline>{actions}</Inline>}
+        {actions && (
+          <Inline gap={phone ? 4 : 8} style={captionBelow && styles.yielding}>
+            {actions}
+          </Inline>
+        )}
       </Inline>
       {captionBelow && caption}
     </View>
@@ -138,6 +142,8 @@ const useStyles = makeStyles((colors) => ({
   header: { gap: 12, paddingBottom: 8 },
   titleBar: { minHeight: SIZE.target },
   back: { marginLeft: -12 },
+  wholeTitle: { flexGrow: 1, maxWidth: '100%' },
+  yielding: { flexShrink: 1 },
   title: { flex: 1, minWidth: 0, paddingRight: 8 },
   content: { gap: 24, paddingTop: 12 },
   footerBar: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.line },

@@ -81,5 +81,5 @@ const useStyles = makeStyles((colors) => ({
     boxShadow: FLOATING_SHADOW,
   },
   failed: { backgroundColor: colors.failSoft, borderColor: colors.fail },
-  message: { flexShrink: 1, paddingVertical: 8, paddingHorizontal: 12 },
+  message: { flexShrink: 1, minWidth: 0, paddingVertical: 8, paddingHorizontal: 12 },
 }));

@@ -21,6 +21,9 @@ import { ClashNotice, useAppointmentsRound } from './clashes';
 import { NoAppointment } from './no-appointment';
 import { OfficeActions } from './office-actions';
 
+/** A phone's title bar cuts off a site name of more characters than this. */
+const TITLE_FITS = 32;
+
 export function AppointmentScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const job = useJob(id);
@@ -77,6 +80,7 @@ function AppointmentDetail({ job }: { job: Job }): ReactElement {
         </Column>
         <Column gap={24}>
           <Group title="Site and client">
+            {siteName.length > TITLE_FITS && <Detail label="Site name">{siteName}</Detail>}
             <Detail label="Site address">{siteAddress}</Detail>
             {siteContact && <Detail label="Site contact">{siteContact}</Detail>}
             <Detail label="Client">{client}</Detail>

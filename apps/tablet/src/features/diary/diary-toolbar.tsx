@@ -47,7 +47,7 @@ export function DiaryToolbar({
       <Inline gap={0} grow>
         {admin && view !== 'team' && (
           <Button
-            label={whose}
+            label={phone ? whose.split(' ')[0]! : whose}
             name={`Whose appointments: ${whose}`}
             icon="people"
             variant="plain"

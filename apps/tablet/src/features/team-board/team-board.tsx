@@ -113,7 +113,10 @@ export function TeamBoard({ week, today, deliveryOf }: TeamBoardProps): ReactEle
       </ScrollView>
       {moving.held && !moving.held.over && (
         <Inline wrap role="status" style={styles.banner}>
-          <Text style={styles.prompt}>{`Choose where to move ${moving.held.appointment.siteName}`}</Text>
+          <Text
+            numberOfLines={1}
+            style={styles.prompt}
+          >{`Choose where to move ${moving.held.appointment.siteName}`}</Text>
           <Button label="Change the time" onPress={moving.ask} />
           <Button label="Leave it" variant="plain" onPress={moving.stop} />
         </Inline>
