@@ -2,8 +2,9 @@ const { readdirSync } = require('node:fs');
 const path = require('node:path');
 
 const FAKES = path.join(__dirname, 'src/testing/fakes');
-const ES_MODULES = 'arktype|@ark|arkregex|@noble|uuid|@exodus|lucide-react-native|@gorhom|@shopify|uqr';
+const ES_MODULES = 'arktype|@ark|arkregex|@noble|uuid|@exodus|lucide-react-native|@gorhom|@shopify|uqr|pdfjs-dist';
 const SOURCE = '\\.[jt]sx?$';
+const BUNDLED = '\\.(ttf|wasm|jpg)$';
 
 /** Each file in `fakes` stands in for the native package of the same name. */
 const fakes = Object.fromEntries(
@@ -20,7 +21,12 @@ function project(platform) {
     testMatch: ['**/*.native.test.tsx'],
     testEnvironment: '<rootDir>/src/testing/environment.mjs',
     resolver: 'react-native-reanimated/jest/resolver',
-    transform: { ...preset.transform, [SOURCE]: babel, '\\.mjs$': babel },
+    transform: {
+      [BUNDLED]: '<rootDir>/src/testing/bundled-file.js',
+      ...preset.transform,
+      [SOURCE]: babel,
+      '\\.mjs$': babel,
+    },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) => pattern.replace('.pnpm', ES_MODULES)),
     moduleNameMapper: { ...fakes, ...preset.moduleNameMapper },
     setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],

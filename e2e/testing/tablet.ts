@@ -1,4 +1,4 @@
-import { chromium, expect, type BrowserContext, type BrowserContextOptions, type Page } from '@playwright/test';
+import { chromium, type BrowserContext, type BrowserContextOptions, type Page } from '@playwright/test';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -12,6 +12,7 @@ export interface TabletOptions extends BrowserContextOptions {
 }
 
 const ACTION_LIMIT_MS = 30_000;
+const FIRST_SYNC_LIMIT_MS = 900_000;
 
 /** A browser with a profile of its own on disk, as a tablet has. */
 export class Tablet {
@@ -56,19 +57,24 @@ export class Tablet {
   }
 
   /** Signs in through the screen, and returns on the diary with the app saved for working offline. */
-  async signIn({ email, password }: { email: string; password: string }, wait?: { timeout: number }) {
+  async signIn({ email, password }: { email: string; password: string }) {
     const { page } = this;
     if (!page.url().endsWith('/sign-in')) await page.goto('/sign-in');
     await page.getByLabel('E-mail').fill(email);
     await page.getByLabel('Password', { exact: true }).fill(password);
     await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-    await expect(page).toHaveURL('/', wait);
+    await page.waitForURL('/');
     await this.saved();
   }
 
   /** Waits until the app would open with no network. */
   async saved() {
     await this.page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  }
+
+  /** Waits for a long first sync, which carries on behind the diary. */
+  async synced() {
+    await this.page.getByRole('button', { name: /^Sync status: Synced/ }).waitFor({ timeout: FIRST_SYNC_LIMIT_MS });
   }
 
   async goOffline() {

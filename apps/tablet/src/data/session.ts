@@ -1,7 +1,9 @@
-import { Sessions, type Api, type Fetch } from '@airtest/sync';
+import { request, Sessions, type Api, type Fetch } from '@airtest/sync';
 import { newId } from '../platform/crypto';
 import { databases } from '../platform/database';
+import { onReconnect } from '../platform/network';
 import { sessionKeeping } from '../platform/secrets';
+import { ownServer } from '../platform/server-address';
 import { openWorkspace, type Workspace } from './workspace';
 
 export type SessionState =
@@ -10,6 +12,8 @@ export type SessionState =
   | { stage: 'failed'; error: unknown }
   /** `expired`: the server wants a new sign-in. The workspace stays open, so that site work goes on. */
   | { stage: 'ready'; workspace?: Workspace; expired?: boolean };
+
+const FIRST_PULL_WAIT_MS = 5000;
 
 let state: SessionState = { stage: 'starting' };
 let starting: Promise<void> | undefined;
@@ -45,6 +49,17 @@ const open = (api: Api): Promise<Workspace> =>
       publish({ ...state, workspace: { ...state.workspace, user } });
   });
 
+/** Signing in and ending a leftover cookie take turns, so that neither undoes the other. */
+let turn: Promise<unknown> = Promise.resolve();
+
+/** Scripts cannot remove the cookie, so a sign-out with no network leaves it live until the server can be told. */
+function endLeftoverCookie(): void {
+  const call = { method: 'POST', path: '/auth/sign-out', json: {} };
+  turn = turn
+    .then(() => (ownServer && !sessions.signedIn ? request(callServer, ownServer, call) : undefined))
+    .catch(() => undefined);
+}
+
 /** Opens the app on the cached session, if there is one. Resolves once that is under way, or has to wait. */
 export function startSession(): Promise<void> {
   return (starting ??= new Promise((underWay) => {
@@ -55,6 +70,8 @@ export function startSession(): Promise<void> {
       });
       const api = await sessions.restore();
       underWay();
+      endLeftoverCookie();
+      onReconnect(endLeftoverCookie);
       return { stage: 'ready', workspace: api && (await open(api)) };
     };
     void restore()
@@ -70,12 +87,18 @@ async function closeWorkspace(): Promise<void> {
 }
 
 export async function signIn(serverUrl: string, email: string, password: string): Promise<void> {
-  const api = await sessions.signIn(serverUrl, email, password);
+  const signingIn = turn.then(() => sessions.signIn(serverUrl, email, password));
+  turn = signingIn.catch(() => undefined);
+  const api = await signingIn;
   await closeWorkspace();
   const workspace = await open(api);
   const { lastSyncAt } = await workspace.sync.refreshStatus();
-  // Otherwise a new device would say "No appointments" until its first pull had come in.
-  if (!lastSyncAt) await workspace.sync.syncRecords();
+  // Otherwise a new device would say "No appointments" until its first pull had come in. A long pull carries on behind.
+  if (!lastSyncAt)
+    await Promise.race([
+      workspace.sync.syncRecords(),
+      new Promise((resolve) => setTimeout(resolve, FIRST_PULL_WAIT_MS)),
+    ]);
   publish({ stage: 'ready', workspace });
 }
 

@@ -2,11 +2,14 @@ import { render, screen, userEvent } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 const ROUTES = path.join(__dirname, '../../app');
 
 /** Starts the whole app, on its real routes. */
 export function launch() {
+  // The bottom sheet passes dependencies that only the web uses, and earns a warning for each.
+  configureReanimatedLogger({ level: ReanimatedLogLevel.error });
   const keys = readdirSync(ROUTES, { recursive: true, encoding: 'utf8' })
     .filter((file) => file.endsWith('.tsx'))
     .map((file) => `./${file}`);

@@ -36,6 +36,10 @@ export class Sessions {
 
   constructor(private readonly options: SessionsOptions) {}
 
+  get signedIn(): boolean {
+    return this.api !== undefined;
+  }
+
   /** The cached session, without any network. */
   async restore(): Promise<Api | undefined> {
     const saved = await this.options.secrets.get(SESSION_KEY);
@@ -64,6 +68,7 @@ export class Sessions {
     await options.secrets.remove(SESSION_KEY);
     if (!api) return;
     api.end();
+    this.api = undefined;
     const { serverUrl, refreshToken } = api.session;
     const call = { method: 'POST', path: '/auth/sign-out', json: { refreshToken }, limitMs: 3000 };
     await request(options.fetch, serverUrl, call).catch(() => undefined);

@@ -16,12 +16,12 @@ export function AppNotices(): ReactElement {
           title="Sign in again to sync"
           message="You can carry on working. Your work is safe on this device."
         >
-          <Button label="Sign in" onPress={() => router.push('/sign-in')} />
+          <Button label="Sign in" variant="primary" large={false} onPress={() => router.push('/sign-in')} />
         </Notice>
       )}
       {copy === 'updateReady' && (
         <Notice icon="download" title="A new version is ready" message="Updating keeps all of your work, sent or not.">
-          <Button label="Update now" onPress={updates.restart} />
+          <Button label="Update now" variant="primary" large={false} onPress={updates.restart} />
         </Notice>
       )}
       {copy === 'saving' && (
