@@ -1,7 +1,7 @@
 /** Something that a user might do on a tablet, chosen by the dice. Between them they write every type of record. */
 import { childWrite, contentFiles, DEFAULT_TEMPLATE, DIAGRAM_KEY, filesOf, Refusal, type Write } from '@airtest/domain';
 import { keepCurrent, keyOf, MissingFile, restoreLost, versionKeyOf } from '@airtest/sync';
-import { Crash, type Tablet } from '../tablet';
+import { Crash, NETWORKS, type Tablet } from '../tablet';
 import { book, bytesOf, finalise, photograph, pumpWrite, rebook, reopen, slideWrite, start } from '../work';
 import { DAY_MS, QUESTION_SET } from '../world';
 import { check, type State } from './state';
@@ -112,11 +112,12 @@ export async function watched(state: State, tablet: Tablet, work: () => Promise<
   const rows = disk.database.prepare('SELECT type, id, stamp FROM records').all() as never[];
   const shown = new Map(rows.map((row: { type: string; id: string; stamp: string }) => [keyOf(row), row.stamp]));
   const stop = tablet.store.subscribe((versions, origin) => {
+    const reopening = versions[0]!.type === 'test' && 'amends' in versions[0]!.data;
     for (const version of versions) {
       const over = shown.get(keyOf(version));
       shown.set(keyOf(version), version.stamp);
       if (origin === 'remote') continue;
-      state.note(tablet, version, over);
+      state.note(tablet, version, over, reopening && version.type !== 'test');
       state.trace.push(`    wrote ${versionKeyOf(version)} over ${over}`);
       for (const ref of filesOf(version).filter((file) => disk.files.has(file)))
         state.files.push({ key: `${person.consultancyId}/${ref}`, ref, disk });
@@ -137,3 +138,18 @@ export async function watched(state: State, tablet: Tablet, work: () => Promise<
 }
 
 export const edit = (state: State, tablet: Tablet) => watched(state, tablet, () => chooseEdit(state, tablet));
+
+/** Two admins reopen one test without sight of each other, and the first edits it. */
+export async function reopenTwice(state: State, first: Tablet, second: Tablet) {
+  for (const tablet of [first, second]) {
+    tablet.network = NETWORKS.working;
+    await tablet.engine.syncRecords();
+  }
+  const jobs = await Promise.all(JOB_IDS.map((id) => first.store.job(id)));
+  const test = jobs.flatMap((job) => job?.tests ?? []).find(({ reports, amendedBy }) => reports[0] && !amendedBy);
+  if (!test || !(await second.store.test(test.id))?.reports[0]) return;
+  await watched(state, first, async () => {
+    await first.write([childWrite(await reopen(first, test.id), 'setup', 'filterDiamMm', { value: '21' })]);
+  });
+  await watched(state, second, () => reopen(second, test.id));
+}

@@ -9,7 +9,7 @@ import {
   type SyncRecord,
   type Test,
 } from '@airtest/domain';
-import { hashOf, isCopy, keyOf, versionKeyOf } from '@airtest/sync';
+import { hashOf, keyOf, versionKeyOf } from '@airtest/sync';
 import type { Disk, Tablet } from '../tablet';
 import { DAY_MS, type Person } from '../world';
 import { check, type State } from './state';
@@ -88,10 +88,10 @@ async function checkWrites(state: State, admin: Person, records: SyncRecord[]) {
   ]);
   const refusing = new Set(made.map(({ disk }) => disk).filter((disk) => outboxOf(disk).length > 0));
   const newest = new Map<string, SyncRecord>();
-  for (const { version, by, disk } of made) {
+  for (const { version, by, disk, copied } of made) {
     const key = versionKeyOf(version);
     if (received.has(key)) check(9, received.get(key)!.author === by.id, `${key} changed author`);
-    if (isCopy(version.stamp) || version.type === 'resolution') continue;
+    if (copied || version.type === 'resolution') continue;
     if (received.has(key)) newest.set(keyOf(version), version);
     // Work on a job whose booking was refused waits for it on the server.
     if (!received.has(key) && refusing.size > 0) {
@@ -117,7 +117,7 @@ async function checkWrites(state: State, admin: Person, records: SyncRecord[]) {
     }
   for (const record of records) {
     const last = newest.get(keyOf(record));
-    if (last) check(3, !isCopy(record.stamp), `a copy replaced ${versionKeyOf(last)}`);
+    if (last) check(3, !state.made.get(state.keyOf(admin, record))?.copied, `a copy replaced ${versionKeyOf(last)}`);
     if (last && state.trueClocks) check(3, record.stamp === last.stamp, `${versionKeyOf(last)} is newer, but not kept`);
   }
   for (const test of ofType<Test>(records, 'test')) {
@@ -170,4 +170,15 @@ export async function checkServer(state: State, admin: Person) {
 /** 8, after every step. */
 export function checkFilesKept({ files, uploaded }: State) {
   for (const { key, ref, disk } of files) check(8, uploaded.has(key) || disk.files.has(ref), `${ref} went unsent`);
+}
+
+/** 2, after every step: an unsent edit is still what its tablet shows. */
+export function checkPendingShown({ database }: Disk) {
+  const hidden = database
+    .prepare(
+      `SELECT id FROM outbox JOIN records USING (id, type) WHERE resend = 0
+       GROUP BY id, type HAVING max(outbox.stamp) <> records.stamp`,
+    )
+    .get();
+  check(2, !hidden, `the unsent edit to ${JSON.stringify(hidden)} was overwritten`);
 }

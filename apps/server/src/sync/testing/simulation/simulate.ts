@@ -4,8 +4,8 @@ import type { Review } from '@airtest/sync/api';
 import { NETWORKS, type Network, type Tablet } from '../tablet';
 import { book, start } from '../work';
 import { DAY_MS, memoryDatabase, World, type Person } from '../world';
-import { edit, JOB_IDS, watched } from './edits';
-import { checkFilesKept, checkServer, checkTablet } from './invariants';
+import { edit, JOB_IDS, reopenTwice, watched } from './edits';
+import { checkFilesKept, checkPendingShown, checkServer, checkTablet } from './invariants';
 import { probe } from './probes';
 import { check, Dice, State } from './state';
 import { fingerprint, wiretap } from './wiretap';
@@ -87,6 +87,9 @@ async function step(state: State, { office, deputy, stranger, shared, sharers }:
     await tablet.signOut();
     await signInAgain(tablet, dice.pick(sharers));
     await tablet.sync();
+  } else if (roll < 88 && shared[0]!.person === deputy) {
+    log('two admins reopen');
+    await reopenTwice(state, office, shared[0]!);
   } else if (roll < 90) {
     log('probes');
     await probe(state, tablet);
@@ -116,6 +119,7 @@ async function step(state: State, { office, deputy, stranger, shared, sharers }:
     await tablet.restart();
   }
   tablet.crashAfterWrites = Infinity;
+  checkPendingShown(tablet.disk);
 }
 
 /** Everyone who has work on a tablet signs in to it and syncs, until nothing changes. */

@@ -46,6 +46,8 @@ export interface Made {
   disk: Disk;
   /** The stamp that its maker's tablet showed at the time. */
   over?: string;
+  /** Reopening copied it from a snapshot. */
+  copied: boolean;
 }
 
 /** What the simulation knows by having watched, independently of the server and the tablets. */
@@ -82,9 +84,9 @@ export class State {
     return `${consultancyId} ${versionKeyOf(version)}`;
   }
 
-  note(tablet: Tablet, version: SyncRecord, over?: string) {
+  note(tablet: Tablet, version: SyncRecord, over: string | undefined, copied: boolean) {
     const by = tablet.person;
-    this.made.set(this.keyOf(by, version), { version, by, disk: tablet.disk, over });
+    this.made.set(this.keyOf(by, version), { version, by, disk: tablet.disk, over, copied });
     if (version.type === 'test') this.jobOfTest.set(version.id, (version.data as Test).appointmentId);
     if (version.type === 'appointment') this.assigned.add(`${(version.data as Appointment).analystId} ${version.id}`);
     else this.workedOn.add(`${by.id} ${this.scopeOf(version)}`);

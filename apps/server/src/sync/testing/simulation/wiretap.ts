@@ -1,6 +1,6 @@
 /** Checks each reply as it leaves the server. */
-import type { SyncRecord } from '@airtest/domain';
-import { isServerType, versionKeyOf, type Rejection } from '@airtest/sync';
+import type { Conflict, SyncRecord } from '@airtest/domain';
+import { isServerType, keyOf, versionKeyOf, type Rejection } from '@airtest/sync';
 import { sql } from 'kysely';
 import type { Person } from '../world';
 import { check, type State } from './state';
@@ -22,6 +22,18 @@ function checkDownload(state: State, reader: Person, key: string) {
   const exempt = versions.some(({ version, by }) => version.type === 'diagram' || by === reader);
   const scope = owner === 'branding' ? 'everyone' : state.scopeOf({ type: 'test', id: owner } as SyncRecord);
   check(7, exempt || state.mayRead(reader, scope), `${reader.role} ${reader.id} read the file ${key}`);
+}
+
+/** A tablet that stops between two records of a page must not have replaced a value without the record of its loss. */
+async function checkOrder({ world }: State, page: SyncRecord[]) {
+  for (const [index, { type, data }] of page.entries()) {
+    if (type !== 'conflict') continue;
+    const { lost } = data as Conflict;
+    if (!page.slice(0, index).some((earlier) => keyOf(earlier) === keyOf(lost))) continue;
+    const history = world.db.selectFrom('history').select('won').where('id', '=', lost.id);
+    const version = await history.where('type', '=', lost.type).where('stamp', '=', lost.stamp).executeTakeFirst();
+    check(2, !version?.won, `${versionKeyOf(lost)} was replaced before its conflict was sent`);
+  }
 }
 
 /** Everything of the records that a push could change. */
@@ -50,6 +62,7 @@ export async function wiretap(state: State, path: string, init: RequestInit, rep
     );
   for (const record of [...(body.records ?? []), ...(body.current ?? []), ...(body.conflicts ?? [])])
     checkRecord(state, reader, record);
+  await checkOrder(state, body.records ?? []);
   if (path !== '/sync/push') return;
   const sent = JSON.parse(init.body as string);
   const rejected = new Set((body.rejected as Rejection[]).map(versionKeyOf));
