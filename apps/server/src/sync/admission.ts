@@ -36,6 +36,8 @@ export interface Admitted {
   tell: Set<string>;
 }
 
+const HELD = { code: 'held', message: 'The server was restored, and an admin has yet to accept this.' };
+
 export class Admission {
   readonly outcome: Admitted = {
     changed: new Map(),
@@ -125,8 +127,11 @@ export class Admission {
     const { type, id, stamp } = arrival.version;
     // Nobody may put words in another's profile, or write what the server alone does, even with an admin's leave.
     const acceptable = objection.code !== 'write_once' && type !== 'profile' && !isServerType(type);
-    if (arrival.holdIfRefused && acceptable) this.hold(arrival, null);
-    else this.outcome.rejected.push({ type, id, stamp, ...objection });
+    const held = arrival.holdIfRefused && acceptable;
+    if (held) this.hold(arrival, null);
+    // The sender's own work stays in their outbox meanwhile, since a second restore would lose the held copy.
+    if (!held || arrival.version.author === arrival.userId)
+      this.outcome.rejected.push({ type, id, stamp, ...(held ? HELD : objection) });
   }
 
   private hold(arrival: Arrival, parentId: string | null): void {

@@ -93,3 +93,22 @@ test('an edit that had lost a conflict survives a restore', async () => {
   await sync(ann, spare, office);
   expect((await office.engine.report()).conflicts).toMatchObject([{ lost: { data: { value: 'lost' } } }]);
 });
+
+test('someone’s own held work stays on their tablet until it is accepted, so a second restore cannot lose it', async () => {
+  const { world, office, ben, testId, decide } = await restoredScene(async ({ office, ben, jobId, testId }) => {
+    await rebook(office, jobId, { analystId: ben.person.id });
+    await sync(office, ben);
+    await answer(ben, testId, 'q1', 'on a job that the backup has not assigned');
+    await sync(ben);
+  });
+  await sync(ben);
+  expect((await ben.engine.report()).rejected).toMatchObject([{ message: expect.stringContaining('yet to accept') }]);
+
+  await world.restore();
+  await sync(await ben.signIn(ben.person));
+  await office.signIn(office.person);
+  await decide(true);
+  await sync(ben, office);
+  expect((await contentOf(office, testId)).answeredBy).toEqual({ q1: ben.person.id });
+  expect(unsentCount(await ben.status())).toBe(0);
+});

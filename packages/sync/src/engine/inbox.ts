@@ -7,6 +7,7 @@ import { LIST, type Sql } from '../store/database';
 import { putRecords, selectRecords } from '../store/records';
 import { selectPending, type StoreOwner } from '../store/write';
 import { appendLog, type LostJob } from './log';
+import { settleRejected } from './outbox';
 import { readPosition, updatePosition } from './position';
 import { dropColleaguesJobs } from './prune';
 
@@ -40,6 +41,7 @@ async function noteChangeOfUser(sql: Sql, owner: StoreOwner, records: SyncRecord
 export async function receive(sql: Sql, owner: StoreOwner, records: SyncRecord[]): Promise<SyncRecord[]> {
   if (records.length === 0) return [];
   const ids = JSON.stringify(records.map(({ id }) => id));
+  await settleRejected(sql, records);
   await noteChangeOfUser(sql, owner, records);
   const stamps = await sql.all<Pick<SyncRecord, 'type' | 'id' | 'stamp'>>(
     `SELECT type, id, stamp FROM records WHERE id IN ${LIST}`,

@@ -20,6 +20,10 @@ export interface RejectedChange {
 /** Characters of JSON in one push, so that it fits the time limit on a weak signal. One larger record goes alone. */
 const BATCH_LENGTH = 1_000_000;
 
+/** What someone wrote: for a conflict, the version that lost. */
+const writtenVersion = (record: SyncRecord): SyncRecord =>
+  record.type === 'conflict' ? (record.data as Conflict).lost : record;
+
 /** The oldest versions that are waiting. */
 export async function nextBatch(sql: Sql, limit: number, afterSeq: number): Promise<Batch | undefined> {
   const rows = await sql.all<{ seq: number; resend: number; record: string }>(
@@ -58,6 +62,18 @@ export async function settleBatch(sql: Sql, { entries }: Batch, rejected: Reject
   );
 }
 
+/** A rejected version that the server turns out to hold, because an admin accepted or loaded it, is no longer unsent. */
+export async function settleRejected(sql: Sql, records: SyncRecord[]): Promise<void> {
+  const rejected = await sql.all<{ seq: number; type: string; id: string; stamp: string }>(
+    'SELECT seq, type, id, stamp FROM outbox WHERE rejection IS NOT NULL',
+    [],
+  );
+  if (rejected.length === 0) return;
+  const onServer = new Set(records.map(writtenVersion).map(versionKeyOf));
+  const seqs = rejected.filter((row) => onServer.has(versionKeyOf(row))).map(({ seq }) => seq);
+  await sql.run(`DELETE FROM outbox WHERE seq IN ${LIST}`, [JSON.stringify(seqs)]);
+}
+
 /** Every version that is waiting or was rejected, oldest first. */
 export async function selectUnsent(sql: Sql): Promise<SyncRecord[]> {
   const rows = await sql.all<{ record: string }>('SELECT record FROM outbox ORDER BY seq', []);
@@ -87,12 +103,12 @@ const RESEND_PAGE = 2000;
 
 /** The server has been restored from a backup: queue all that this device holds, and pull again from the start. */
 export async function requeueEverything(sql: Sql): Promise<void> {
-  await sql.run('UPDATE outbox SET resend = 1', []);
+  await sql.run('UPDATE outbox SET resend = 1, rejection = NULL', []);
   const [size] = await sql.all<{ last: number | null }>('SELECT max(rowid) AS last FROM records', []);
   for (let from = 0; from < (size!.last ?? 0); from += RESEND_PAGE) {
     const records = await selectRecords(sql, 'rowid > ? AND rowid <= ?', [from, from + RESEND_PAGE]);
     // The server makes a conflict again when it is sent the version that lost.
-    const versions = records.map((record) => (record.type === 'conflict' ? (record.data as Conflict).lost : record));
+    const versions = records.map(writtenVersion);
     await enqueue(
       sql,
       versions.filter(({ type }) => !isServerType(type)),

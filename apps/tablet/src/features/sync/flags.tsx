@@ -9,7 +9,8 @@ import { LateEdits } from './late-edits';
 const FLAGS: Record<FlagKind, { title: string; advice: string }> = {
   lateEdits: {
     title: 'Edited after it was finalised',
-    advice: 'If an edit changes what the certificate should say, open the test and reopen it.',
+    advice:
+      'These were made on another device, and are not on the certificate. If one changes what the certificate should say, open the test and reopen it.',
   },
   twoCertificates: {
     title: 'Two certificates for one test',
@@ -70,7 +71,7 @@ export function Flags({ flags, onChange }: { flags: RaisedFlag[]; onChange(): un
           }
         >
           <Text>{FLAGS[open.kind].advice}</Text>
-          {open.kind === 'lateEdits' && <LateEdits testId={open.testId} />}
+          {open.kind === 'lateEdits' && <LateEdits testId={open.testId} inSheet />}
         </Sheet>
       )}
     </>

@@ -13,7 +13,7 @@ function issuedVersion({ test }: Wording, edit: SyncRecord): StoredRecord | unde
 }
 
 /** What was recorded on a finalised test and is not on its certificate. Nothing, for most tests. */
-export function LateEdits({ testId }: { testId: string }): ReactElement | null {
+export function LateEdits({ testId, inSheet }: { testId: string; inSheet?: boolean }): ReactElement | null {
   const edits = useStoreQuery(
     ['lateEdits', testId],
     async (store) => lateEdits(await store.testRecords(testId)).map((edit) => ({ edit })),
@@ -22,25 +22,27 @@ export function LateEdits({ testId }: { testId: string }): ReactElement | null {
   const worded = useWorded(edits ?? [], ({ edit }) => edit);
   if (worded.length === 0) return null;
 
+  const list = worded.map(({ edit, wording }) => {
+    const issued = issuedVersion(wording, edit);
+    return (
+      <Column key={edit.id} gap={8}>
+        <Text variant="headline">{wording.subject}</Text>
+        <TwoValues
+          before={{ title: 'On the certificate', absent: issued ? undefined : 'Not there' }}
+          after={{ title: 'Late edit', byline: wording.byline(edit), absent: edit.deleted ? 'Deleted' : undefined }}
+          changes={wording.compare(issued, edit)}
+        />
+      </Column>
+    );
+  });
+  if (inSheet) return <>{list}</>;
   return (
     <Group
       padded
       title="Late edits"
       note="These were made on another device. They are kept, but the certificate does not change unless an admin reopens it."
     >
-      {worded.map(({ edit, wording }) => {
-        const issued = issuedVersion(wording, edit);
-        return (
-          <Column key={edit.id} gap={8}>
-            <Text variant="headline">{wording.subject}</Text>
-            <TwoValues
-              before={{ title: 'On the certificate', absent: issued ? undefined : 'Not there' }}
-              after={{ title: 'Late edit', byline: wording.byline(edit), absent: edit.deleted ? 'Deleted' : undefined }}
-              changes={wording.compare(issued, edit)}
-            />
-          </Column>
-        );
-      })}
+      {list}
     </Group>
   );
 }

@@ -38,6 +38,8 @@ export function SyncNotices(): ReactElement {
       <ClockNotice />
       {lostJobs.length > 0 && (
         <Notice
+          tone="warn"
+          icon="people"
           title={`The office has given ${lostJobs.length === 1 ? 'a job' : `${lostJobs.length} jobs`} to a colleague`}
           message={`${lostJobs.map(({ siteName, startsAt }) => `${siteName}, ${formatDay(startsAt)}`).join('; ')}. Anything that you recorded is kept and passed on.`}
         >

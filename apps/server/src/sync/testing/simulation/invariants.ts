@@ -103,7 +103,7 @@ async function checkWrites(state: State, admin: Person, records: SyncRecord[]) {
       (other) => other.disk === disk && keyOf(other.version) === keyOf(version) && other.version.stamp > version.stamp,
     );
     check(2, safe.has(key) || next, `${key} was lost`);
-    check(2, received.has(key) || state.restored || refusing.has(disk), `${key} is not in the history`);
+    check(2, received.has(key) || state.restored || state.demoted.has(by), `${key} is not in the history`);
   }
   if (!state.restored)
     for (const version of lost) {
