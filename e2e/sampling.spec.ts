@@ -147,6 +147,8 @@ test('check 11: a dirty slide blocks a pass until it is replaced, and a failing 
     await analyst.save(scenario.writes);
     return scenario;
   };
+  const { id, ...pump } = (await analyst.office()).equipment.find(({ ref }) => ref === 'P-05')!;
+  await consultancy.admin.save([{ type: 'equipment', id, data: { ...pump, calibratedUntil: '2025-04-03' } }]);
   const [failed, replaced] = [await dirtied(), await dirtied()];
   const tablet = await openTablet(analyst);
   const { page } = tablet;
@@ -169,7 +171,9 @@ test('check 11: a dirty slide blocks a pass until it is replaced, and a failing 
   expect(text).toMatch(/Fail.*S3.*uncountable/s);
 
   await recordDirty(replaced);
-  await addPump(page, { pump: 'P-05', location: 'Plant room again' });
+  await typePump(page, { pump: 'P-05', location: 'Plant room again' });
+  await expect(shown(page, 'Calibration expired on 3 Apr 2025')).toBeVisible();
+  await saveForm(page, 'Save pump');
   await button(page, 'Add slide').click();
   await radio(page, 'Replaces S3').click();
   await type(page, { Fibres: '44', Fields: '200' });
@@ -197,6 +201,7 @@ test('the counter takes taps and keys, survives a kill, signals its stop, and co
   openTablet,
 }) => {
   const scenario = new Scenario('reassurance', await consultancy.visit(analyst, 'reassurance')).setUp();
+  for (const fields of ['500', '500', '500', '500', '381']) scenario.slide({ kind: 'fieldBlank', fibres: '0', fields });
   scenario.sample({ fibres: '', fields: '' }, { flowLpm: '16', minutes: 300 });
   for (let filter = 0; filter < 2; filter += 1) scenario.sample({ fibres: '', fields: '' }, { minutes: 30 });
   await analyst.save(scenario.writes);
@@ -226,10 +231,12 @@ test('the counter takes taps and keys, survives a kill, signals its stop, and co
   await expect(figure(page, 'Fields')).toContainText('19 of 20');
   await look(page, 'counter');
   const beforeStop = await rhythms();
+  await expect(shown(page, 'fields today')).toBeHidden();
   await page.keyboard.press('Enter');
   await expect(shown(page, 'Stopping rule reached')).toBeVisible();
   await expect(figure(page, 'Calculated')).toContainText('0.002');
-  expect(await rhythms()).toBe(beforeStop + 1);
+  await expect(shown(page, 'That is 2401 fields today')).toBeVisible();
+  await expect.poll(rhythms).toBe(beforeStop + 2);
   await button(page, 'Finish count').click();
   await expect(button(page, /^S1.*3\.5 fibres in 20 fields.*Pass/)).toBeVisible();
 
