@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
@@ -9,17 +9,11 @@ const EXPO_CLI = createRequire(path.join(TABLET, 'package.json')).resolve('expo/
 
 /** Runs an Expo command with no network. Its output is shown only if it fails. */
 export function expo(args: string[], project: string = TABLET): void {
-  try {
-    execFileSync(process.execPath, [EXPO_CLI, ...args], {
-      cwd: project,
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-      stdio: 'pipe',
-      encoding: 'utf8',
-      maxBuffer: Infinity,
-    });
-  } catch (error) {
-    const { stdout, stderr } = error as { stdout: string; stderr: string };
-    process.stderr.write(stdout + stderr);
-    throw new Error(`expo ${args.join(' ')} failed.`, { cause: (error as Error).name });
-  }
+  const { status, stdout, stderr } = spawnSync(process.execPath, [EXPO_CLI, ...args], {
+    cwd: project,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    encoding: 'utf8',
+    maxBuffer: Infinity,
+  });
+  if (status !== 0) throw new Error(`expo ${args.join(' ')} failed.\n${stdout}${stderr}`);
 }

@@ -59,7 +59,7 @@ describe('a field that saves as you go', () => {
     await leave();
     await fail(new Error('The disk is full.'));
     screen.rerender(<SavedField label="Flow" value="3" onSave={save} />);
-    expect(screen.getByText('Not saved. The disk is full.')).toBeTruthy();
+    expect(screen.getByText(/^Not saved. This device's storage is full/)).toBeTruthy();
     expect(flow().props.value).toBe('8');
     await leave();
     await succeed();
@@ -91,10 +91,10 @@ test('F17: a button ignores a second tap, shows a failure, and withdraws it on t
   await press('Finalise');
   await press('Finalise');
   expect(save).toHaveBeenCalledTimes(1);
-  await fail(new Error('The disk is full.'));
-  expect(screen.getByText('The disk is full.')).toBeTruthy();
+  await fail(new Error('The PDF is missing.'));
+  expect(screen.getByText('The PDF is missing.')).toBeTruthy();
   await press('Finalise');
-  expect(screen.queryByText('The disk is full.')).toBeNull();
+  expect(screen.queryByText('The PDF is missing.')).toBeNull();
 });
 
 test('a form passes on only what was edited, and shows a refusal even of a field that is off screen', async () => {
