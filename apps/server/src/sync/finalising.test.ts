@@ -119,3 +119,12 @@ test('an appointment that the office deleted while it was finalised offline is n
   await sync(ann, office);
   expect(await diary()).toMatchObject([{ status: 'completed', deleted: true, hidden: false }]);
 });
+
+test('a report that names another method than its test started with is raised', async () => {
+  const { ann, testId, review } = await scene();
+  const report = await reportOf(ann, testId);
+  report.snapshot.content.test.method = 'fixedLimit';
+  await ann.write([childWrite(testId, 'report', report.reportId, report)]);
+  await sync(ann);
+  expect((await review()).flags.map(({ kind }) => kind)).toContain('lateEdits');
+});

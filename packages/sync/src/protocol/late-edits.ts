@@ -1,4 +1,12 @@
-import { contentWrites, digest, type Diagram, type Report, type SyncRecord, type Value } from '@airtest/domain';
+import {
+  contentWrites,
+  digest,
+  type Diagram,
+  type Report,
+  type SyncRecord,
+  type Value,
+  type Write,
+} from '@airtest/domain';
 import { isTestChildType } from './rules';
 
 /** What a record says, as a certificate would see it. A cleared value says nothing, and nor does a plan's picture. */
@@ -10,17 +18,19 @@ function meaning({ type, data, deleted }: { type: string; data: object; deleted?
   return background && digest(background);
 }
 
+/** The records as a certificate has them. */
+export function issuedRecords({ snapshot: { content } }: Report): Write[] {
+  return [{ type: 'test', id: content.id, data: content.test }, ...contentWrites(content.id, content)];
+}
+
 /** Of one test's records, those that say something which none of its certificates does. A draft has none. */
 export function lateEdits(records: SyncRecord[]): SyncRecord[] {
   const issued = records
     .filter(({ type }) => type === 'report')
-    .map(({ data }) => {
-      const { content } = (data as Report).snapshot;
-      return new Map(contentWrites(content.id, content).map((write) => [write.id, meaning(write)]));
-    });
+    .map(({ data }) => new Map(issuedRecords(data as Report).map((write) => [write.id, meaning(write)])));
   if (issued.length === 0) return [];
   return records.filter((record) => {
-    if (!isTestChildType(record.type) || record.type === 'report') return false;
+    if (record.type === 'report' || !(record.type === 'test' || isTestChildType(record.type))) return false;
     const said = meaning(record);
     return issued.every((certificate) => certificate.get(record.id) !== said);
   });

@@ -1,5 +1,5 @@
-import { contentWrites, shownReport, type StoredRecord, type SyncRecord } from '@airtest/domain';
-import { lateEdits } from '@airtest/sync';
+import { shownReport, type StoredRecord, type SyncRecord } from '@airtest/domain';
+import { issuedRecords, lateEdits } from '@airtest/sync';
 import type { ReactElement } from 'react';
 import { useStoreQuery } from '../../data';
 import { Column, Group, Text } from '../../ui';
@@ -8,8 +8,8 @@ import { useWorded } from './use-worded';
 import type { Wording } from './wording';
 
 function issuedVersion({ test }: Wording, edit: SyncRecord): StoredRecord | undefined {
-  const content = test && shownReport(test.reports)?.snapshot.content;
-  return content && contentWrites(content.id, content).find(({ id }) => id === edit.id);
+  const report = test && shownReport(test.reports);
+  return report && issuedRecords(report).find(({ id }) => id === edit.id);
 }
 
 /** What was recorded on a finalised test and is not on its certificate. Nothing, for most tests. */
