@@ -34,7 +34,7 @@ async function noteChangeOfUser(sql: Sql, owner: StoreOwner, records: SyncRecord
   const [before] = me ? await selectRecords(sql, "id = ? AND type = 'user'", [me.id]) : [];
   if (!me || !before || before.stamp === me.stamp) return;
   if ((me.data as User).role !== 'admin') await dropColleaguesJobs(sql, me.id);
-  await updatePosition(sql, { refetchOld: true });
+  await updatePosition(sql, { refetch: true });
 }
 
 /** Stores those of the records that are news, and returns them. A record with an unsent edit is left as it is. */

@@ -18,12 +18,12 @@ export interface Position {
   idleJobs: Record<string, string>;
   /** Colleagues' jobs that a former admin keeps only until their own work on them has been sent. */
   lingering: string[];
-  /** A pull from the start leaves out old jobs, so those that this device holds must be fetched one by one. */
-  refetchOld?: boolean;
+  /** A pull from the start leaves out old jobs, so any job held here that it did not bring is fetched by itself. */
+  refetch?: boolean;
 }
 
 export const FIRST_CURSOR = '0';
-export const FROM_THE_START = { cursor: FIRST_CURSOR, refetchOld: true };
+export const FROM_THE_START = { cursor: FIRST_CURSOR, refetch: true };
 const KEY = 'sync.position';
 
 export async function readPosition(sql: Sql): Promise<Position> {

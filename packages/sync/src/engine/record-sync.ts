@@ -1,5 +1,4 @@
 import type { Instant, SyncRecord } from '@airtest/domain';
-import { horizonAt } from '../protocol/jobs';
 import { PROTOCOL, SYNC_LIMITS, type PullReply, type PushReply, type PushRequest } from '../protocol/wire';
 import type { Api } from '../session/api';
 import { checked, ServerError } from '../session/http';
@@ -49,11 +48,12 @@ export class RecordSync {
   private async exchange(): Promise<number> {
     const { database, owner } = this.store;
     const sent = await this.push();
-    const { received, serverTime } = await this.pull();
-    await this.refetchOldJobs(new Date(serverTime));
+    const delivered = new Set<string>();
+    const { received, serverTime } = await this.pull(delivered);
+    await this.refetchJobs(delivered);
     await this.dropLingeringJobs();
     await database.transaction(async (sql) => {
-      await updatePosition(sql, { lastSyncAt: owner.now().toISOString(), refetchOld: false });
+      await updatePosition(sql, { lastSyncAt: owner.now().toISOString(), refetch: false });
       if (sent + received > 0) await appendLog(sql, owner.now(), { kind: 'synced', sent, received });
       await pruneOldJobs(sql, new Date(serverTime));
     });
@@ -89,8 +89,8 @@ export class RecordSync {
     return early(this.api.post('/sync/push', request).then((body) => checked('push', body)));
   }
 
-  /** While one page is being stored, the next is already on its way. */
-  private async pull(): Promise<{ received: number; serverTime: Instant }> {
+  /** While one page is being stored, the next is already on its way. Adds each appointment's id to `delivered`. */
+  private async pull(delivered: Set<string>): Promise<{ received: number; serverTime: Instant }> {
     const { database, owner } = this.store;
     let fetching = this.fetchPage(await database.read(readPosition));
     let unconfirmed = false;
@@ -100,7 +100,9 @@ export class RecordSync {
       const clockAheadMs = owner.now().getTime() - Date.parse(serverTime);
       if (more) fetching = this.fetchPage(reply, '&ahead');
       received += await this.apply(reply.records, (sql) => updatePosition(sql, { head, cursor, clockAheadMs }));
-      unconfirmed ||= reply.records.some(({ type }) => type === 'appointment');
+      const appointments = reply.records.filter(({ type }) => type === 'appointment');
+      for (const { id } of appointments) delivered.add(id);
+      unconfirmed ||= appointments.length > 0;
       if (more) continue;
       if (!unconfirmed) return { received, serverTime };
       unconfirmed = false;
@@ -116,13 +118,13 @@ export class RecordSync {
     return early(this.api.get(path).then((body) => checked('pull', body)));
   }
 
-  private async refetchOldJobs(serverTime: Date): Promise<void> {
+  private async refetchJobs(delivered: Set<string>): Promise<void> {
     const { database } = this.store;
-    if (!(await database.read(readPosition)).refetchOld) return;
-    const old = await database.read((sql) =>
-      sql.all<{ id: string }>('SELECT id FROM records WHERE starts_at < ?', [horizonAt(serverTime)]),
+    if (!(await database.read(readPosition)).refetch) return;
+    const held = await database.read((sql) =>
+      sql.all<{ id: string }>("SELECT id FROM records WHERE type = 'appointment'", []),
     );
-    for (const { id } of old) await this.fetchIfReadable(id);
+    for (const { id } of held) if (!delivered.has(id)) await this.fetchIfReadable(id);
   }
 
   private async dropLingeringJobs(): Promise<void> {
