@@ -1,4 +1,5 @@
 import { SyncEngine } from './engine/engine';
+import { doubtRecentUploads } from './engine/recent-uploads';
 import { Files, type Sha256 } from './media/files';
 import { HttpMediaStore, LocalMediaStore, type MediaFolder } from './media/media-store';
 import type { Api } from './session/api';
@@ -23,6 +24,7 @@ export interface Replica {
 export async function openReplica(api: Api, { driver, folder, sha256, now }: DeviceParts): Promise<Replica> {
   const { user, deviceId } = api.session;
   const store = await LocalStore.open(driver, { user, deviceId, now });
+  if (api.justSignedIn) await store.database.read(doubtRecentUploads);
   const files = new Files(store, new LocalMediaStore(folder), new HttpMediaStore(api), sha256);
   return { store, files, sync: new SyncEngine(store, api, files) };
 }

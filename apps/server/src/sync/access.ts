@@ -81,15 +81,19 @@ async function hasNamed(db: Db, { consultancyId, userId }: Caller, ref: FileRef)
   return version !== undefined;
 }
 
-/** Anyone may supply a logo or letterhead that an admin has chosen or a certificate shows, since its name fixes its bytes. */
-async function isWantedBranding(db: Db, { consultancyId }: Caller, ref: FileRef): Promise<boolean> {
+/** Anyone may supply a file that a certificate lacks, since its name fixes its bytes. */
+async function isAwaited(db: Db, { consultancyId }: Caller, ref: FileRef): Promise<boolean> {
   const awaited = await db
     .selectFrom('awaitedFiles')
     .select('ref')
     .where('consultancyId', '=', consultancyId)
     .where('ref', '=', ref)
     .executeTakeFirst();
-  if (awaited) return true;
+  return awaited !== undefined;
+}
+
+/** Anyone may supply a logo or letterhead that an admin has chosen, since its name fixes its bytes. */
+async function isWantedBranding(db: Db, { consultancyId }: Caller, ref: FileRef): Promise<boolean> {
   const branded = db
     .selectFrom('records')
     .select('id')
@@ -108,6 +112,7 @@ async function isWantedBranding(db: Db, { consultancyId }: Caller, ref: FileRef)
 
 /** `ref` is a media key of the caller's own consultancy, without that first part. */
 export async function mayUseMedia(db: Db, caller: Caller, ref: FileRef, use: 'read' | 'write'): Promise<boolean> {
+  if (use === 'write' && (await isAwaited(db, caller, ref))) return true;
   if (ownerOf(ref) === 'branding')
     return use === 'read' || caller.role === 'admin' || isWantedBranding(db, caller, ref);
   if (ownerOf(ref) === 'users') return use === 'write' || hasUploaded(db, caller, ref);

@@ -112,3 +112,14 @@ test('someone’s own held work stays on their tablet until it is accepted, so a
   expect((await contentOf(office, testId)).answeredBy).toEqual({ q1: ben.person.id });
   expect(unsentCount(await ben.status())).toBe(0);
 });
+
+test('a photo sent after the backup is sent again, though its record was in the backup', async () => {
+  const { world, ann, testId } = await scene();
+  await photograph(ann, testId);
+  await ann.engine.syncRecords();
+  await world.backUp();
+  await sync(ann);
+  await world.restore();
+  await sync(await ann.signIn(ann.person));
+  expect(world.media.size).toBe(1);
+});

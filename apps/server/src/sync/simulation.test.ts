@@ -6,8 +6,8 @@ import { mutated, runSeeds } from './testing/simulation/runner';
 import { simulate } from './testing/simulation/simulate';
 
 /** Each of these once showed a fault. */
-const KEPT_SEEDS = [42, 90, 281, 283, 870];
-const SEEDS = [...Array(7).keys(), ...KEPT_SEEDS];
+const KEPT_SEEDS = [42, 90, 281, 283, 870, 1425];
+const SEEDS = [...Array(6).keys(), ...KEPT_SEEDS];
 
 // It always runs on SQLite in memory, so once is enough.
 describe.skipIf(HOSTED)('the seeded simulation', () => {

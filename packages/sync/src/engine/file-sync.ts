@@ -4,6 +4,7 @@ import { ServerError } from '../session/http';
 import { LIST, type SqlValue } from '../store/database';
 import { selectJobs } from '../store/jobs';
 import type { LocalStore } from '../store/local-store';
+import { noteUploaded } from './recent-uploads';
 
 /** So many failures in a row mean that the network is down, and not that these files are at fault. */
 const FAILURES_IN_A_ROW = 3;
@@ -72,6 +73,7 @@ export class FileSync {
       if (error.status === 400 || error.status === 413) return settle('refused', error.message);
       throw error;
     }
+    await this.store.database.read((sql) => noteUploaded(sql, ref));
     return settle('stored');
   }
 

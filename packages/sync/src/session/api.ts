@@ -21,6 +21,11 @@ export class Api {
     this.accessToken = options.accessToken;
   }
 
+  /** False when the session was restored from the device's cache. */
+  get justSignedIn(): boolean {
+    return this.options.accessToken !== undefined;
+  }
+
   /** Gets a new access token. Calls that need one at the same moment share it. */
   refresh(): Promise<string> {
     return (this.refreshing ??= this.askForToken().finally(() => (this.refreshing = undefined)));
