@@ -62,6 +62,9 @@ export function PumpEditor({ entry, recovered, keep, onClose }: EditorProps<Pump
   const others = (visit ? runningPumps(visit) : []).filter((running) => running.pump.id !== entry.id);
   const enough = !pump?.endAt && progress?.need;
 
+  // Enter in one of these would start the pump when the analyst only meant to go on to the next field.
+  const early: typeof form.field = (name) => ({ ...form.field(name), onSubmit: () => undefined });
+
   async function remove(id: string): Promise<void> {
     const writes = await act((latest) => removePump(latest, id));
     onClose();
@@ -95,7 +98,7 @@ export function PumpEditor({ entry, recovered, keep, onClose }: EditorProps<Pump
             }
             {...form.choice('equipmentId')}
           />
-          <TextField label="Location" {...form.field('location')} onSubmit={undefined} />
+          <TextField label="Location" {...early('location')} />
         </Columns>
         {personal && (
           <Columns>
@@ -104,7 +107,7 @@ export function PumpEditor({ entry, recovered, keep, onClose }: EditorProps<Pump
               options={content.wearers.map(({ id, name }) => ({ value: id, label: name }))}
               {...form.choice('wearerId')}
             />
-            <TextField label="Task" {...form.field('task')} onSubmit={undefined} />
+            <TextField label="Task" {...early('task')} />
           </Columns>
         )}
       </Group>
@@ -114,15 +117,15 @@ export function PumpEditor({ entry, recovered, keep, onClose }: EditorProps<Pump
             label="Start flow"
             quantity={QUANTITIES.flowLpm}
             hint={enough ? `${enough.litres} l at ${formatTime(enough.at)}` : undefined}
-            {...form.field('flowStartLpm')}
+            {...early('flowStartLpm')}
           />
           <TimeField
             label="Start time"
             hint={values.startAt ? undefined : 'Leave empty to start now.'}
             warning={isAhead(pump?.startAt, now) ? AHEAD : undefined}
-            {...form.field('startAt')}
+            {...early('startAt')}
           />
-          <DateField label="Start date" placeholder="Today" {...form.field('startDay')} />
+          <DateField label="Start date" placeholder="Today" {...early('startDay')} />
         </Columns>
       </Group>
       <Group padded>

@@ -58,7 +58,7 @@ export function SlideEditor({ entry, recovered, keep, onClose }: EditorProps<Sli
 
   const { kind, label, id = '' } = values;
   const saved = content.slides.find((slide) => slide.id === id);
-  const preview = previewSlide(content, { ...values, voidReason: values.voided ? values.voidReason || ' ' : '' });
+  const preview = previewSlide(content, { ...values, voidReason: values.voided ? values.voidReason : '' });
   const { slide, result } = preview;
   const tiredEyes = useDailyFieldsWarning(id, slide?.fibres === undefined ? 0 : (slide.fields ?? 0));
   const replaceable = [...replaceableSlides(content), ...content.slides.filter((each) => each.id === saved?.replaces)];
