@@ -70,6 +70,7 @@ export const SIZE = { target: 48, main: 56, row: 56, form: 720, wide: 1120 } as 
 export const FLOATING_SHADOW = '0 8px 32px rgba(0, 0, 0, 0.24)';
 
 const RAIL_FROM_PX = 700;
+const SHORT_UNDER_PX = 480;
 const SIDEBAR_FROM_PX = 1100;
 
 // `useColorScheme` reads the media query at every render, and Chromium sends no event for a change that has been read.
@@ -102,11 +103,13 @@ export interface Layout {
   width: number;
   phone: boolean;
   desktop: boolean;
+  /** A phone on its side. */
+  short: boolean;
   gutter: number;
 }
 
 export function useLayout(): Layout {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const phone = width < RAIL_FROM_PX;
-  return { width, phone, desktop: width >= SIDEBAR_FROM_PX, gutter: phone ? 16 : 24 };
+  return { width, phone, desktop: width >= SIDEBAR_FROM_PX, short: height < SHORT_UNDER_PX, gutter: phone ? 16 : 24 };
 }

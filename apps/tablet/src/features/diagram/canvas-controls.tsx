@@ -97,7 +97,13 @@ const useStyles = makeStyles((colors) => {
   const floating = { backgroundColor: colors.surface, boxShadow: '0 1px 8px rgba(0, 0, 0, 0.22)' };
   return {
     over: { position: 'absolute', inset: 10, justifyContent: 'space-between', pointerEvents: 'box-none' },
-    top: { flexDirection: 'row-reverse', justifyContent: 'space-between', pointerEvents: 'box-none' },
+    top: {
+      flexDirection: 'row-reverse',
+      flexWrap: 'wrap',
+      rowGap: 8,
+      justifyContent: 'space-between',
+      pointerEvents: 'box-none',
+    },
     foot: { alignItems: 'center', gap: 8, pointerEvents: 'box-none' },
     pill: { ...floating, flexDirection: 'row', borderRadius: RADIUS.control },
     untouchable: { maxWidth: '100%', pointerEvents: 'none' },

@@ -33,7 +33,7 @@ const FINGERTIP_PX = 24;
 
 export function DiagramStep({ content: stored, readOnly, save }: StepProps): ReactElement {
   const styles = useStyles();
-  const { phone } = useLayout();
+  const { phone, short } = useLayout();
   const { actor, files } = useWorkspace();
   const { act } = useHub();
   const editor = usePlanEditor(stored, save);
@@ -99,15 +99,19 @@ export function DiagramStep({ content: stored, readOnly, save }: StepProps): Rea
   }
 
   const unsaved = !diagram.png && (items.length > 0 || !!diagram.background);
-  const buttons = [
-    <NextStep key="next" variant={unsaved ? 'secondary' : 'primary'} />,
-    <Button key="save" label="Save diagram" variant="primary" onPress={saveDiagram} />,
-  ];
+  const saveButton = unsaved && <Button label="Save diagram" variant="primary" large={!short} onPress={saveDiagram} />;
+  const footer = (
+    <>
+      {!(phone && unsaved) && <NextStep variant={unsaved ? 'secondary' : 'primary'} />}
+      {saveButton}
+    </>
+  );
   return (
     <StepScreen
       width="full"
       scroll={false}
-      footer={readOnly ? null : unsaved ? (phone ? buttons[1] : buttons) : buttons[0]}
+      actions={!readOnly && short && saveButton}
+      footer={readOnly || short ? null : footer}
     >
       {background.missing && (
         <Notice tone="warn" message="The traced photo is not on this device. Sync to fetch it, or remove it." />

@@ -2,12 +2,12 @@ import { formatInstant, PAD, type Ink, type SignatureForm } from '@airtest/domai
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRecord, useWorkspace } from '../../data';
-import { Button, Column, Inline, Sheet, Text, TextField, useForm } from '../../ui';
+import { Button, Column, Columns, Inline, Sheet, Text, TextField, useForm, useLayout } from '../../ui';
 import { SignaturePad } from './signature-pad';
 
 /** What the sheet's title, footer and margins, and the pad's label and buttons, take of the screen's height. */
 const AROUND_PAD_PX = 300;
-const LEAST_PAD_PX = 96;
+const LEAST_PAD_PX = 116;
 
 export interface SigningSheetProps {
   title: string;
@@ -26,11 +26,30 @@ export function SigningSheet({ title, byUser, name = '', onSign, onClose, childr
   const { user, actor } = useWorkspace();
   const onFile = useRecord('profile', user.id)?.signature;
   const { width, height } = useWindowDimensions();
+  const { short } = useLayout();
   const [openedAt] = useState(() => actor.now());
   const form = useForm({ name: byUser ? user.name : name, ink: [] as Ink }, (values) => onSign(values).then(onClose));
   const { ink } = form.values;
   const sideBySide = width > height;
   const padWidthPx = (Math.max(LEAST_PAD_PX, height - AROUND_PAD_PX) * PAD.w) / PAD.h;
+  const padActions = (
+    <Inline style={styles.padActions}>
+      {byUser && onFile ? (
+        <Button
+          label="Use my signature on file"
+          variant="plain"
+          style={styles.onFile}
+          onPress={() => form.set({ ink: onFile })}
+        />
+      ) : (
+        <Text variant="caption" color="muted">
+          Sign with a finger or a pen.
+        </Text>
+      )}
+      <Button label="Clear" variant="plain" disabled={ink.length === 0} onPress={() => form.set({ ink: [] })} />
+    </Inline>
+  );
+  const saveButton = <Button label="Save signature" variant="primary" busy={form.busy} onPress={form.submit} />;
 
   return (
     <Sheet
@@ -40,7 +59,16 @@ export function SigningSheet({ title, byUser, name = '', onSign, onClose, childr
       scroll={false}
       dirty={ink.length > 0}
       onClose={onClose}
-      footer={<Button label="Save signature" variant="primary" busy={form.busy} onPress={form.submit} />}
+      footer={
+        short ? (
+          <Columns>
+            {padActions}
+            {saveButton}
+          </Columns>
+        ) : (
+          saveButton
+        )
+      }
     >
       {/* The pad stays out of the scrolling part, which on a device would take its strokes for a scroll. */}
       <View style={[styles.body, sideBySide && styles.sideBySide]}>
@@ -58,21 +86,7 @@ export function SigningSheet({ title, byUser, name = '', onSign, onClose, childr
         </ScrollView>
         <Column gap={4} style={sideBySide && [styles.pad, { maxWidth: padWidthPx }]}>
           <SignaturePad {...form.choice('ink')} />
-          <Inline style={styles.padActions}>
-            {byUser && onFile ? (
-              <Button
-                label="Use my signature on file"
-                variant="plain"
-                style={styles.onFile}
-                onPress={() => form.set({ ink: onFile })}
-              />
-            ) : (
-              <Text variant="caption" color="muted">
-                Sign with a finger or a pen.
-              </Text>
-            )}
-            <Button label="Clear" variant="plain" disabled={ink.length === 0} onPress={() => form.set({ ink: [] })} />
-          </Inline>
+          {!short && padActions}
         </Column>
       </View>
     </Sheet>
