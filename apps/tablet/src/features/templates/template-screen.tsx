@@ -7,7 +7,14 @@ import {
   type TestType,
   type WithId,
 } from '@airtest/domain';
-import { chooseTemplate, newForm, newHouseStyle, removeTemplate, saveTemplate } from '@airtest/domain/templates';
+import {
+  checkedTemplate,
+  chooseTemplate,
+  newForm,
+  newHouseStyle,
+  removeTemplate,
+  saveTemplate,
+} from '@airtest/domain/templates';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useConsultancy, useRecord, useWorkspace } from '../../data';
 import {
@@ -100,6 +107,11 @@ function Editor({ initial, saved }: { initial: Template; saved?: WithId<Template
     goBack(LIST);
   }
 
+  async function save(): Promise<void> {
+    // The field that is wrong may be on a tab that is not showing, so its refusal is thrown again for the button to show.
+    if (!(await form.submit())) checkedTemplate(template);
+  }
+
   async function remove(old: WithId<Template>): Promise<void> {
     await store.write(removeTemplate(old));
     const { id, ...data } = old;
@@ -126,7 +138,7 @@ function Editor({ initial, saved }: { initial: Template; saved?: WithId<Template
       width="full"
       scroll={false}
       actions={saved && <IconButton icon="delete" label="Delete template" color="fail" onPress={() => remove(saved)} />}
-      footer={<Button label="Save template" variant="primary" busy={form.busy} onPress={form.submit} />}
+      footer={<Button label="Save template" variant="primary" busy={form.busy} onPress={save} />}
     >
       {template.kind === 'form' ? (
         <Designer form={template} onChange={form.set}>

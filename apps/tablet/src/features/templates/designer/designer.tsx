@@ -136,7 +136,7 @@ export function Designer({ form, onChange, children }: DesignerProps): ReactElem
                   <PlacedBox
                     key={i}
                     box={box}
-                    label={itemOf(box).label}
+                    item={itemOf(box)}
                     scale={scale}
                     rows={form.rows}
                     selected={i === selected}
@@ -179,7 +179,7 @@ export function Designer({ form, onChange, children }: DesignerProps): ReactElem
             <PaperFields form={form} onChange={onChange} />
           </>
         ) : items ? (
-          <Palette items={items} placed={new Set(form.placements.map(({ item }) => item))} {...carrying} />
+          <Palette items={items} placements={form.placements} {...carrying} />
         ) : (
           <Loading />
         )}

@@ -1,6 +1,7 @@
+import type { Placement } from '@airtest/domain';
 import type { FormItem } from '@airtest/report';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { canvasStyles } from '../../../platform/canvas-input';
 import { Empty, Group, Icon, Row, SearchField, SIZE } from '../../../ui';
@@ -38,13 +39,15 @@ function Entry({ item, placed, onPlace, onCarry }: Carrying & { item: FormItem; 
   );
 }
 
-/** Everything that can go on the form. Tap one to add it, or drag it across by its grip. */
-export function Palette({
-  items,
-  placed,
-  ...carrying
-}: Carrying & { items: FormItem[]; placed: Set<string> }): ReactElement {
+interface ListProps extends Carrying {
+  items: FormItem[];
+  /** The ids of those on the form, one to a line. */
+  placed: string;
+}
+
+const List = memo(function List({ items, placed, ...carrying }: ListProps): ReactElement {
   const [search, setSearch] = useState('');
+  const onForm = new Set(placed.split('\n'));
   const words = search.toLowerCase().split(/\s+/);
   const found = items.filter(({ label, group }) =>
     words.every((word) => `${label} ${group}`.toLowerCase().includes(word)),
@@ -57,13 +60,29 @@ export function Palette({
           {found
             .filter((item) => item.group === group)
             .map((item) => (
-              <Entry key={item.id} item={item} placed={placed.has(item.id)} {...carrying} />
+              <Entry key={item.id} item={item} placed={onForm.has(item.id)} {...carrying} />
             ))}
         </Group>
       ))}
       {found.length === 0 && <Empty icon="search" message="Nothing matches. Try fewer words." />}
     </>
   );
+});
+
+/** Everything that can go on the form. Tap one to add it, or drag it across by its grip. */
+export function Palette({
+  items,
+  placements,
+  ...carrying
+}: Carrying & { items: FormItem[]; placements: Placement[] }): ReactElement {
+  // The list is long, and would otherwise be drawn again at every step of a drag.
+  const latest = useRef(carrying);
+  useEffect(() => void (latest.current = carrying));
+  const [steady] = useState<Carrying>({
+    onPlace: (item, at) => latest.current.onPlace(item, at),
+    onCarry: (carried) => latest.current.onCarry(carried),
+  });
+  return <List items={items} placed={placements.map(({ item }) => item).join('\n')} {...steady} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,8 @@
 import type { FormTemplate, Placement } from '@airtest/domain';
 import { isInResultsRow } from '@airtest/domain/templates';
-import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import type { FormItem } from '@airtest/report';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, Text, View, type ViewInstance } from 'react-native';
 import { canvasStyles } from '../../../platform/canvas-input';
 import { PALETTES } from '../../../ui';
 import { useDrag } from './use-drag';
@@ -18,7 +19,7 @@ const HANDLE_PX = 44;
 
 interface PlacedBoxProps {
   box: Placement;
-  label: string;
+  item: FormItem;
   /** Pixels to a point. */
   scale: number;
   rows: FormTemplate['rows'];
@@ -31,7 +32,7 @@ interface PlacedBoxProps {
 /** One box on the form. Drag it or its corner; or with the keyboard, arrows move it and Shift with them resizes it. */
 export function PlacedBox({
   box,
-  label,
+  item,
   scale,
   rows,
   selected,
@@ -39,6 +40,11 @@ export function PlacedBox({
   onChange,
   onRemove,
 }: PlacedBoxProps): ReactElement {
+  const view = useRef<ViewInstance>(null);
+  const tick = item.ticks?.find(({ value }) => value === box.tickWhen)?.label ?? box.tickWhen;
+  // A new box scrolls into view, ready for the arrow keys.
+  useEffect(() => void (selected && view.current?.focus()), [selected]);
+
   const onStart = (): Placement => (onSelect(), box);
   const move = useDrag({
     onStart,
@@ -72,16 +78,17 @@ export function PlacedBox({
       ))}
       <View
         {...move}
+        ref={view}
         role="button"
         tabIndex={0}
-        aria-label={`${label} box`}
+        aria-label={`${item.label}${tick ? `: ${tick}` : ''} box`}
         aria-pressed={selected}
         onFocus={onSelect}
         onKeyDown={onKeyDown}
         style={[styles.box, canvasStyles.surface, frame, selected && styles.selected]}
       >
-        <Text numberOfLines={1} style={[styles.label, box.tickWhen !== undefined && styles.tick]}>
-          {box.tickWhen === undefined ? label : '✓'}
+        <Text aria-hidden numberOfLines={1} style={[styles.label, tick !== undefined && styles.tick]}>
+          {tick?.[0] ?? item.label}
         </Text>
       </View>
       {selected && (
