@@ -2,8 +2,9 @@ import { completeTest } from '@airtest/domain/samples';
 import { blankForm, drawLogo, FORM_BOXES, FORM_ROWS, letterhead, readPdf, textIn } from '@airtest/report/testing';
 import type { Locator, Page } from '@playwright/test';
 import { expect, expectAccessible, screenshots, test } from './testing';
-import { issueOffline } from './testing/issuing';
+import { openReportOffline } from './testing/issuing';
 import { button, choose, openOfficePage, textbox } from './testing/office';
+import { issue } from './testing/site';
 
 const MM = 25.4 / 72;
 
@@ -125,7 +126,8 @@ test('an admin matches a paper form on the screens alone, and an analyst issues 
   const work = completeTest('reassurance', await consultancy.visit(analyst, 'reassurance'));
   await analyst.save(work.writes);
   const tablet = await openTablet(analyst);
-  const { bytes, number: issued } = await issueOffline(tablet, work.content.id);
+  await openReportOffline(tablet, work.content.id);
+  const { bytes, number: issued } = await issue(tablet.page);
   const { pages } = await readPdf(bytes);
   expect(pages[0]!.text).toContain('SAMPLE PAPER FORM AT-7');
   const filled = [client, site, number, sample, location, volume, reported].map((box) => textIn(pages[0]!, box));

@@ -42,8 +42,8 @@ const TEST_RULES: Record<TestType, string> = {
   personal:
     `Exposure is averaged over the wearer's worst continuous 4 hours and 10 minutes, and compared with limits of ` +
     `${FIGURES.fourHourLimitFml} and ${FIGURES.tenMinuteLimitFml} f/ml. The lower figure of an average counts a ` +
-    'result with < as zero, and the upper counts it at its limit. A lower figure over either limit fails. A pass ' +
-    'needs the upper figure within the limit for the purpose. No credit is taken for the respirator.',
+    'result with < as zero, and the upper counts it at its limit. No credit is taken for the respirator. A lower ' +
+    'figure over either limit fails. A pass needs the upper figure within the limit for the purpose.',
   cleanliness: 'The area passes on its inspection. Air samples are optional, and count when they are taken.',
 };
 
@@ -59,6 +59,9 @@ export function methodBlocks({ content: { test } }: Snapshot): Block[] {
   const rule = [
     test.testType !== 'personal' && sampleRule(test),
     TEST_RULES[test.testType],
+    test.testType === 'personal' &&
+      test.method === 'hsg248' &&
+      `It also needs no drift and, for 4 hours, at least ${FIGURES.fourHourMinVolumeL} l of air.`,
     test.testType === 'fourStage' && test.eightyPercentRule && eightyPercentRule(),
     'A filter too dirty to count fails the test until it is replaced.',
   ];

@@ -5,7 +5,7 @@ const INDICATOR = `${FIGURES.clearanceIndicatorFml} f/ml`;
 const NOT_SHOWN = `This test does not show that the air was below ${INDICATOR}.`;
 const AIR = {
   pass: `Every sample was below ${INDICATOR}.`,
-  fail: `The air did not pass this test against ${INDICATOR}.`,
+  fail: 'The test failed, for the reasons given.',
   inconclusive: `${NOT_SHOWN} It must not be taken as a pass.`,
 };
 
@@ -28,7 +28,7 @@ const STATEMENTS: Record<TestType, Partial<Record<Outcome, string>>> = {
   reassurance: AIR,
   personal: {
     pass: 'Exposure was within the limit that it was measured against.',
-    fail: 'The monitoring failed, for the reasons below.',
+    fail: 'The monitoring failed, for the reasons given.',
     inconclusive: 'The samples do not show that exposure was within the limit.',
     'n/a': 'Exposure was measured for information. No limit was shown to be exceeded.',
   },
@@ -62,6 +62,10 @@ export function verdictOf(snapshot: Snapshot): Verdict {
       [
         figures,
         passedByEightyPercentRule && `The air test passed by the ${FIGURES.looseRulePercent}% rule.`,
+        testType === 'fourStage' &&
+          outcome === 'pass' &&
+          snapshot.issue !== undefined &&
+          'This is the certificate for reoccupation.',
         testType !== 'fourStage' && 'This is not a certificate for reoccupation.',
       ],
       '\n',

@@ -96,7 +96,7 @@ function Editor({ initial, saved }: { initial: Template; saved?: WithId<Template
       ...saveTemplate(id, template),
       ...(putToUse && consultancy ? chooseTemplate(consultancy, id, only) : []),
     ]);
-    leave('Template saved');
+    leave('Template saved.');
   });
   const guard = useLeaveGuard(form.dirty);
   const template = form.values;
@@ -115,7 +115,7 @@ function Editor({ initial, saved }: { initial: Template; saved?: WithId<Template
   async function remove(old: WithId<Template>): Promise<void> {
     await store.write(removeTemplate(old));
     const { id, ...data } = old;
-    leave('Template deleted', () => store.write(saveTemplate(id, data)));
+    leave('Template deleted.', () => store.write(saveTemplate(id, data)));
   }
 
   const identity: ReactNode = (

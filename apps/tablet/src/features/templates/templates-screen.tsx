@@ -57,7 +57,7 @@ function Settings({
     store.write(setLogo((await store.get('consultancy', consultancy.id)) ?? consultancy, file));
   const removeLogo = async (): Promise<void> => {
     await saveLogo(undefined);
-    showToast('Logo removed', { undo: () => saveLogo(logo) });
+    showToast('Logo removed.', { undo: () => saveLogo(logo) });
   };
 
   const choice = (label: string, none: string, chosen: string | undefined, testType?: TestType): ReactElement => (

@@ -100,7 +100,7 @@ export function Designer({ form, onChange, children }: DesignerProps): ReactElem
     const { placements } = form;
     onChange(removeBox(form, index));
     select(undefined);
-    showToast('Box removed', { undo: () => onChange({ placements }) });
+    showToast('Box removed.', { undo: () => onChange({ placements }) });
   }
 
   async function moveChosenTo(at: Point): Promise<void> {
