@@ -134,7 +134,9 @@ test("a consultancy moves in, runs a week's work, amends a certificate and shows
   });
 
   await test.step("finds it, and reads the change in the assessor's pack", async () => {
-    await page.goto('/');
+    // Opening the app at its root would return to the test that was open.
+    await page.goto('/settings');
+    await openSection(page, 'Diary');
     await expect(button(page, /^Sync status: Synced/)).toBeVisible();
     await findRecord('library');
     await expect(page.getByRole('button', { name: original.number })).toContainText('Replaced');

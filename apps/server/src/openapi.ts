@@ -1,14 +1,14 @@
-import { type JsonSchema, type Type, type } from 'arktype';
+import { type JsonSchema, type } from 'arktype';
 import { description, version } from '../../../package.json';
 import { type ErrorCode, ERRORS } from './errors';
-import { defineRoute, type Route } from './http/route';
+import { defineRoute, type Route, type Schema } from './http/route';
 
 const PARAMETER = /:(\w+)(\{[^}]*\})?/g;
 
 const ErrorReply = type({ code: type.enumerated(...Object.keys(ERRORS)), message: 'string', 'field?': 'string' });
 
 /** Checks that JSON Schema cannot express are left out, so the document may allow more than the server does. */
-const jsonSchema = (schema: Type<unknown>): JsonSchema =>
+const jsonSchema = (schema: Schema<unknown>): JsonSchema =>
   schema.in.toJsonSchema({ dialect: null, fallback: (context) => context.base });
 
 const json = (schema: object): object => ({ 'application/json': { schema } });

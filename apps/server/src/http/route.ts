@@ -1,5 +1,5 @@
 import type { Role } from '@airtest/domain';
-import type { Type } from 'arktype';
+import type { JsonSchema, ToJsonSchema } from 'arktype';
 import type { Context } from 'hono';
 import type { AppDeps } from '../deps';
 import type { ErrorCode } from '../errors';
@@ -25,7 +25,12 @@ export interface Call<A extends Access, Body, Query> {
   c: Context;
 }
 
-export type Schema<T> = Type<unknown> & { infer: T };
+/** The parts of an arktype schema that we use. Comparing with its whole type is too deep for the compiler. */
+export interface Schema<T> {
+  (value: unknown): unknown;
+  infer: T;
+  in: { toJsonSchema(options: ToJsonSchema.Options): JsonSchema };
+}
 
 export interface Route<A extends Access = Access, Body = unknown, Query = unknown, Reply = unknown> {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
