@@ -5,6 +5,8 @@ import { Refusal } from './records/writes';
 
 export const UK = { zone: 'Europe/London', locale: 'en-GB' };
 export const MINUTE_MS = 60_000;
+export const DAY_MIN = 24 * 60;
+export const DAY_MS = DAY_MIN * MINUTE_MS;
 
 const ukTime = (at: Instant | Day | Date): DateTime =>
   typeof at === 'string' ? DateTime.fromISO(at, UK) : DateTime.fromJSDate(at, UK);

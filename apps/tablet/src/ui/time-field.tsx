@@ -1,4 +1,4 @@
-import { typedTime } from '@airtest/domain';
+import { DAY_MIN, typedTime } from '@airtest/domain';
 import { useState, type ReactElement } from 'react';
 import { Button, IconButton } from './button';
 import { Segmented, type Option } from './choice';
@@ -12,7 +12,6 @@ const steps = (count: number, step: number): Option<string>[] =>
   Array.from({ length: count }, (_, index) => ({ value: twoDigits(index * step), label: twoDigits(index * step) }));
 const HOURS = steps(24, 1);
 const MINUTES = steps(12, 5);
-const DAY_MIN = 24 * 60;
 
 export interface TimeFieldProps extends TextFieldProps {
   /** False where the present moment is an unlikely answer, as in a booking. */

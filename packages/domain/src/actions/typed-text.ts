@@ -1,5 +1,20 @@
-import { typedText } from '../records/typed-text';
 import { Refusal } from '../records/writes';
+
+/** Typed words as they are stored: trimmed, composed, and with no control character but a line break. */
+function typedText(typed: string, maxLength: number, field: string): string {
+  const text = typed
+    .normalize('NFC')
+    .replace(/\r\n?/g, '\n')
+    .replace(/[^\P{Cc}\n]/gu, ' ')
+    .trim();
+  if (text.length > maxLength)
+    throw new Refusal(`Use at most ${maxLength} characters. This has ${text.length}.`, field);
+  return text;
+}
+
+/** The same on one line, with single spaces. */
+export const typedLine = (typed: string | undefined, maxLength: number, field: string): string =>
+  typedText((typed ?? '').replace(/\s+/g, ' '), maxLength, field);
 
 /** The most characters in a name or label, and in an answer, comment or reason. */
 export const TEXT_LIMITS = { short: 200, long: 5000 } as const;

@@ -1,5 +1,6 @@
 import type { Appointment, Instant, WithId } from '../records/types';
 import { addMinutes, minuteOf } from '../time';
+import { counted } from '../words';
 
 /** How long a visit is taken to last when the office has not said. */
 export const ASSUMED_DURATION_MIN = 60;
@@ -26,6 +27,6 @@ export function clashesWith<T extends WithId<Slot>>(slot: Slot, others: readonly
 
 /** `45 minutes`, `2 hours`, `1 hour 30 minutes`. */
 export function formatDuration(totalMin: number): string {
-  const part = (count: number, unit: string): string => (count ? `${count} ${unit}${count === 1 ? '' : 's'}` : '');
+  const part = (count: number, unit: string): string => (count ? counted(count, unit) : '');
   return `${part(Math.floor(totalMin / 60), 'hour')} ${part(totalMin % 60, 'minute')}`.trim();
 }

@@ -6,6 +6,7 @@ import type { Measurement } from '../outcome/results';
 import { METHOD_NAMES, METHODS, UNSAMPLED_NAMES, type Method, type Unsampled } from '../records/kinds';
 import type { Decimal } from '../records/types';
 import { instantAt, minutesBetween } from '../time';
+import { counted } from '../words';
 import { SAMPLE_CASES, USUAL_OPTICS, type SampleCase } from './sample-cases';
 
 export interface CheckedCase {
@@ -45,7 +46,7 @@ function sampleCase(each: SampleCase, method: Method): CheckedCase {
   );
 }
 
-const samples = (count: number): string => `${count} ${count === 1 ? 'sample' : 'samples'}`;
+const samples = (count: number): string => counted(count, 'sample');
 
 const enclosure = (name: string, areaM2: Decimal, heightM: Decimal, expected: number): CheckedCase =>
   checked(name, `${areaM2} m², ${heightM} m high`, samples(expected), samples(enclosureSamplesNeeded(areaM2, heightM)));

@@ -1,9 +1,9 @@
 import Big from 'big.js';
 import { v5 as uuidV5 } from 'uuid';
+import { typedLine } from '../actions/typed-text';
 import { parseQuantity, QUANTITIES } from '../method/quantities';
 import { natural } from '../records/content';
 import { EQUIPMENT_KIND_NAMES, EQUIPMENT_KINDS, type EquipmentKind } from '../records/kinds';
-import { typedText } from '../records/typed-text';
 import type { Calibration, Day, Equipment, WithId } from '../records/types';
 import { Refusal, type Actor, type Write } from '../records/writes';
 import { dayOf, parseDay } from '../time';
@@ -38,8 +38,8 @@ export function newEquipmentId(item: Equipment, isTaken: (id: string) => boolean
   return isTaken(id) ? actor.newId() : id;
 }
 
-const words = (field: keyof typeof EQUIPMENT_TEXT_MAX, typed = ''): string =>
-  typedText(typed.replace(/\s+/g, ' '), EQUIPMENT_TEXT_MAX[field], field);
+const words = (field: keyof typeof EQUIPMENT_TEXT_MAX, typed?: string): string =>
+  typedLine(typed, EQUIPMENT_TEXT_MAX[field], field);
 
 function checkCalibration(kind: EquipmentKind, typed: TypedCalibration, today: Day, readDay: ReadDay): Calibration {
   const quantity = kind === 'graticule' ? QUANTITIES.graticuleDiamUm : QUANTITIES.number;

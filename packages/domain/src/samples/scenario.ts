@@ -17,7 +17,7 @@ import { applyRecords, assembleTest, type Setup, type TestContent } from '../rec
 import type { Signer, Stage, TestType } from '../records/kinds';
 import type { Appointment, FileRef, PhotoPreset, Picture, Report, Test, WithId } from '../records/types';
 import type { Write } from '../records/writes';
-import { addMinutes } from '../time';
+import { addMinutes, MINUTE_MS } from '../time';
 import { sampleAnswer } from './answers';
 import { sampleInk, samplePlan } from './drawings';
 import { sampleAppointment, sampleOffice, scriptedActor, type Office, type ScriptedActor } from './office';
@@ -130,7 +130,7 @@ export class Scenario {
       ...form,
     };
     const writes = savePump(this.content, run, this.office.equipment, this.actor);
-    this.actor.wait(Math.max(0, (Date.parse(run.endAt ?? startAt) - this.actor.now().getTime()) / 60_000));
+    this.actor.wait(Math.max(0, (Date.parse(run.endAt ?? startAt) - this.actor.now().getTime()) / MINUTE_MS));
     this.apply(writes);
     return savedId(writes);
   }

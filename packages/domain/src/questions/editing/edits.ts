@@ -1,6 +1,6 @@
 /** An admin's edits to a draft. Each gives the whole new draft, or refuses one that could not be asked on site. */
+import { typedLine } from '../../actions/typed-text';
 import { STAGES, type Stage, type TestType } from '../../records/kinds';
-import { typedText } from '../../records/typed-text';
 import type { PhotoPreset, Question, QuestionDraft } from '../../records/types';
 import { Refusal } from '../../records/writes';
 import { NOT_APPLICABLE, ruleQuestion, ruleQuestionIds, type RuleQuestionId } from '../rule-questions';
@@ -21,11 +21,8 @@ export function fixedAnswers({ kind, options = [] }: Pick<Question, 'kind' | 'op
   return kind === 'yesNo' ? ['yes', 'no'] : kind === 'choice' ? options : [];
 }
 
-const words = (typed: string | undefined, most: number, field: string): string =>
-  typedText((typed ?? '').replace(/\s+/g, ' '), most, field);
-
 function checkOptions(typed: string[] = []): string[] {
-  const options = typed.map((option) => words(option, QUESTION_LIMITS.label, 'options')).filter(Boolean);
+  const options = typed.map((option) => typedLine(option, QUESTION_LIMITS.label, 'options')).filter(Boolean);
   const lower = options.map((option) => option.toLowerCase());
   const twice = options.find((_, index) => lower.indexOf(lower[index] as string) < index);
   if (twice) throw new Refusal(`"${twice}" is listed twice.`, 'options');
@@ -45,15 +42,15 @@ function checkStage(testType: TestType, stage: Stage | undefined): { stage?: Sta
 /** The question as it is kept: tidy, and with nothing that its type or its test has no use for. */
 function checkQuestion(testType: TestType, typed: Question): Question {
   const { id, kind, required, allowNotApplicable, when, air } = typed;
-  const text = words(typed.text, QUESTION_LIMITS.text, 'text');
+  const text = typedLine(typed.text, QUESTION_LIMITS.text, 'text');
   if (!text) throw new Refusal('Type the question.', 'text');
-  const section = words(typed.section, QUESTION_LIMITS.label, 'section');
-  const hint = words(typed.hint, QUESTION_LIMITS.text, 'hint');
+  const section = typedLine(typed.section, QUESTION_LIMITS.label, 'section');
+  const hint = typedLine(typed.hint, QUESTION_LIMITS.text, 'hint');
   const wording = { text, ...(section && { section }), ...(hint && { hint }) };
   if (isRuleQuestion(testType, id)) return ruleQuestion(testType, id, wording);
 
   const options = kind === 'choice' ? checkOptions(typed.options) : undefined;
-  const unit = kind === 'number' && words(typed.unit, QUESTION_LIMITS.label, 'unit');
+  const unit = kind === 'number' && typedLine(typed.unit, QUESTION_LIMITS.label, 'unit');
   const answers = fixedAnswers({ kind, options });
   const failsOn = typed.failsOn ?? [];
   if (failsOn.length > 0) {
@@ -154,7 +151,7 @@ export function removeQuestion(draft: QuestionDraft, id: string): QuestionDraft 
 }
 
 export function savePhotoPreset(draft: QuestionDraft, { id, expected, ...typed }: PhotoPreset): QuestionDraft {
-  const description = words(typed.description, QUESTION_LIMITS.label, 'description');
+  const description = typedLine(typed.description, QUESTION_LIMITS.label, 'description');
   if (!description) throw new Refusal('Type the description.', 'description');
   const preset = { id, description, expected, ...checkStage(draft.testType, typed.stage) };
   const photoPresets = placed(draft.photoPresets, preset);
