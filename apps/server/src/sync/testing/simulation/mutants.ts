@@ -38,7 +38,7 @@ export const MUTANTS: Mutant[] = [
     'rejection IS NULL AND seq IN (SELECT max(seq) FROM outbox GROUP BY id, type) ORDER',
   ),
   device('engine/outbox')('After a restore, conflicts are resent', '(record.data as Conflict).lost', 'record'),
-  device('engine/outbox')('After a restore, files are resent', "SET state = 'check'", "SET state = 'stored'"),
+  device('engine/file-sync')('After a restore, files are resent', "'unsent', 'check', ", "'unsent', "),
   device('engine/outbox')('After a restore, the pull starts again', 'head: null, ...FROM_THE_START', 'head: null'),
   device('engine/record-sync')(
     'After a restore, records are resent',
