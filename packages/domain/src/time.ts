@@ -24,8 +24,11 @@ export const formatTime = (at: Instant | Date): string => ukTime(at).toFormat('H
 
 export const zoneName = (at: Instant | Date): string => (ukTime(at).offset === 0 ? 'GMT' : 'BST');
 
+/** `6 Jan 2027, 09:30`. */
+export const formatDayAndTime = (at: Instant | Date): string => `${formatDay(at)}, ${formatTime(at)}`;
+
 /** `6 Jan 2027, 09:30 GMT`. */
-export const formatInstant = (at: Instant | Date): string => `${formatDay(at)}, ${formatTime(at)} ${zoneName(at)}`;
+export const formatInstant = (at: Instant | Date): string => `${formatDayAndTime(at)} ${zoneName(at)}`;
 
 /** A day in a Luxon format, such as `cccc d LLLL`. */
 export const formatDayAs = (at: Instant | Day | Date, format: string): string => ukTime(at).toFormat(format);

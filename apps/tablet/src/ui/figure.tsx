@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from './text';
-import { makeStyles, RADIUS, TONES, useColors, type ColorName, type Tone } from './theme';
+import { makeStyles, RADIUS, type ColorName } from './theme';
 
 export interface FigureProps {
   label: string;
@@ -37,12 +37,10 @@ export interface ProgressProps {
   label: string;
   /** From 0 to 1. */
   value: number;
-  tone?: Tone;
 }
 
-export function Progress({ label, value, tone = 'accent' }: ProgressProps): ReactElement {
+export function Progress({ label, value }: ProgressProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
   const percent = Math.round(Math.min(1, Math.max(0, value || 0)) * 100);
   return (
     <View
@@ -53,12 +51,12 @@ export function Progress({ label, value, tone = 'accent' }: ProgressProps): Reac
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[TONES[tone].ink] }]} />
+      <View style={[styles.bar, { width: `${percent}%` }]} />
     </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
   track: { height: 8, borderRadius: RADIUS.round, backgroundColor: colors.fill, overflow: 'hidden' },
-  bar: { height: 8, borderRadius: RADIUS.round },
+  bar: { height: 8, borderRadius: RADIUS.round, backgroundColor: colors.accent },
 }));

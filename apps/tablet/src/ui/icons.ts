@@ -42,7 +42,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Microscope from 'lucide-react-native/icons/microscope';
 import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Phone from 'lucide-react-native/icons/phone';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
@@ -101,7 +100,6 @@ export const ICONS = {
   pass: CircleCheck,
   people: Users,
   person: User,
-  phone: Phone,
   photo: Image,
   place: MapPin,
   plan: Map,

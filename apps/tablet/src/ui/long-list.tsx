@@ -10,24 +10,14 @@ export interface LongListProps<T> {
   /** A `Row`. Rows are recycled, so it must keep no state of its own. */
   renderItem(item: T): ReactElement;
   header?: ReactElement;
-  footer?: ReactElement;
   empty?: ReactElement;
-  onEndReached?: () => void;
 }
 
 /**
  * A group of any length that draws only the rows in sight, for a `Screen` with `scroll={false}`. It is left out of the
  * index so that the list library stays off the start-up path.
  */
-export function LongList<T>({
-  items,
-  keyOf,
-  renderItem,
-  header,
-  footer,
-  empty,
-  onEndReached,
-}: LongListProps<T>): ReactElement {
+export function LongList<T>({ items, keyOf, renderItem, header, empty }: LongListProps<T>): ReactElement {
   const styles = useStyles();
   return (
     <FlashList
@@ -37,9 +27,8 @@ export function LongList<T>({
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
-      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+      ListFooterComponent={<View style={styles.footer} />}
       ListEmptyComponent={empty}
-      onEndReached={onEndReached}
       renderItem={({ item, index }) => (
         <View style={[styles.item, index === 0 && styles.first, index === items.length - 1 && styles.last]}>
           {index > 0 && <Divider />}

@@ -96,7 +96,21 @@ export function Sheet({
   );
 }
 
-export function DiscardQuestion({ onKeep, onDiscard }: { onKeep(): void; onDiscard(): void }): ReactElement {
+interface DiscardProps {
+  onKeep(): void;
+  onDiscard(): void;
+}
+
+/** Asks before a whole screen with unsaved changes is left. */
+export function LeaveSheet({ onKeep, onDiscard }: DiscardProps): ReactElement {
+  return (
+    <Sheet title="Leave this screen?" width="narrow" onClose={onKeep}>
+      <DiscardQuestion onKeep={onKeep} onDiscard={onDiscard} />
+    </Sheet>
+  );
+}
+
+export function DiscardQuestion({ onKeep, onDiscard }: DiscardProps): ReactElement {
   return (
     <>
       <Text variant="headline" role="alert">

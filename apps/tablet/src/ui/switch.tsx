@@ -11,12 +11,10 @@ export interface SwitchProps {
   value: boolean | undefined;
   onChange(value: boolean): unknown;
   disabled?: boolean;
-  /** As a row of an unpadded group. */
-  row?: boolean;
 }
 
 /** The whole line is the target, since a bare switch is too small for a glove. */
-export function Switch({ label, hint, error, value = false, onChange, disabled, row }: SwitchProps): ReactElement {
+export function Switch({ label, hint, error, value = false, onChange, disabled }: SwitchProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
@@ -24,9 +22,9 @@ export function Switch({ label, hint, error, value = false, onChange, disabled, 
       aria-label={label}
       aria-checked={value}
       disabled={disabled}
-      feedback={row ? 'fill' : 'dim'}
+      feedback="dim"
       onPress={() => onChange(!value)}
-      style={[styles.line, row && styles.row]}
+      style={styles.line}
     >
       <View style={styles.words}>
         <Text>{label}</Text>
@@ -45,7 +43,6 @@ export function Switch({ label, hint, error, value = false, onChange, disabled, 
 
 const useStyles = makeStyles((colors) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: 16, minHeight: SIZE.target, outlineOffset: 2 },
-  row: { minHeight: SIZE.row, paddingHorizontal: 16, paddingVertical: 10, outlineOffset: -2 },
   words: { flex: 1 },
   track: { width: 52, height: 32, padding: 4, borderRadius: RADIUS.round, backgroundColor: colors.line },
   trackOn: { backgroundColor: colors.accent, alignItems: 'flex-end' },

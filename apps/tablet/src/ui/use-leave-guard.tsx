@@ -1,6 +1,6 @@
 import { usePreventRemove } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { DiscardQuestion, Sheet } from './sheet';
+import { LeaveSheet } from './sheet';
 
 export interface LeaveGuard {
   /** Render this anywhere on the screen. */
@@ -29,10 +29,6 @@ export function useLeaveGuard(dirty: boolean): LeaveGuard {
 
   return {
     release,
-    question: blocked && (
-      <Sheet title="Leave this screen?" width="narrow" onClose={stay}>
-        <DiscardQuestion onKeep={stay} onDiscard={discard} />
-      </Sheet>
-    ),
+    question: blocked && <LeaveSheet onKeep={stay} onDiscard={discard} />,
   };
 }

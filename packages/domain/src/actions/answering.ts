@@ -1,4 +1,4 @@
-import { parseQuantity, QUANTITIES } from '../method/quantities';
+import { parseQuantity, setupQuantity } from '../method/quantities';
 import { answerTo } from '../questions/answers';
 import { NOT_APPLICABLE, quantityOf } from '../questions/rule-questions';
 import type { Setup, TestContent } from '../records/content';
@@ -10,7 +10,7 @@ import { guardFailingCounts, type Correctable } from './failing-counts';
 import { optionalText } from './typed-text';
 
 function setupValue(field: SetupField, typed: string): string {
-  const quantity = field in QUANTITIES ? QUANTITIES[field as keyof typeof QUANTITIES] : undefined;
+  const quantity = setupQuantity(field);
   return (quantity ? parseQuantity(quantity, typed, field) : optionalText(typed, field)) ?? '';
 }
 

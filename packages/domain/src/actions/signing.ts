@@ -27,7 +27,7 @@ export function signTest(content: TestContent, job: Job, signer: Signer, form: S
 }
 
 /** Why a stage cannot be signed yet, if it cannot. A failed stage is signed like a passed one. */
-export function stageSigningBlock(content: TestContent, stage: Stage): string | undefined {
+function stageSigningBlock(content: TestContent, stage: Stage): string | undefined {
   const { results, gaps } = assessTest(content);
   return results.stages[stage - 1]?.locked ?? gaps.find(({ blocks, place }) => blocks && place.stage === stage)?.text;
 }

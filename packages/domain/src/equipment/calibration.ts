@@ -11,7 +11,7 @@ export const CALIBRATION_STATUS_NAMES = {
 } as const;
 export type CalibrationStatus = keyof typeof CALIBRATION_STATUS_NAMES;
 
-export function latestCalibration(equipment: Equipment): Calibration {
+function latestCalibration(equipment: Equipment): Calibration {
   const { calibratedUntil, calibratedOn, recordedOn, certificate, value } = equipment;
   return {
     calibratedUntil,

@@ -15,7 +15,7 @@ export function shownReport<R extends Pick<Report, 'outcome' | 'reportId'>>(repo
 }
 
 /** The id of the test that amends a report. It is derived, so that two admins who both reopen make the same test. */
-export const amendmentId = (reportId: string): string => uuidV5('amendment', reportId);
+const amendmentId = (reportId: string): string => uuidV5('amendment', reportId);
 
 /** The child records that hold this content, under a test's id. */
 export function contentWrites(testId: string, content: TestContent): Write[] {

@@ -51,7 +51,7 @@ function blankWarnings(content: TestContent): Warning[] {
 const endMinute = ({ endAt }: Pump): number => (endAt ? minuteOf(endAt) : Infinity);
 
 /** Whether two runs use one pump at the same time. */
-export const runsClash = (a: Pump, b: Pump): boolean =>
+const runsClash = (a: Pump, b: Pump): boolean =>
   a.equipmentId === b.equipmentId && minuteOf(a.startAt) < endMinute(b) && minuteOf(b.startAt) < endMinute(a);
 
 function timingWarnings({ content, otherTests }: IssueContext): Warning[] {

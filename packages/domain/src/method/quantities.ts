@@ -35,6 +35,13 @@ export const QUANTITIES = {
   number: { name: 'The number', unit: '', min: '-1000000000', max: '1000000000' },
 } as const satisfies Record<string, Quantity>;
 
+const SETUP_QUANTITIES = new Map<string, Quantity>(
+  (['tempC', 'pressureHpa', 'graticuleDiamUm', 'filterDiamMm'] as const).map((field) => [field, QUANTITIES[field]]),
+);
+
+/** The range of a site set-up field, if it holds a number. */
+export const setupQuantity = (field: string): Quantity | undefined => SETUP_QUANTITIES.get(field);
+
 export const DECIMAL_PATTERN = /^-?\d{1,12}(\.\d{1,20})?$/;
 
 export function rangeMessage({ name, unit, min, max, overMin, step }: Quantity): string {

@@ -40,6 +40,16 @@ export class Refusal extends Error {
   }
 }
 
+/** For a live view of something half typed, where a refusal means only "not yet". */
+export function unlessRefused<T>(read: () => T): T | undefined {
+  try {
+    return read();
+  } catch (error) {
+    if (error instanceof Refusal) return undefined;
+    throw error;
+  }
+}
+
 export const TEST_CHILD_TYPES = [
   'setup',
   'answer',

@@ -8,7 +8,7 @@ import type { SlideResult } from '../outcome/results';
 import { runOf } from '../outcome/slides';
 import { applyRecords, type TestContent } from '../records/content';
 import type { Decimal, Pump, Slide, WithId } from '../records/types';
-import { Refusal } from '../records/writes';
+import { unlessRefused } from '../records/writes';
 import { entryTimes, type PumpEntry } from './pump-entry';
 
 export interface Preview {
@@ -22,16 +22,8 @@ export interface Preview {
 
 const UNSAVED_ID = 'unsaved';
 
-function ifReadable<T>(read: () => T): T | undefined {
-  try {
-    return read();
-  } catch (error) {
-    if (error instanceof Refusal) return undefined;
-    throw error;
-  }
-}
-
-const typed = (quantity: Quantity, text = ''): Decimal | undefined => ifReadable(() => parseQuantity(quantity, text));
+const typed = (quantity: Quantity, text = ''): Decimal | undefined =>
+  unlessRefused(() => parseQuantity(quantity, text));
 
 function previewOf(content: TestContent, pump: WithId<Pump> | undefined, slide: WithId<Slide> | undefined): Preview {
   const run = pump && runOf(pump);
@@ -40,7 +32,7 @@ function previewOf(content: TestContent, pump: WithId<Pump> | undefined, slide: 
 }
 
 export function previewPump(content: TestContent, entry: PumpEntry, now: Date): Preview {
-  const times = ifReadable(() => entryTimes(entry, now));
+  const times = unlessRefused(() => entryTimes(entry, now));
   const flowStartLpm = typed(QUANTITIES.flowLpm, entry.flowStartLpm);
   if (!times || !flowStartLpm) return {};
   const pump: WithId<Pump> = {

@@ -1,5 +1,5 @@
 import { type, type ArkErrors } from 'arktype';
-import { inRange, QUANTITIES, rangeMessage, type Quantity } from '../method/quantities';
+import { inRange, rangeMessage, setupQuantity } from '../method/quantities';
 import { SIGNERS, STAGES } from '../records/kinds';
 import type * as Data from '../records/types';
 import { childKeyOf, DIAGRAM_KEY, TEST_CHILD_TYPES, testIdOf, type StoredRecord } from '../records/writes';
@@ -74,14 +74,10 @@ function idProblem({ type: recordType, id }: StoredRecord): string | undefined {
   return keys && !keys.includes(key) ? `id must end with ${keys.join(' or ')}` : undefined;
 }
 
-const SETUP_QUANTITIES = new Map<string, Quantity>(
-  (['tempC', 'pressureHpa', 'graticuleDiamUm', 'filterDiamMm'] as const).map((field) => [field, QUANTITIES[field]]),
-);
-
 /** The rules that span fields, or a field and the id. */
 const CROSS_CHECKS: { [T in Data.RecordType]?: (data: Data.RecordData[T], id: string) => string | undefined } = {
   setup({ value }, id) {
-    const range = SETUP_QUANTITIES.get(childKeyOf(id));
+    const range = setupQuantity(childKeyOf(id));
     return range && value !== '' && !inRange(range, value) ? rangeMessage(range) : undefined;
   },
   pump: ({ startAt, endAt }) =>

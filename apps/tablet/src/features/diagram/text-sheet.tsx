@@ -1,7 +1,7 @@
 import type { Shape } from '@airtest/domain';
 import { withText } from '@airtest/domain/plan-editing';
 import type { ReactElement } from 'react';
-import { Button, Sheet, TextField, useForm } from '../../ui';
+import { FormSheet, TextField, useForm } from '../../ui';
 
 export function TextSheet({
   shape,
@@ -18,14 +18,8 @@ export function TextSheet({
     onClose();
   });
   return (
-    <Sheet
-      title={`${label} on the plan`}
-      width="narrow"
-      dirty={form.dirty}
-      onClose={onClose}
-      footer={<Button label="Put on plan" variant="primary" onPress={form.submit} />}
-    >
+    <FormSheet title={`${label} on the plan`} width="narrow" form={form} action="Put on plan" onClose={onClose}>
       <TextField label={label} autoFocus autoComplete="off" {...form.field('text')} />
-    </Sheet>
+    </FormSheet>
   );
 }

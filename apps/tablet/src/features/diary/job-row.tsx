@@ -1,4 +1,4 @@
-import { endOfVisit, formatDay, formatTime, TEST_TYPE_NAMES } from '@airtest/domain';
+import { endOfVisit, formatDay, formatTime, joined, TEST_TYPE_NAMES } from '@airtest/domain';
 import type { Job } from '@airtest/sync';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
@@ -42,7 +42,7 @@ export const JobRow = memo(function JobRow({ job, analyst, dated, delivery }: Jo
           {siteName}
         </Text>
         <Text variant="caption" color="muted" numberOfLines={2}>
-          {[TEST_TYPE_NAMES[testType], client, analyst].filter(Boolean).join(' · ')}
+          {joined([TEST_TYPE_NAMES[testType], client, analyst])}
         </Text>
         <DeliveryMark delivery={delivery} />
         {phone && chips}

@@ -2,6 +2,7 @@ import {
   CALIBRATION_STATUS_NAMES,
   EQUIPMENT_KIND_NAMES,
   formatDay,
+  joined,
   type CalibrationStatus,
   type Equipment,
 } from '@airtest/domain';
@@ -24,8 +25,6 @@ export function CalibrationChip({ status }: { status: CalibrationStatus }): Reac
 export const diameterText = (kind: Equipment['kind'], value?: string): string | undefined =>
   kind === 'graticule' && value ? `${value} µm` : undefined;
 
-export const joined = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');
-
 interface EquipmentRowProps {
   item: Equipment;
   chip?: ReactNode;
@@ -38,11 +37,11 @@ export function EquipmentRow({ item, chip, onPress }: EquipmentRowProps): ReactE
   return (
     <Row
       title={item.ref}
-      subtitle={joined(
+      subtitle={joined([
         EQUIPMENT_KIND_NAMES[item.kind],
         diameterText(item.kind, item.value),
         phone ? until : item.description,
-      )}
+      ])}
       trailing={
         <>
           {chip}

@@ -12,13 +12,12 @@ import {
 import type { ReactElement } from 'react';
 import { useWorkspace } from '../../data';
 import {
-  Button,
   Columns,
   DateField,
+  FormSheet,
   NumberField,
   optionsOf,
   Select,
-  Sheet,
   showToast,
   TextField,
   useForm,
@@ -76,12 +75,12 @@ export function EquipmentSheet({ item, kind = 'pump', onClose }: EquipmentSheetP
     showToast(`${EQUIPMENT_KIND_NAMES[write.data.kind]} ${write.data.ref} ${item ? 'saved' : 'added'}.`);
   });
   return (
-    <Sheet
+    <FormSheet
       title={item ? `Edit ${item.ref}` : 'Add equipment'}
       subtitle={item && 'For corrections. When it has been calibrated again, record a new calibration.'}
-      dirty={form.dirty}
+      form={form}
+      action="Save"
       onClose={onClose}
-      footer={<Button label="Save" variant="primary" busy={form.busy} onPress={form.submit} />}
     >
       <Columns min={200}>
         {!item && <Select label="Kind" options={optionsOf(EQUIPMENT_KIND_NAMES)} {...form.choice('kind')} />}
@@ -96,7 +95,7 @@ export function EquipmentSheet({ item, kind = 'pump', onClose }: EquipmentSheetP
       </Columns>
       <TextField label="Description" placeholder="Make, model or serial number" {...form.field('description')} />
       <CalibrationFields kind={form.values.kind} field={form.field} />
-    </Sheet>
+    </FormSheet>
   );
 }
 
@@ -115,14 +114,14 @@ export function CalibrationSheet({ item, onClose }: { item: WithId<Equipment>; o
     showToast('Calibration recorded.', { undo: () => store.write([{ type: 'equipment', id, data }]) });
   });
   return (
-    <Sheet
+    <FormSheet
       title="Record calibration"
       subtitle={`${EQUIPMENT_KIND_NAMES[item.kind]} ${item.ref}`}
-      dirty={form.dirty}
+      form={form}
+      action="Save"
       onClose={onClose}
-      footer={<Button label="Save" variant="primary" busy={form.busy} onPress={form.submit} />}
     >
       <CalibrationFields kind={item.kind} field={form.field} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,7 +1,6 @@
 import { IMPORT_CHANGE_NAMES, importSummary, type ImportChange } from '@airtest/domain';
-import { describeWhere, equipmentSheet, LIMITS, WORKBOOK_TYPE, writeWorkbook } from '@airtest/sheets';
+import { describeWhere, LIMITS } from '@airtest/sheets';
 import type { ReactElement } from 'react';
-import { shareFile } from '../../platform/share';
 import {
   Button,
   Chip,
@@ -20,6 +19,7 @@ import {
 } from '../../ui';
 import { LongList } from '../../ui/long-list';
 import { EquipmentRow } from './equipment-row';
+import { shareRegister } from './share-register';
 import { useImport, type ImportStep } from './use-import';
 
 const REGISTER = '/office/equipment';
@@ -90,11 +90,6 @@ export function ImportScreen(): ReactElement {
   );
 }
 
-async function shareBlankSheet(): Promise<void> {
-  const bytes = await writeWorkbook([equipmentSheet([])]);
-  await shareFile({ name: 'Equipment.xlsx', mimeType: WORKBOOK_TYPE, bytes });
-}
-
 function Guide(): ReactElement {
   return (
     <>
@@ -111,7 +106,7 @@ function Guide(): ReactElement {
         </Detail>
         <Detail label="Calibrated until">A date with the day first, such as 03/04/2027</Detail>
         <Detail label="Optional">Value (a graticule's diameter in µm), Calibrated on, Certificate, Description</Detail>
-        <Row icon="download" title="Get a blank sheet" color="accent" onPress={shareBlankSheet} />
+        <Row icon="download" title="Get a blank sheet" color="accent" onPress={() => shareRegister([])} />
       </Group>
     </>
   );

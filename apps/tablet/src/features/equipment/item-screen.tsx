@@ -4,6 +4,7 @@ import {
   dayOf,
   EQUIPMENT_KIND_NAMES,
   formatDay,
+  joined,
   setRetired,
   type Equipment,
   type WithId,
@@ -11,7 +12,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useRecord, useWorkspace } from '../../data';
 import { Button, Column, Columns, Empty, Figure, Group, Inline, Loading, Row, Screen, showToast } from '../../ui';
-import { CalibrationChip, diameterText, joined } from './equipment-row';
+import { CalibrationChip, diameterText } from './equipment-row';
 import { CalibrationSheet, EquipmentSheet } from './equipment-sheet';
 import { TestsUsing } from './tests-using';
 
@@ -42,7 +43,7 @@ function Item({ item }: { item: WithId<Equipment> }): ReactElement {
   return (
     <Screen
       title={item.ref}
-      subtitle={joined(EQUIPMENT_KIND_NAMES[item.kind], diameterText(item.kind, item.value), item.description)}
+      subtitle={joined([EQUIPMENT_KIND_NAMES[item.kind], diameterText(item.kind, item.value), item.description])}
       back={REGISTER}
       actions={<Button icon="edit" label="Edit" onPress={() => setSheet('edit')} />}
     >
@@ -68,10 +69,10 @@ function Item({ item }: { item: WithId<Equipment> }): ReactElement {
             <Row
               key={index}
               title={`${calibratedOn ? `${formatDay(calibratedOn)} to` : 'Until'} ${formatDay(calibratedUntil)}`}
-              subtitle={joined(
+              subtitle={joined([
                 certificate && `Certificate ${certificate}`,
                 recordedOn && `Entered ${formatDay(recordedOn)}`,
-              )}
+              ])}
               value={diameterText(item.kind, value)}
             />
           ))

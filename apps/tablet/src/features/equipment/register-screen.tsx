@@ -10,7 +10,6 @@ import {
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useEquipment } from '../../data';
-import { shareFile } from '../../platform/share';
 import {
   Button,
   Columns,
@@ -28,6 +27,7 @@ import { LongList } from '../../ui/long-list';
 import { useToday } from '../diary/use-today';
 import { CalibrationChip, EquipmentRow } from './equipment-row';
 import { EquipmentSheet } from './equipment-sheet';
+import { shareRegister } from './share-register';
 
 const VIEWS = {
   inUse: { statuses: ['inDate', 'dueSoon', 'expired'], empty: 'Nothing is in use.' },
@@ -37,12 +37,6 @@ const VIEWS = {
 type View = keyof typeof VIEWS;
 
 const KINDS = [{ value: undefined, label: 'All kinds' }, ...optionsOf(EQUIPMENT_KIND_NAMES)];
-
-async function exportItems(items: Equipment[]): Promise<void> {
-  const { equipmentSheet, WORKBOOK_TYPE, writeWorkbook } = await import('@airtest/sheets');
-  const bytes = await writeWorkbook([equipmentSheet(items)]);
-  await shareFile({ name: 'Equipment.xlsx', mimeType: WORKBOOK_TYPE, bytes });
-}
 
 export function RegisterScreen(): ReactElement {
   const today = useToday();
@@ -76,13 +70,13 @@ export function RegisterScreen(): ReactElement {
 
   const actions = phone ? (
     <>
-      <IconButton icon="download" label="Export" onPress={() => exportItems(shown)} />
+      <IconButton icon="download" label="Export" onPress={() => shareRegister(shown)} />
       <IconButton icon="upload" label="Import" onPress={startImport} />
       <IconButton icon="add" label="Add equipment" variant="primary" onPress={add} />
     </>
   ) : (
     <>
-      <Button icon="download" label="Export" variant="plain" onPress={() => exportItems(shown)} />
+      <Button icon="download" label="Export" variant="plain" onPress={() => shareRegister(shown)} />
       <Button icon="upload" label="Import" onPress={startImport} />
       <Button icon="add" label="Add equipment" variant="primary" large={false} onPress={add} />
     </>

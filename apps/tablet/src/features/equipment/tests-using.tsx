@@ -1,10 +1,9 @@
-import { formatDay, TEST_TYPE_NAMES } from '@airtest/domain';
+import { formatDay, joined, TEST_TYPE_NAMES } from '@airtest/domain';
 import type { EquipmentTests } from '@airtest/sync/api';
 import { router } from 'expo-router';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useApiQuery } from '../../data';
 import { Divider, Loaded, OutcomeChip, Row, StatusChip } from '../../ui';
-import { joined } from './equipment-row';
 
 /** One page of rows, and the next on request. They come from the server, since a device holds only recent work. */
 export function TestsUsing({ equipmentId, after }: { equipmentId: string; after?: string }): ReactElement {
@@ -21,7 +20,7 @@ export function TestsUsing({ equipmentId, after }: { equipmentId: string; after?
               {(index > 0 || !!after) && <Divider />}
               <Row
                 title={siteName}
-                subtitle={joined(formatDay(startedAt), TEST_TYPE_NAMES[testType], number)}
+                subtitle={joined([formatDay(startedAt), TEST_TYPE_NAMES[testType], number])}
                 trailing={outcome ? <OutcomeChip outcome={outcome} /> : <StatusChip status="draft" />}
                 onPress={() => router.push(`/records/${testId}`)}
               />

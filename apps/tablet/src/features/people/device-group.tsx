@@ -1,4 +1,4 @@
-import { formatDay, formatTime } from '@airtest/domain';
+import { formatDayAndTime } from '@airtest/domain';
 import type { Device } from '@airtest/sync/api';
 import type { ReactElement } from 'react';
 import { Button, Chip, Group, Row, showToast } from '../../ui';
@@ -24,7 +24,7 @@ export function DeviceGroup({
         <Row
           key={device.id}
           title={device.name}
-          subtitle={`Last seen ${formatDay(device.lastSeenAt)}, ${formatTime(device.lastSeenAt)}`}
+          subtitle={`Last seen ${formatDayAndTime(device.lastSeenAt)}`}
           icon="tablet"
           trailing={device.current && <Chip label="This device" />}
           actions={

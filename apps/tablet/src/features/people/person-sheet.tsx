@@ -1,7 +1,7 @@
 import { ROLE_NAMES, ROLES, type Role } from '@airtest/domain';
 import type { NewPerson } from '@airtest/sync/api';
 import type { ReactElement } from 'react';
-import { Button, Choice, Sheet, TextField, useForm } from '../../ui';
+import { Choice, FormSheet, TextField, useForm } from '../../ui';
 import { EmailField } from '../session/account-fields';
 
 const ROLE_DETAILS: Record<Role, string> = {
@@ -20,13 +20,11 @@ export function PersonSheet({ person, onSave, onClose }: PersonSheetProps): Reac
   const { name = '', email = '', role = 'analyst' } = person ?? {};
   const form = useForm<NewPerson>({ name, email, role }, (values) => onSave(values).then(onClose));
   return (
-    <Sheet
+    <FormSheet
       title={person ? 'Edit person' : 'Add person'}
-      dirty={form.dirty}
+      form={form}
+      action={person ? 'Save' : 'Add and get link'}
       onClose={onClose}
-      footer={
-        <Button label={person ? 'Save' : 'Add and get link'} variant="primary" busy={form.busy} onPress={form.submit} />
-      }
     >
       <TextField
         label="Name"
@@ -42,6 +40,6 @@ export function PersonSheet({ person, onSave, onClose }: PersonSheetProps): Reac
         options={ROLES.map((value) => ({ value, label: ROLE_NAMES[value], detail: ROLE_DETAILS[value] }))}
         {...form.choice('role')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

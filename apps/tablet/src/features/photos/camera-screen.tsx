@@ -1,4 +1,4 @@
-import { missingPhotos, subjectOf, type PhotoSubject, type TestContent } from '@airtest/domain';
+import { counted, missingPhotos, subjectOf, type PhotoSubject, type TestContent } from '@airtest/domain';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import { useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, KeyboardAvoidingView, Modal, ScrollView, useWindowDimensions, View } from 'react-native';
@@ -21,7 +21,6 @@ import {
   useAction,
   useColors,
 } from '../../ui';
-import { photoCount } from './library-sheet';
 import { PhotoImage } from './photo-image';
 import { STORAGE_FULL } from './store-shot';
 import { SubjectFields } from './subject-fields';
@@ -121,7 +120,7 @@ export function CameraScreen({
               <Inline grow>
                 {last && <PhotoImage photo={last} fit="cover" style={styles.last} />}
                 <Text variant="caption" color="muted" role="status" aria-live="polite" style={styles.fill}>
-                  {last && `${photoCount(taken.length)} saved`}
+                  {last && `${counted(taken.length, 'photo')} saved`}
                 </Text>
               </Inline>
               <Touchable

@@ -1,4 +1,4 @@
-import type { PhotoSubject, TestContent } from '@airtest/domain';
+import { counted, type PhotoSubject, type TestContent } from '@airtest/domain';
 import { useState, type ReactElement } from 'react';
 import { pickShots } from '../../platform/camera';
 import { Button, Notice, Progress, saveFailure, Sheet, showToast } from '../../ui';
@@ -12,8 +12,6 @@ interface LibrarySheetProps {
   onSubject(subject: PhotoSubject): void;
   onClose(): void;
 }
-
-export const photoCount = (count: number): string => `${count} ${count === 1 ? 'photo' : 'photos'}`;
 
 export function LibrarySheet({ content, subject, saver, onSubject, onClose }: LibrarySheetProps): ReactElement {
   const [progress, setProgress] = useState<{ done: number; of: number }>();
@@ -31,7 +29,7 @@ export function LibrarySheet({ content, subject, saver, onSubject, onClose }: Li
     setProgress(undefined);
     setFailures(failed);
     if (failed.length === 0) onClose();
-    if (failed.length < shots.length) showToast(`${photoCount(shots.length - failed.length)} saved.`);
+    if (failed.length < shots.length) showToast(`${counted(shots.length - failed.length, 'photo')} saved.`);
   }
 
   return (
@@ -47,7 +45,7 @@ export function LibrarySheet({ content, subject, saver, onSubject, onClose }: Li
       {failures.length > 0 && (
         <Notice
           tone="fail"
-          title={`${photoCount(failures.length)} not added`}
+          title={`${counted(failures.length, 'photo')} not added`}
           message={[...new Set(failures)].join('\n')}
         />
       )}

@@ -1,4 +1,4 @@
-import { photoTime, type Photo, type WithId } from '@airtest/domain';
+import { joined, photoTime, type Photo, type WithId } from '@airtest/domain';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -37,7 +37,7 @@ export function PhotoGrid({ photos, header, empty, onOpen }: PhotoGridProps): Re
                   {photo.description}
                 </Text>
                 <Text variant="caption" color="muted" numberOfLines={2}>
-                  {[photoTime(photo), photo.area].filter(Boolean).join('\n')}
+                  {joined([photoTime(photo), photo.area], '\n')}
                 </Text>
               </View>
             </Touchable>

@@ -1,10 +1,10 @@
-import { missingPhotos, nextSubject, subjectOf, type PhotoSubject } from '@airtest/domain';
+import { counted, missingPhotos, nextSubject, subjectOf, type PhotoSubject } from '@airtest/domain';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Button, Columns, Empty, Group, Notice, Row, Text } from '../../ui';
 import { useHub, type StepProps } from '../hub/hub-context';
 import { NextStep, StepScreen } from '../hub/step-screen';
 import { CameraScreen } from './camera-screen';
-import { LibrarySheet, photoCount } from './library-sheet';
+import { LibrarySheet } from './library-sheet';
 import { PhotoGrid } from './photo-grid';
 import { PhotoSheet } from './photo-sheet';
 import { STORAGE_FULL } from './store-shot';
@@ -55,7 +55,7 @@ export function PhotosStep({ content, stage, readOnly, save }: StepProps): React
         </Columns>
       )}
       {missing.length > 0 && (
-        <Group title={`${photoCount(missing.length)} still needed`}>
+        <Group title={`${counted(missing.length, 'photo')} still needed`}>
           {missing.map((preset) => (
             <Row
               key={preset.id}
@@ -70,7 +70,7 @@ export function PhotosStep({ content, stage, readOnly, save }: StepProps): React
       )}
       {photos.length > 0 && (
         <Text variant="label" color="muted" heading={2} style={{ paddingLeft: 16 }}>
-          {`${photoCount(photos.length)} taken`}
+          {`${counted(photos.length, 'photo')} taken`}
         </Text>
       )}
     </>

@@ -21,7 +21,7 @@ export function altered(shape: WithId<Shape>, to: Shape): PlanChange | undefined
   return JSON.stringify(before) === JSON.stringify(after) ? undefined : { of: 'shape', id: shape.id, before, after };
 }
 
-export const inverseOf = (change: PlanChange): PlanChange =>
+const inverseOf = (change: PlanChange): PlanChange =>
   ({ ...change, before: change.after, after: change.before }) as PlanChange;
 
 /** Every change also drops the captured PNG, which no longer shows the plan. */

@@ -1,5 +1,5 @@
 export * from './changes';
-export { GRID, PLAN_LIMITS, SNAP, takesText, withText } from './new-shapes';
+export { GRID, SNAP, takesText, withText } from './new-shapes';
 export { canTurn, grownBy, handlesOf, movedBy, turned } from './reshape';
 export * from './tools';
 export * from './viewport';

@@ -5,7 +5,7 @@ import type { PhotoPreset, Question, QuestionDraft } from '../../records/types';
 import { Refusal } from '../../records/writes';
 import { NOT_APPLICABLE, ruleQuestion, ruleQuestionIds, type RuleQuestionId } from '../rule-questions';
 
-export const QUESTION_LIMITS = { questions: 300, photoPresets: 100, options: 30, text: 500, label: 120 } as const;
+const QUESTION_LIMITS = { questions: 300, photoPresets: 100, options: 30, text: 500, label: 120 } as const;
 
 export const isRuleQuestion = (testType: TestType, id: string): id is RuleQuestionId =>
   ruleQuestionIds(testType).includes(id as RuleQuestionId);
