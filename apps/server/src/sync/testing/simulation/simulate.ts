@@ -168,7 +168,11 @@ async function run(state: State) {
   const disks = await settle(state, cast);
   const before = await fingerprint(state);
   for (const { tablet, person } of disks) {
-    if (tablet.person !== person) await signInAgain(tablet, person);
+    if (tablet.person !== person) {
+      await signInAgain(tablet, person);
+      // A sign-in doubts the latest uploads, and a job whose files are in doubt is not pruned until they are checked.
+      await tablet.engine.syncFiles();
+    }
     await tablet.sync();
     await checkTablet(state, tablet);
     const replay = dice.pick(state.pushes.filter(({ by }) => by === person));
