@@ -11,7 +11,7 @@ import {
   type WithId,
   type Write,
 } from '@airtest/domain';
-import { completeTest, sampleEquipment, scriptedActor, type Office } from '@airtest/domain/samples';
+import { completeTest, SAMPLE_ISSUER, sampleEquipment, scriptedActor, type Office } from '@airtest/domain/samples';
 import { renderCertificate } from '@airtest/report';
 import { readFont } from '@airtest/report/node';
 import type { SessionUser } from '@airtest/sync/api';
@@ -46,7 +46,15 @@ export async function addSampleData(
     ...item,
     ref: `Sample ${item.ref}`,
   }));
-  const office: Office = { consultancy, questionSets, equipment, templates: [], users: [{ ...analyst, active: true }] };
+  // The real address and number are not known yet, and a certificate without them says so.
+  const issuer = { ...consultancy, ...SAMPLE_ISSUER };
+  const office: Office = {
+    consultancy: issuer,
+    questionSets,
+    equipment,
+    templates: [],
+    users: [{ ...analyst, active: true }],
+  };
 
   const files = new Map<FileRef, Uint8Array>();
   const keep = (testId: string, bytes: Uint8Array, extension: string): FileRef => {

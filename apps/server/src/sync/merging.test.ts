@@ -88,6 +88,20 @@ test('restoring a passing count over a failing one is recorded as a correction',
   expect((await contentOf(ann, testId)).corrections[0]?.change).toMatch(/from 40 fibres.* to 3 fibres/);
 });
 
+test('the last of a run of lost edits is known to the check before issue until it is restored', async () => {
+  const { ann, spare, testId } = await scene();
+  await count(ann, testId, '4');
+  await sync(ann, spare);
+  for (const fibres of ['400', '40']) await ann.write([slideWrite(testId, fibres)]);
+  await spare.write([slideWrite(testId, '3')]);
+  await sync(spare, ann, spare);
+  const [conflict] = (await spare.engine.report()).conflicts;
+  await spare.write(keepCurrent(conflict!));
+  expect(await spare.store.lostEdits(testId)).toMatchObject([{ type: 'slide', data: { fibres: '40' } }]);
+  await spare.write(await restoreLost(spare.store, conflict!, spare.actor));
+  expect(await spare.store.lostEdits(testId)).toEqual([]);
+});
+
 test('a run of lost edits is one conflict, and two people may both deal with it', async () => {
   const { office, ann, spare, testId } = await scene();
   for (const value of ['a', 'b', 'c']) await answer(ann, testId, 'q1', value);

@@ -1,5 +1,7 @@
+import { FIGURES } from '../method/figures';
 import { evaluateTest } from '../outcome/evaluate';
-import { isCounted } from '../outcome/slides';
+import type { SlideResult } from '../outcome/results';
+import { isCounted, opticsOf } from '../outcome/slides';
 import { applyRecords, type TestContent } from '../records/content';
 import type { Slide } from '../records/types';
 import { childWrite, Refusal, type Actor, type Write } from '../records/writes';
@@ -12,12 +14,28 @@ export interface Correctable {
   correctionReason?: string;
 }
 
-const countOf = (slide: Slide): string =>
+export const countOf = (slide: Slide): string =>
   isCounted(slide) ? `${slide.fibres} fibres in ${slide.fields} fields` : 'no count';
+
+const hasEnded = ({ pumps }: TestContent, { pumpId }: Slide): boolean =>
+  pumps.some(({ id, endAt }) => id === pumpId && endAt);
+
+/** The slides' results if each missing diameter or end flow turns out to be the usual one. */
+function likelyResults(content: TestContent): SlideResult[] {
+  const { setup, pumps } = content;
+  if (opticsOf(setup) && pumps.every(({ endAt, flowEndLpm }) => !endAt || flowEndLpm))
+    return evaluateTest(content).slides;
+  return evaluateTest({
+    ...content,
+    setup: { filterDiamMm: FIGURES.defaultFilterDiamMm, graticuleDiamUm: FIGURES.nominalGraticuleDiamUm, ...setup },
+    pumps: pumps.map((pump) => ({ flowEndLpm: pump.flowStartLpm, ...pump })),
+  }).slides;
+}
 
 /**
  * Every edit that can move a result passes through here. A failing count may not be removed or set aside, and any
  * other change to it (its count, its pump's figures, the diameters) needs a reason, which is kept and printed.
+ * A high count is guarded from the moment it is saved, even while a figure that its result needs is still to come.
  */
 export function guardFailingCounts(
   content: TestContent,
@@ -25,7 +43,10 @@ export function guardFailingCounts(
   { correctionReason }: Correctable,
   actor: Actor,
 ): Write[] {
-  const failing = evaluateTest(content).slides.filter(({ failingCount }) => failingCount);
+  const likely = likelyResults(content);
+  const failing = evaluateTest(content).slides.filter(
+    ({ failingCount, measurement }, index) => failingCount || (!measurement && likely[index]?.failingCount),
+  );
   if (failing.length === 0) return writes;
   const next = applyRecords(content, writes);
   const after = evaluateTest(next).slides;
@@ -40,6 +61,10 @@ export function guardFailingCounts(
         `${was.label} has a failing count, so it cannot be voided, marked dirty, cleared or deleted. Correct it if it was mistyped, or make a new attempt.`,
       );
     }
+    if (!hasEnded(next, slide))
+      throw new Refusal(`${was.label} has a failing count, so its pump run must keep its end.`);
+    // Entering the figure that it was waiting for is no correction.
+    if (!before.failingCount && countOf(slide) === countOf(was)) return [];
     const moved = before.measurement !== undefined && before.measurement.calculated !== now.measurement?.calculated;
     if (now.failingCount && !moved && countOf(slide) === countOf(was)) return [];
     // Counting the rest of a pool settles a filter that failed alone; that is no correction.

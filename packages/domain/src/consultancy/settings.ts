@@ -22,6 +22,10 @@ export function typedConsultancy(consultancy: Consultancy): TypedConsultancy {
   return { name, address, phone, email, accreditationNo, publicUrl, accreditedTypes, method, eightyPercentRule };
 }
 
+/** Names what every certificate must say of its issuer and has not been entered, or is empty when nothing is lacking. */
+export const lackingDetails = ({ address, accreditationNo }: Consultancy): string =>
+  [!address && 'address', !accreditationNo && 'accreditation number'].filter(Boolean).join(' and ');
+
 const ORIGIN = /^(?:(https?):\/\/)?([a-z0-9](?:[a-z0-9.-]*[a-z0-9])?(?::\d{1,5})?)\/?$/;
 
 /** The server answers at the root of its address, so a path would print codes that lead nowhere. */

@@ -1,4 +1,4 @@
-import { ruleQuestion, type RuleQuestionId } from '../questions/rule-questions';
+import { FIT_TO_REOCCUPY, ruleQuestion, type RuleQuestionId } from '../questions/rule-questions';
 import type { PhotoPreset, Question } from '../records/types';
 import { samplingAndCounting } from './every-test';
 import {
@@ -118,7 +118,7 @@ const stage4 = section('After dismantling', [
   must('remainsIntact', 'Is any asbestos that remains intact?', MAY_NOT_APPLY),
   yesNo('reassuranceTaken', 'Were reassurance samples taken during dismantling?'),
   words('reassuranceReference', 'Reference of the reassurance test', ifAnswer('reassuranceTaken', 'yes')),
-  must('fitToReoccupy', 'Is the area fit to be reoccupied?'),
+  must(FIT_TO_REOCCUPY, 'Is the area fit to be reoccupied?'),
   optional('stage4Comments', 'Comments on stage 4'),
 ]);
 

@@ -1,4 +1,4 @@
-import { ruleQuestion } from '../questions/rule-questions';
+import { FIT_TO_REOCCUPY, ruleQuestion } from '../questions/rule-questions';
 import type { PhotoPreset, Question } from '../records/types';
 import { samplingAndCounting, theJob } from './every-test';
 import { amount, date, ifAnswer, MAY_NOT_APPLY, must, optional, photos, section, words, yesNo } from './wording';
@@ -57,7 +57,7 @@ export const CLEANLINESS_QUESTIONS: Question[] = [
     must('wasteRemoved', 'Has all waste been taken out of the area?'),
     yesNo('asbestosRemains', 'Does any asbestos remain by design?'),
     words('whatRemains', 'What remains, where, and in what condition', ifAnswer('asbestosRemains', 'yes')),
-    must('fitToReoccupy', 'Is the area fit to be reoccupied?'),
+    must(FIT_TO_REOCCUPY, 'Is the area fit to be reoccupied?'),
     optional('comments', 'Comments'),
   ]),
   ...samplingAndCounting('cleanliness'),

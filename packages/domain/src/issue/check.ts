@@ -55,12 +55,19 @@ export function checkBeforeIssue(context: IssueContext, device: DeviceFacts): Is
     return results.samplesPrinted && run && driftPercent(run) && !pump.driftComment;
   });
   const signature = signatureState(content, appointment, 'analyst');
+  const warnings = warningsFor(context);
   const blockers: (Blocker | false)[] = [
     ...gaps.filter(({ blocks }) => blocks).map(({ text, place }) => ({ text, place })),
     ...drifts.map((pump): Blocker => ({
       text: `${pumpName(pump)} drifted and needs a comment.`,
       place: { step: 'sampling', id: pump.id },
     })),
+    ...warnings
+      .filter(({ key, needsReason }) => needsReason && !content.acceptances[key]?.comment)
+      .map(({ place }) => ({
+        text: 'A failure was overwritten from another device. Restore it in the sync log, or accept its warning with a reason.',
+        place,
+      })),
     ...device.missingFiles.map((file) => missingFile(content, file)),
     signature !== 'signed' && {
       text:
@@ -78,7 +85,7 @@ export function checkBeforeIssue(context: IssueContext, device: DeviceFacts): Is
   ];
   return {
     blockers: blockers.filter((blocker) => blocker !== false),
-    warnings: warningsFor(context).map((warning) => ({ ...warning, accepted: warning.key in content.acceptances })),
+    warnings: warnings.map((warning) => ({ ...warning, accepted: warning.key in content.acceptances })),
   };
 }
 

@@ -1,7 +1,7 @@
 import type { TestContent } from '../records/content';
 import type { TestType } from '../records/kinds';
 import { DEFAULT_TEMPLATE, type Template } from '../records/template';
-import type { Appointment, Consultancy, Equipment, Report, User, WithId } from '../records/types';
+import type { Appointment, Consultancy, Equipment, Report, SyncRecord, User, WithId } from '../records/types';
 
 /** A test and the records around it that its certificate draws on. */
 export interface IssueContext {
@@ -15,6 +15,8 @@ export interface IssueContext {
   otherTests: TestContent[];
   /** The visit's reports. An amendment lists what changed since the one it replaces. */
   reports: Report[];
+  /** The versions of this test's records that lost a merge and have not been restored. */
+  lostEdits: SyncRecord[];
 }
 
 export function templateFor(

@@ -3,14 +3,18 @@ import { describe, expect, test } from 'vitest';
 import {
   acceptWarning,
   assembleTest,
+  buildSnapshot,
   certificateNumber,
   checkBeforeIssue,
   contentHash,
   discardTest,
   draftHash,
   finaliseTest,
+  itemWrite,
+  removePump,
   reopenTest,
   resultsMatch,
+  saveAnswer,
   saveSlide,
   shownReport,
   signatureState,
@@ -19,7 +23,7 @@ import {
   stepsDone,
   TEST_TYPES,
 } from '..';
-import { completeTest, Scenario, scriptedActor } from '../samples';
+import { completeTest, sampleOffice, Scenario, scriptedActor } from '../samples';
 
 const ready = (test) => ({ missingFiles: [], draftHash: draftHash(test.snapshot()) });
 const check = (test, device = ready(test), context = test.context) => checkBeforeIssue(context, device);
@@ -46,6 +50,46 @@ describe('what blocks finalising', () => {
     const test = new Scenario('dcu').answerRest().sign();
     expect(texts(check(test).blockers)).toBe('No sample slide has been recorded.');
     expect(check(test.answer({ showerClean: 'no', filterBatch: '' }).sign()).blockers).toEqual([]);
+  });
+
+  test('not two failing slides on one run, since neither can be deleted', () => {
+    const test = completeTest('reassurance');
+    const id = test.sample({ fibres: '60' });
+    test.apply([itemWrite(test.content.id, 'slide', { ...test.content.slides.find((s) => s.id === id), id: 'twin' })]);
+    expect(check(test.sign()).blockers).toEqual([]);
+    expect(texts(check(test).warnings)).toContain('more than one slide');
+  });
+
+  describe('a failure that lost a merge', () => {
+    const checked = (test, lost) => {
+      const context = { ...test.context, lostEdits: [{ ...lost, stamp: '1' }] };
+      return { context, ...check(test, { missingFiles: [], draftHash: draftHash(buildSnapshot(context)) }, context) };
+    };
+    const recount = ({ content }, fibres) => itemWrite(content.id, 'slide', { ...content.slides[0], fibres });
+
+    test('until it has a reason, which prints with the lost value', () => {
+      const test = completeTest('reassurance');
+      const lost = recount(test, '60');
+      const { key } = checked(test, lost).warnings[0];
+      expect(texts(checked(test.apply(acceptWarning(test.content, key)), lost).blockers)).toContain('overwritten');
+      const { blockers, context } = checked(test.apply(acceptWarning(test.content, key, 'Wrong slide')), lost);
+      expect(blockers).toEqual([]);
+      expect(buildSnapshot(context).deviations[0]).toMatch(/S1 is calculated at 0.030 f\/ml.*Reason: Wrong slide/);
+    });
+
+    test('also a failing answer, and a count whose pump run was deleted, but not a count that passed', () => {
+      const test = completeTest('reassurance');
+      expect(checked(test, saveAnswer(test.content, 'noDebris', 'no')[0]).blockers).toHaveLength(1);
+      expect(checked(test, recount(test, '4'))).toMatchObject({ blockers: [], warnings: [] });
+      const pumpId = test.pump();
+      const [counted] = saveSlide(
+        test.content,
+        { kind: 'sample', label: 'S3', pumpId, fibres: '60', fields: '200' },
+        test.actor,
+      );
+      test.apply(removePump(test.content, pumpId)).sign();
+      expect(checked(test, counted).warnings[0].text).toContain('S3 had 60 fibres in 200 fields');
+    });
   });
 
   test('a missing file, by name', () => {
@@ -108,6 +152,33 @@ describe('warnings', () => {
     expect(warned(test, { ...test.context, otherTests: [other.content] })).toContain(
       'P-01 is recorded in two places at once: Corridor',
     );
+  });
+
+  test("about a consultancy's address or accreditation number that the office has not entered", () => {
+    const test = completeTest('reassurance');
+    const without = (details) => ({ ...test.context, consultancy: { ...test.office.consultancy, ...details } });
+    expect(warned(test, without({ address: undefined }))).toContain("consultancy's address,");
+    expect(warned(test, without({ accreditationNo: undefined }))).toContain("consultancy's accreditation number,");
+  });
+
+  test('about fewer than 20 fields, even when so much air makes the sample pass', () => {
+    const test = completeTest('reassurance');
+    test.sample({ fibres: '0', fields: '20' }, { flowLpm: '16', minutes: 480 });
+    test.sample({ fibres: '0', fields: '19' }, { flowLpm: '16', minutes: 480 });
+    expect(warned(test.sign('client').sign('contractor'))).toBe('Slide S4 was counted over fewer than 20 fields.');
+  });
+
+  test('about too few samples under the fixed limit, which still passes', () => {
+    const actor = scriptedActor();
+    const test = completeTest('dcu', { actor, office: sampleOffice(actor, { method: 'fixedLimit' }) });
+    expect(test.answer({ dcuAreaM2: '12' }).results.outcome).toBe('pass');
+    expect(warned(test)).toContain('Too few samples: 1 of the 2 needed.');
+  });
+
+  test("about a wearer's details", () => {
+    const test = completeTest('personal');
+    test.wearer({ ...test.content.wearers[0], controls: '', respirator: '' });
+    expect(warned(test)).toContain('Not recorded for Sample Operative 1: controls, respirator.');
   });
 
   test('about a slide counted before its pump stopped', () => {

@@ -1,6 +1,7 @@
 import Big from 'big.js';
+import { lackingDetails } from '../consultancy/settings';
 import { FIGURES } from '../method/figures';
-import { assessTest } from '../outcome/evaluate';
+import { assessTest, tooFewSamples } from '../outcome/evaluate';
 import type { Place } from '../outcome/results';
 import { isCounted } from '../outcome/slides';
 import { missingPhotos } from '../photos/presets';
@@ -11,6 +12,7 @@ import { formatDay, minuteOf } from '../time';
 import type { IssueContext } from './context';
 import { equipmentUsed } from './equipment-used';
 import { signatureState } from './hashes';
+import { lostFailureWarnings } from './lost-failures';
 
 /** Something that does not stop a certificate, and prints on it as a deviation. */
 export interface Warning {
@@ -18,6 +20,8 @@ export interface Warning {
   key: string;
   text: string;
   place: Place;
+  /** Finalising waits until it is put right, or accepted with a reason. */
+  needsReason?: true;
 }
 
 export const EXPECTED_SETUP: readonly SetupField[] = ['tempC', 'pressureHpa', 'slideStorage', 'microscopeId'];
@@ -71,6 +75,35 @@ function timingWarnings({ content, otherTests }: IssueContext): Warning[] {
   return [...clashes, ...early];
 }
 
+/** Shortfalls that leave the verdict as it is, and that a reader must still be told of. */
+function shortfallWarnings(content: TestContent): Warning[] {
+  const { slides, samplesNeeded = 0, samplesTaken } = assessTest(content).results;
+  const fewFields = content.slides.flatMap(({ id, label, fields = 0 }, index) => {
+    const { state, replacedBy } = slides[index] ?? {};
+    const text = `Slide ${label} was counted over fewer than ${FIGURES.minFields} fields.`;
+    return state === 'counted' && !replacedBy && fields < FIGURES.minFields
+      ? { key: `few-fields-${id}`, text, place: sampling(content, id) }
+      : [];
+  });
+  const fewSamples = content.test.method === 'fixedLimit' && samplesTaken > 0 && samplesTaken < samplesNeeded;
+  const text = tooFewSamples(samplesTaken, samplesNeeded);
+  return [...fewFields, ...(fewSamples ? [{ key: 'few-samples', text, place: sampling(content) }] : [])];
+}
+
+function wearerWarnings(content: TestContent): Warning[] {
+  return content.wearers.flatMap((wearer) => {
+    const blank = (['material', 'controls', 'respirator'] as const).filter((field) => !wearer[field]);
+    const text = `Not recorded for ${wearer.name}: ${blank.join(', ')}.`;
+    return blank.length > 0 ? { key: `wearer-details-${wearer.id}`, text, place: sampling(content, wearer.id) } : [];
+  });
+}
+
+function issuerWarnings({ consultancy }: IssueContext): Warning[] {
+  const lacking = lackingDetails(consultancy);
+  const text = `The office has not entered the consultancy's ${lacking}, which every certificate should carry.`;
+  return lacking ? [{ key: 'no-issuer-details', text, place: { step: 'report' } }] : [];
+}
+
 function airWarnings(context: IssueContext): Warning[] {
   const { content, equipment } = context;
   const unset = EXPECTED_SETUP.filter((field) => !content.setup[field]).map((field): Warning => ({
@@ -88,7 +121,7 @@ function airWarnings(context: IssueContext): Warning[] {
         place: run ? sampling(content, run.id) : { step: 'setup' },
       };
     });
-  return [...unset, ...blankWarnings(content), ...expired, ...timingWarnings(context)];
+  return [...unset, ...blankWarnings(content), ...shortfallWarnings(content), ...expired, ...timingWarnings(context)];
 }
 
 function signatureWarnings({ content, appointment }: IssueContext): Warning[] {
@@ -118,6 +151,7 @@ export function warningsFor(context: IssueContext): Warning[] {
     return !result || (result.printed && !result.omitted);
   });
   const warnings: (Warning | false)[] = [
+    ...lostFailureWarnings(context),
     ...gaps.map(({ warningKey, text, place }) => warningKey !== undefined && { key: warningKey, text, place }),
     ...(sampled ? airWarnings(context) : []),
     photos.length > 0 && {
@@ -132,7 +166,9 @@ export function warningsFor(context: IssueContext): Warning[] {
         text: 'The sample positions are not marked on a plan.',
         place: { step: 'diagram' },
       },
+    ...wearerWarnings(content),
     ...signatureWarnings(context),
+    ...issuerWarnings(context),
   ];
   return warnings.filter((warning) => warning !== false);
 }

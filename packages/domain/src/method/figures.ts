@@ -26,6 +26,7 @@ export const FIGURES = {
   tenMinuteLimitFml: '0.6',
   fourHourMinVolumeL: 240,
   defaultFilterDiamMm: '22.0',
+  nominalGraticuleDiamUm: '100',
 } as const;
 
 const F = FIGURES;

@@ -84,6 +84,26 @@ test('outdoor work may omit stage 3, with a reason', () => {
   expect(test.snapshot().deviations[0]).toContain('omitted. Reason: Soffits');
 });
 
+test('a sample does not turn an omitted stage 3 into an air test that passed', () => {
+  const test = atStage3().answer({ airTestOmitted: 'yes', airTestOmittedReason: 'Soffits', enclosureAreaM2: '200' });
+  test.sample();
+  expect(test.answerRest(3).signStage(3).results.stages[2]).toMatchObject({ omitted: true, verdict: 'pass' });
+  expect(test.snapshot().deviations[0]).toContain('omitted. Reason: Soffits');
+  test.sample({ fibres: '60' });
+  expect(test.results.outcome).toBe('fail');
+});
+
+test.each([
+  ['an enclosure', () => atStage3().answer({ airTestOmitted: 'no', dryForSampling: 'no' })],
+  ['a DCU', () => new Scenario('dcu').answerRest().answer({ extractionCapped: 'no', testSlideBand: '' })],
+])('%s that is unfit to sample is issued as a fail, with no slide and no microscope check', (_what, unfit) => {
+  const test = unfit();
+  expect(test.results.outcome).toBe('fail');
+  expect(blockers(test)).toEqual([]);
+  test.answer(test.content.answers.dryForSampling ? { dryForSampling: 'yes' } : { extractionCapped: 'yes' });
+  expect(blockers(test)).toContain('No sample slide has been recorded.');
+});
+
 describe('the 80% rule', () => {
   const evidence = (eightyPercentRule, counts, run = {}) => {
     const test = atStage3({ eightyPercentRule }).answerRest(3);

@@ -3,6 +3,7 @@ import { dcuSamplesNeeded, enclosureSamplesNeeded } from '../method/samples-need
 import { answerFails, answerTo, askedQuestions, ruleAnswer } from '../questions/answers';
 import type { TestContent } from '../records/content';
 import type { Outcome } from '../records/kinds';
+import type { Question } from '../records/types';
 import { answerGaps } from './answer-gaps';
 import { worstOutcome, type Gap } from './gap';
 import type { Place, SlideResult, TestResults, WearerResult } from './results';
@@ -33,6 +34,17 @@ function samplesExpected(content: TestContent): boolean {
   }
 }
 
+/** An enclosure or DCU that failed the inspection made just before sampling, so that no pump was started. */
+function unfitToSample({ test, pumps, answers }: TestContent, asked: Question[]): boolean {
+  return (
+    (test.testType === 'fourStage' || test.testType === 'dcu') &&
+    pumps.length === 0 &&
+    asked.some((question) => question.air && answerFails(question, answerTo(question, answers)))
+  );
+}
+
+const isAboutAir = (asked: Question[], { place }: Gap): boolean => asked.some(({ id, air }) => air && id === place.id);
+
 function samplesNeededBySize(content: TestContent): number | undefined {
   if (content.test.testType === 'dcu') {
     const area = ruleAnswer(content, 'dcuAreaM2');
@@ -44,6 +56,9 @@ function samplesNeededBySize(content: TestContent): number | undefined {
   return area && height ? enclosureSamplesNeeded(area, height) : undefined;
 }
 
+export const tooFewSamples = (taken: number, needed: number): string =>
+  `Too few samples: ${taken} of the ${needed} needed.`;
+
 function enoughSampleGaps({ test, slides }: TestContent, needed: number | undefined, taken: number): Gap[] {
   const place: Place = { step: 'sampling', ...(test.testType === 'fourStage' && { stage: 3 }) };
   const verdict = 'inconclusive';
@@ -53,9 +68,7 @@ function enoughSampleGaps({ test, slides }: TestContent, needed: number | undefi
   if (taken > 0 && test.method === 'fixedLimit') return [];
   if (needed === undefined)
     return [{ verdict, text: 'The number of samples needed is not known without the size.', place }];
-  return taken < needed
-    ? [{ verdict, text: `Too few samples: ${taken} of the ${needed} needed.`, place, warningKey: 'few-samples' }]
-    : [];
+  return taken < needed ? [{ verdict, text: tooFewSamples(taken, needed), place, warningKey: 'few-samples' }] : [];
 }
 
 function wearerGaps({ wearers, pumps }: TestContent, results: WearerResult[]): Gap[] {
@@ -98,13 +111,16 @@ export const assessTest = cached((content: TestContent): Assessment => {
   const asked = askedQuestions(content, airTested);
   const samples = sampleGaps(slides, content.slides, pumps, test);
   const samplesNeeded = expected ? samplesNeededBySize(content) : 0;
-  const evidence = [
-    ...answerGaps(content, asked, airTested),
-    ...samples.gaps,
-    ...(expected ? enoughSampleGaps(content, samplesNeeded, samples.taken) : []),
-    ...(personal ? wearerGaps(content, wearers) : []),
-  ];
-  const stages = test.testType === 'fourStage' ? evaluateStages(content, evidence, !airTested) : [];
+  const ofAnswers = answerGaps(content, asked, airTested);
+  const evidence = unfitToSample(content, asked)
+    ? [...ofAnswers.filter((gap) => gap.verdict === 'fail' || !isAboutAir(asked, gap)), ...samples.gaps]
+    : [
+        ...ofAnswers,
+        ...samples.gaps,
+        ...(expected ? enoughSampleGaps(content, samplesNeeded, samples.taken) : []),
+        ...(personal ? wearerGaps(content, wearers) : []),
+      ];
+  const stages = test.testType === 'fourStage' ? evaluateStages(content, evidence, !expected) : [];
   const gaps = stages.length > 0 ? clearanceGaps(stages, evidence) : evidence;
 
   const outcome = outcomeOf(content, gaps, slides, wearers);

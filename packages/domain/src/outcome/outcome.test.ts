@@ -188,6 +188,28 @@ describe('a failing count', () => {
     expect(saveSetup(content, { tempC: '20' }, actor)).toHaveLength(1);
   });
 
+  test.each([
+    ['the graticule', (test) => test.setUp({ graticuleDiamUm: '' }).sample({ fibres: '60' })],
+    ['the end flow', (test) => test.sample({ fibres: '60' }, { flowEndLpm: '' })],
+  ])('is guarded even before %s is entered', (_figure, count) => {
+    const test = started('reassurance');
+    const id = count(test);
+    expect(() => removeSlide(test.content, id, test.actor)).toThrow('has a failing count');
+    expect(() => edit(test, id, { kind: 'dirty' })).toThrow('has a failing count');
+    expect(() => edit(test, id, { fibres: '6' })).toThrow('Give the reason');
+    test.setUp().pump({ ...test.content.pumps[0], flowEndLpm: '8.2' });
+    expect(test.results.outcome).toBe('fail');
+    expect(test.content.corrections).toEqual([]);
+  });
+
+  test('cannot be freed for deletion by taking away a figure that it needs', () => {
+    const [test, id] = failing();
+    const reason = { correctionReason: 'Please' };
+    expect(() => test.pump({ ...test.content.pumps[0], endAt: undefined, ...reason })).toThrow('must keep its end');
+    test.setUp({ graticuleDiamUm: '', ...reason });
+    expect(() => removeSlide(test.content, id, test.actor)).toThrow('has a failing count');
+  });
+
   test('fails the test whatever other records a merge brings', () => {
     const other = fc.record({ voided: fc.boolean(), dirty: fc.boolean(), replaced: fc.boolean(), extra: fc.nat(3) });
     fc.assert(

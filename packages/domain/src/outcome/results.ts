@@ -82,7 +82,7 @@ export interface StageResult {
   verdict: Verdict;
   /** Set while an earlier stage has not passed: the message to show. */
   locked?: string;
-  /** Stage 3 was left out for outdoor work. */
+  /** Stage 3 was left out for outdoor work. Any samples that were taken all the same still count. */
   omitted: boolean;
   /** Its answers, photos and (for stage 3) samples go on the certificate. */
   printed: boolean;

@@ -56,7 +56,9 @@ function pumpGap(pump: WithId<Pump>, slides: WithId<Slide>[]): Omit<Gap, 'place'
   if (!runOf(pump) && !mounted.some(({ voidReason }) => voidReason)) {
     return { verdict: 'inconclusive', text: `${name} has no end flow.`, blocks: true };
   }
-  if (mounted.length > 1) return { verdict: 'inconclusive', text: `${name} has more than one slide.`, blocks: true };
+  // It must not block: two tablets may each have added one that can never be deleted.
+  if (mounted.length > 1)
+    return { verdict: 'inconclusive', text: `${name} has more than one slide.`, warningKey: `two-slides-${pump.id}` };
   if (mounted.length === 0)
     return { verdict: 'inconclusive', text: `${name} has no slide.`, warningKey: `no-slide-${pump.id}` };
   return undefined;

@@ -4,6 +4,9 @@ import type { Question } from '../records/types';
 
 export const NOT_APPLICABLE = 'n/a';
 
+/** The id of the question whose "yes" a certificate may print only when the test has passed. */
+export const FIT_TO_REOCCUPY = 'fitToReoccupy';
+
 interface RuleQuestion extends Omit<Question, 'id' | 'text' | 'section' | 'hint'> {
   testTypes: readonly TestType[];
   quantity?: Quantity;

@@ -44,13 +44,14 @@ export function sampleEquipment(actor: Actor, pumps = 8): WithId<Equipment>[] {
   return items.map((item) => ({ ...item, id: actor.newId(), calibratedUntil, description: 'Sample data' }));
 }
 
+export const SAMPLE_ISSUER = { address: '1 Sample Street, Sampleton, SA1 1AA', accreditationNo: '0000' };
+
 export function sampleOffice(actor: Actor, consultancy: Partial<Consultancy> = {}): Office {
   return {
     consultancy: {
       name: 'Sample Consultancy Ltd',
-      address: '1 Sample Street, Sampleton, SA1 1AA',
+      ...SAMPLE_ISSUER,
       email: 'office@example.com',
-      accreditationNo: '0000',
       accreditedTypes: ['fourStage', 'dcu', 'background', 'leak', 'reassurance', 'personal'],
       method: 'hsg248',
       eightyPercentRule: false,

@@ -72,6 +72,7 @@ export class Scenario {
       content: this.content,
       appointment: this.appointment,
       otherTests: [],
+      lostEdits: [],
       reports: this.reports,
     };
   }

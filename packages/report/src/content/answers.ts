@@ -1,9 +1,11 @@
 import {
   drawInk,
+  FIT_TO_REOCCUPY,
   formatAnswer,
   formatInstant,
   OUTCOME_NAMES,
   STAGE_NAMES,
+  type Outcome,
   type Question,
   type Signature,
   type Snapshot,
@@ -20,9 +22,12 @@ export const signed = (id: string, role: string, { name, signedAt, ink }: Signat
   ink: drawInk(ink),
 });
 
-function answerFact(question: Question, raw: string | undefined, fails: boolean): Fact {
+function answerFact(question: Question, raw: string | undefined, fails: boolean, outcome: Outcome): Fact {
   const id = `answer:${question.id}`;
   if (raw === undefined) return fact(id, question.text, question.required ? 'Not answered' : '');
+  // It may have been answered before a count came in. With no `raw`, it ticks no box on a form either.
+  if (question.id === FIT_TO_REOCCUPY && !fails && outcome !== 'pass')
+    return { ...fact(id, question.text, 'Not confirmed: the test did not pass'), tone: outcome };
   const value = formatAnswer(question, raw);
   return fails
     ? { id, label: question.text, value: `${value} (fails)`, raw, tone: 'fail' }
@@ -47,7 +52,7 @@ function questionBlocks({ content, results }: Snapshot, stage: Stage | undefined
       if (section) blocks.push({ kind: 'subheading', text: section, minor: true });
       blocks.push({ kind: 'answers', facts });
     }
-    facts.push(answerFact(question, content.answers[question.id], failing.has(question.id)));
+    facts.push(answerFact(question, content.answers[question.id], failing.has(question.id), results.outcome));
   }
   return blocks;
 }

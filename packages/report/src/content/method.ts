@@ -1,4 +1,4 @@
-import { FIGURES, METHOD_NAMES, type Snapshot, type Test, type TestType } from '@airtest/domain';
+import { FIGURES, METHOD_NAMES, type Method, type Snapshot, type Test, type TestType } from '@airtest/domain';
 import { fact, joined, type Block } from './certificate';
 
 const INDICATOR = `${FIGURES.clearanceIndicatorFml} f/ml`;
@@ -33,9 +33,9 @@ const EVERY_SAMPLE = 'The test passes when every sample and every answer passes,
 
 const TEST_RULES: Record<TestType, string> = {
   fourStage:
-    'The clearance passes only when each stage passes in turn and is signed. The air test needs enough samples for ' +
-    'the size of the enclosure.',
-  dcu: 'The unit passes when its three compartments pass inspection and enough samples are taken and pass.',
+    'The clearance passes only when each stage passes in turn and is signed. Outdoor work may omit the air test, ' +
+    'with a reason.',
+  dcu: 'The unit passes when its three compartments pass inspection and its samples pass.',
   background: 'A background test is a baseline, and is not itself passed.',
   leak: EVERY_SAMPLE,
   reassurance: EVERY_SAMPLE,
@@ -47,23 +47,34 @@ const TEST_RULES: Record<TestType, string> = {
   cleanliness: 'The area passes on its inspection. Air samples are optional, and count when they are taken.',
 };
 
+const SIZED: TestType[] = ['fourStage', 'dcu'];
+const SAMPLE_COUNT_RULES: Record<Method, string> = {
+  hsg248: 'The air test needs enough samples for the size of the space.',
+  fixedLimit: 'The air test needs at least one sample, whatever the size of the space.',
+};
+
+const POOLING = 'Pooled filters share one result, worked out from the sum of their N and the sum of their V × n.';
+
 function eightyPercentRule(): string {
   const { looseRuleMinSamples, looseRulePercent, looseRuleCeilingFml } = FIGURES;
   return (
     `With ${looseRuleMinSamples} or more samples, the air test also passes when at least ${looseRulePercent}% are ` +
-    `below ${INDICATOR} and all are below ${looseRuleCeilingFml} f/ml.`
+    `below ${INDICATOR} and all are below ${looseRuleCeilingFml} f/ml, provided that each has a limit of ` +
+    `${INDICATOR} and none drifted.`
   );
 }
 
-export function methodBlocks({ content: { test } }: Snapshot): Block[] {
+export function methodBlocks({ content: { test }, results }: Snapshot): Block[] {
+  const pooled = results.samplesPrinted && results.slides.some(({ pool }) => pool);
   const rule = [
     test.testType !== 'personal' && sampleRule(test),
     TEST_RULES[test.testType],
+    SIZED.includes(test.testType) && SAMPLE_COUNT_RULES[test.method],
     test.testType === 'personal' &&
       test.method === 'hsg248' &&
       `It also needs no drift and, for 4 hours, at least ${FIGURES.fourHourMinVolumeL} l of air.`,
     test.testType === 'fourStage' && test.eightyPercentRule && eightyPercentRule(),
-    'A filter too dirty to count fails the test until it is replaced.',
+    'A filter too dirty to count fails the test until it is replaced. A sample that was replaced is listed, and does not count.',
   ];
   const limitations = [
     'The results apply only to the places and times sampled or inspected.',
@@ -74,7 +85,11 @@ export function methodBlocks({ content: { test } }: Snapshot): Block[] {
     {
       kind: 'notes',
       facts: [
-        fact('method', 'Method', joined([INSPECTED.includes(test.testType) && INSPECTION, TECHNIQUE], ' ')),
+        fact(
+          'method',
+          'Method',
+          joined([INSPECTED.includes(test.testType) && INSPECTION, TECHNIQUE, pooled && POOLING], ' '),
+        ),
         fact('limitRule', 'Reporting limit', limitRule(test)),
         fact('verdictRule', 'Rule for the verdict', joined(rule, ' ')),
         fact('limitations', 'Limitations', limitations.join(' ')),

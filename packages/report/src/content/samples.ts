@@ -43,8 +43,11 @@ function runValues({ wearers }: TestContent, pump: Pump, show: (at?: Instant) =>
   };
 }
 
-function noteOf({ slides }: TestContent, slide: Slide, result: SlideResult): string {
-  const pooled = slides.filter(({ pool }) => pool !== undefined && pool === result.pool).map(({ label }) => label);
+function noteOf({ content: { slides }, results }: Snapshot, slide: Slide, result: SlideResult): string {
+  // From the results, because a filter that is void or dirty has dropped out of its pool.
+  const pooled = slides
+    .filter((_, i) => result.pool && results.slides[i]?.pool === result.pool)
+    .map(({ label }) => label);
   const replaced = slides.find(({ id }) => id === slide.replaces);
   const total = result.measurement && ` of ${result.measurement.volumeL} l`;
   return joined(
@@ -59,7 +62,8 @@ function noteOf({ slides }: TestContent, slide: Slide, result: SlideResult): str
   );
 }
 
-function samplesIn({ content, results, people }: Snapshot, show: (at?: Instant) => string): Sample[] {
+function samplesIn(snapshot: Snapshot, show: (at?: Instant) => string): Sample[] {
+  const { content, results, people } = snapshot;
   const pumps = new Map(content.pumps.map((pump) => [pump.id, pump]));
   const slides = content.slides.map((slide, i): Sample => {
     const result = results.slides[i]!;
@@ -80,7 +84,7 @@ function samplesIn({ content, results, people }: Snapshot, show: (at?: Instant) 
       verdict: result.replacedBy ? 'Replaced' : tone ? OUTCOME_NAMES[tone] : '',
       counted: joined([when, people[slide.countedBy ?? '']], ', '),
     };
-    return { values, tone, note: noteOf(content, slide, result) };
+    return { values, tone, note: noteOf(snapshot, slide, result) };
   });
   const used = new Set(content.slides.map(({ pumpId }) => pumpId));
   const bare = content.pumps.filter(({ id }) => !used.has(id));

@@ -4,7 +4,7 @@ import { counted, fact, joined, type Block, type Verdict } from './certificate';
 const INDICATOR = `${FIGURES.clearanceIndicatorFml} f/ml`;
 const NOT_SHOWN = `This test does not show that the air was below ${INDICATOR}.`;
 const AIR = {
-  pass: `Every sample was below ${INDICATOR}.`,
+  pass: `Every valid sample was below ${INDICATOR}.`,
   fail: 'The test failed, for the reasons given.',
   inconclusive: `${NOT_SHOWN} It must not be taken as a pass.`,
 };
@@ -49,7 +49,8 @@ function highest({ results }: Snapshot): string | undefined {
 }
 
 export function verdictOf(snapshot: Snapshot): Verdict {
-  const { outcome, samplesPrinted, samplesTaken, passedByEightyPercentRule } = snapshot.results;
+  const { outcome, samplesPrinted, samplesTaken, passedByEightyPercentRule, stages } = snapshot.results;
+  const airStage = stages[2]?.verdict === 'pass' ? stages[2] : undefined;
   const { testType } = snapshot.content.test;
   const top = samplesPrinted && highest(snapshot);
   const figures =
@@ -61,7 +62,8 @@ export function verdictOf(snapshot: Snapshot): Verdict {
     detail: joined(
       [
         figures,
-        passedByEightyPercentRule && `The air test passed by the ${FIGURES.looseRulePercent}% rule.`,
+        airStage?.omitted && 'Stage 3, the air test, was omitted for outdoor work.',
+        airStage && passedByEightyPercentRule && `The air test passed by the ${FIGURES.looseRulePercent}% rule.`,
         testType === 'fourStage' &&
           outcome === 'pass' &&
           snapshot.issue !== undefined &&

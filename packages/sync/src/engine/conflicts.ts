@@ -1,9 +1,9 @@
 import { guardFailingCounts, testIdOf, type Actor, type Conflict, type SyncRecord, type Write } from '@airtest/domain';
 import { roleObjection } from '../protocol/rules';
-import { deviceOf } from '../protocol/stamp';
 import { keyOf } from '../protocol/wire';
 import { LIST, type Sql } from '../store/database';
 import type { LocalStore } from '../store/local-store';
+import { runOfEdits } from '../store/lost-edits';
 import { selectRecords } from '../store/records';
 import { readWriter, type StoreOwner } from '../store/write';
 
@@ -32,7 +32,7 @@ export async function selectConflicts(sql: Sql, owner: StoreOwner): Promise<Open
 
   const open = new Map<string, OpenConflict>();
   for (const { id, data } of conflicts) {
-    const run = `${keyOf(data.lost)} ${deviceOf(data.lost.stamp)}`;
+    const run = runOfEdits(data.lost);
     const kept = current.get(keyOf(data.lost));
     if (kept && !open.get(run)?.ids.push(id)) open.set(run, { ids: [id], lost: data.lost, kept });
   }

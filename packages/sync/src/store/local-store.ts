@@ -15,6 +15,7 @@ import {
 import { LocalDatabase, type ChangeListener, type SqlDriver } from './database';
 import { DeviceValues } from './device-state';
 import { LACKS_A_REPORT, selectJobs, selectLastPlan, selectTestRecords, type Job } from './jobs';
+import { selectLostEdits } from './lost-edits';
 import { migrate } from './migrations';
 import { selectRecords } from './records';
 import { commitWrites, type StoreOwner } from './write';
@@ -121,6 +122,11 @@ export class LocalStore {
   /** The test's own record and all its children, deleted ones and reports included. */
   testRecords(testId: string): Promise<SyncRecord[]> {
     return this.database.read((sql) => selectTestRecords(sql, testId));
+  }
+
+  /** The versions of a test's records that lost a merge and have not been restored. */
+  lostEdits(testId: string): Promise<SyncRecord[]> {
+    return this.database.read((sql) => selectLostEdits(sql, testId));
   }
 
   /** `undefined` until the test and its question set are both on this device. */

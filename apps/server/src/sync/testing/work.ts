@@ -90,7 +90,14 @@ export const contentOf = async (tablet: Tablet, testId: string) => (await tablet
 export async function reportOf(tablet: Tablet, testId: string): Promise<Report> {
   const content = await contentOf(tablet, testId);
   const { id, data } = (await tablet.store.record('appointment', content.test.appointmentId))!;
-  const context = { ...(await officeOf(tablet)), content, appointment: { ...data, id }, otherTests: [], reports: [] };
+  const context = {
+    ...(await officeOf(tablet)),
+    content,
+    appointment: { ...data, id },
+    otherTests: [],
+    reports: [],
+    lostEdits: [],
+  };
   const [reportId, issuedAt] = [tablet.actor.newId(), tablet.now().toISOString()];
   const number = certificateNumber(issuedAt, reportId);
   const snapshot = { ...buildSnapshot(context), issue: { reportId, number, issuedAt, issuedBy: tablet.person.id } };

@@ -4,6 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { lazy, Suspense, useMemo, useState, type ReactElement } from 'react';
 import { useStoreQuery, useWorkspace } from '../../data';
 import { Button, dayTyped, Empty, IconButton, Loading, Notice, Screen, useLayout } from '../../ui';
+import { DetailsNotice } from '../consultancy/details-notice';
 import { AppNotices } from '../session/app-notices';
 import { SyncBadge } from '../sync/sync-badge';
 import { SyncNotices } from '../sync/sync-notices';
@@ -83,6 +84,7 @@ export function DiaryScreen(): ReactElement {
     >
       <AppNotices />
       <SyncNotices />
+      {admin && view !== 'team' && <DetailsNotice />}
       {view === 'day' && <WeekStrip week={week} selected={day} today={today} onPick={goTo} />}
       {Date.parse(startOfDay(shown[0]!.day)) < horizonAt(new Date()) && (
         <Notice

@@ -44,7 +44,7 @@ export function CheckList({ check, unprintable }: { check: IssueCheck; unprintab
                 subtitle={accepted ? (comment ? `Accepted: ${comment}` : 'Accepted') : undefined}
                 icon={accepted ? 'check' : 'warning'}
                 iconColor={accepted ? 'muted' : 'warn'}
-                onPress={() => go(place)}
+                onPress={place.step === 'report' ? undefined : () => go(place)}
                 actions={
                   accepted ? (
                     <IconButton icon="edit" label={`Change the reason: ${text}`} onPress={accept} />
@@ -62,7 +62,8 @@ export function CheckList({ check, unprintable }: { check: IssueCheck; unprintab
   );
 }
 
-function AcceptSheet({ warning: { key, text }, onClose }: { warning: Warning; onClose(): void }): ReactElement {
+function AcceptSheet({ warning, onClose }: { warning: Warning; onClose(): void }): ReactElement {
+  const { key, text, needsReason } = warning;
   const { content, save } = useHub();
   const form = useForm({ comment: content.acceptances[key]?.comment ?? '' }, ({ comment }) =>
     save(acceptWarning(content, key, comment)).then(onClose),
@@ -75,7 +76,11 @@ function AcceptSheet({ warning: { key, text }, onClose }: { warning: Warning; on
       footer={<Button label="Accept warning" variant="primary" busy={form.busy} onPress={form.submit} />}
     >
       <Text>{text}</Text>
-      <TextField label="Reason" hint="Optional. It prints with the deviation." {...form.field('comment')} />
+      <TextField
+        label="Reason"
+        hint={`${needsReason ? 'Needed before you can finalise' : 'Optional'}. It prints with the deviation.`}
+        {...form.field('comment')}
+      />
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import type { IssueContext } from '@airtest/domain';
 import { useMemo } from 'react';
-import { useConsultancy, useEquipment, useTemplates, useUsers } from '../../data';
+import { useConsultancy, useEquipment, useStoreQuery, useTemplates, useUsers } from '../../data';
 import { useHub } from '../hub/hub-context';
 import { shownContent, useVisit } from '../visit/use-visit';
 
@@ -9,10 +9,14 @@ export function useIssueContext(): IssueContext | undefined {
   const { content, appointment } = useHub();
   const [consultancy, templates, equipment, users] = [useConsultancy(), useTemplates(), useEquipment(), useUsers()];
   const visit = useVisit(appointment.id);
+  const lostEdits = useStoreQuery(['lostEdits', content.id], (store) => store.lostEdits(content.id), [
+    'conflict',
+    'resolution',
+  ]);
   return useMemo(() => {
-    if (!consultancy || !templates || !equipment || !users || !visit) return undefined;
+    if (!consultancy || !templates || !equipment || !users || !visit || !lostEdits) return undefined;
     const otherTests = visit.standing.filter((test) => test.content.id !== content.id).map(shownContent);
     const reports = visit.tests.flatMap((test) => test.reports);
-    return { content, appointment, consultancy, templates, equipment, users, otherTests, reports };
-  }, [content, appointment, consultancy, templates, equipment, users, visit]);
+    return { content, appointment, consultancy, templates, equipment, users, otherTests, reports, lostEdits };
+  }, [content, appointment, consultancy, templates, equipment, users, visit, lostEdits]);
 }

@@ -144,7 +144,11 @@ export function HouseFields({ house, onChange }: HouseFieldsProps): ReactElement
           onChange={(id) => onChange({ columns: [...columns, { id }] })}
         />
       </Group>
-      <Group title="Standard wording" padded>
+      <Group
+        title="Standard wording"
+        note="It prints on failed tests too, so it must not say that anything passed."
+        padded
+      >
         {text('opening', 'Under the verdict', true)}
         {text('closing', 'Above the signatures', true)}
         <Columns min={150}>
