@@ -23,7 +23,8 @@ export async function signInPerson(serverUrl: string, email: string, password = 
   const { store, files, sync: engine } = await openReplica(api, parts);
 
   async function sync() {
-    const synced = await engine.syncNow();
+    // Seeding can keep this process busy for so long that its idle connection has closed. A tablet would retry too.
+    const synced = (await engine.syncNow()) || (await engine.syncNow());
     if (synced && unsentCount(engine.status()) === 0) return;
     const { rejected, failedFiles } = await engine.report();
     throw new Error(`${email} could not sync: ${JSON.stringify([engine.status().problem, rejected, failedFiles])}`);
