@@ -1,4 +1,4 @@
-import { addMinutes } from '@airtest/domain';
+import { addMinutes, DAY_MIN } from '@airtest/domain';
 import type { OneTimeLink } from '@airtest/sync/api';
 import { hashToken, newToken } from '../auth/secrets';
 import type { Db, Tx } from '../db/database';
@@ -9,7 +9,7 @@ import { hasConsultancy } from './accounts';
 
 async function addLink(db: Db, deps: Deps, userId: string | null): Promise<{ token: string; expiresAt: string }> {
   const token = newToken();
-  const expiresAt = addMinutes(deps.now().toISOString(), LIMITS.linkDays * 24 * 60);
+  const expiresAt = addMinutes(deps.now().toISOString(), LIMITS.linkDays * DAY_MIN);
   await db
     .insertInto('links')
     .values({ hash: hashToken(token), userId, expiresAt })

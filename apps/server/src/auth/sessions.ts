@@ -1,4 +1,4 @@
-import { addMinutes, type Instant } from '@airtest/domain';
+import { addMinutes, DAY_MIN, type Instant } from '@airtest/domain';
 import type { Refreshed, SessionUser } from '@airtest/sync/api';
 import type { Tx } from '../db/database';
 import type { Deps } from '../deps';
@@ -7,7 +7,7 @@ import type { Session } from '../http/route';
 import { LIMITS } from '../limits';
 import { hashToken, newToken } from './secrets';
 
-export const SESSION_MIN = LIMITS.sessionDays * 24 * 60;
+export const SESSION_MIN = LIMITS.sessionDays * DAY_MIN;
 
 async function grantAccess(tx: Tx, sessionId: string, user: SessionUser, at: Instant): Promise<Refreshed> {
   const accessToken = newToken();

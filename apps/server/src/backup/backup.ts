@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
 import { mkdir, rename, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
@@ -6,14 +5,9 @@ import { pipeline } from 'node:stream/promises';
 import tar from 'tar-stream';
 import type { Deps } from '../deps';
 import { isMediaKey } from '../media/key';
+import { sha256OfFile } from '../sha256-of-file';
 import { copyTables } from './copy-tables';
 import { DATABASE_ENTRY, type Manifest, MANIFEST_ENTRY, MEDIA_PREFIX, withScratch, withSqliteFile } from './format';
-
-export async function sha256OfFile(file: string): Promise<string> {
-  const hash = createHash('sha256');
-  await pipeline(createReadStream(file), hash);
-  return hash.digest('hex');
-}
 
 async function packMedia({ media }: Deps, pack: tar.Pack): Promise<number> {
   let files = 0;

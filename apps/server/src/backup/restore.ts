@@ -9,7 +9,8 @@ import { hasConsultancy } from '../accounts/accounts';
 import type { Deps } from '../deps';
 import { ApiError } from '../errors';
 import { hashChecked, parseKey } from '../media/key';
-import { backUp, sha256OfFile } from './backup';
+import { sha256OfFile } from '../sha256-of-file';
+import { backUp } from './backup';
 import { copyTables } from './copy-tables';
 import { DATABASE_ENTRY, Manifest, MANIFEST_ENTRY, MEDIA_PREFIX, withScratch, withSqliteFile } from './format';
 

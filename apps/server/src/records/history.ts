@@ -1,4 +1,4 @@
-import { assembleTest, type QuestionSet, type SyncRecord, type Test, type TestContent } from '@airtest/domain';
+import { assembleTest, joined, type QuestionSet, type SyncRecord, type Test, type TestContent } from '@airtest/domain';
 import { changedValues, describeRecord } from '@airtest/domain/audit';
 import { isCopy, keyOf } from '@airtest/sync';
 import type { HistoryEntry } from '@airtest/sync/api';
@@ -46,7 +46,7 @@ function noteOn({ won, userId, version }: Received, afterIssue: boolean, names: 
     afterIssue && 'Arrived after the certificate was issued.',
     userId !== version.author && `Sent to the server by ${names.get(userId) ?? userId}.`,
   ];
-  return notes.filter(Boolean).join(' ') || undefined;
+  return joined(notes, ' ') || undefined;
 }
 
 function entriesOf(received: Received[], contents: Map<string | null, TestContent>, names: Names): HistoryEntry[] {

@@ -1,10 +1,10 @@
+import { DAY_MS } from '@airtest/domain';
 import { unsentCount } from '@airtest/sync';
 import { loadRescuedWork, packUnsentWork, readRescueFile } from '@airtest/sync/rescue';
 import { expect, test } from 'vitest';
 import { scene } from './testing/scene';
 import { NETWORKS } from './testing/tablet';
 import { answer, bytesOf, contentOf, count, finalise, photograph, rebook, start, sync } from './testing/work';
-import { DAY_MS } from './testing/world';
 
 test('F10: a push is committed, its reply is lost, and the tablet resends twice at once', async () => {
   const { world, ann, jobId, certificates } = await scene();

@@ -1,5 +1,5 @@
-export { mayReadJob, mayUseMedia, noteUpload } from './access';
+export { mayUseMedia, noteUpload } from './access';
 export { originalOf } from './certificates';
-export { factsOf, UNFINISHED } from './jobs';
+export { UNFINISHED } from './jobs';
 export { writeServerRecords } from './ledger';
 export { listReference, parseBody, readJobRecords, readRecord } from './records';

@@ -1,5 +1,5 @@
 /** Keeps `jobs`, `members` and `tests` in step with the records, and sends a job whole when it enters a working set. */
-import type { Appointment, Test } from '@airtest/domain';
+import { DAY_MS, type Appointment, type Test } from '@airtest/domain';
 import { horizonAt, isUnfinished, siteKeyOf, type JobFacts } from '@airtest/sync';
 import { sql } from 'kysely';
 import type { Tx } from '../db/database';
@@ -14,7 +14,7 @@ export type JobRow = Tables['jobs'];
 export const UNFINISHED = Number.MAX_SAFE_INTEGER;
 
 /** A device may have pruned a job a moment before this write began, so a job near the horizon counts as beyond it. */
-const HORIZON_MARGIN_MS = 86_400_000;
+const HORIZON_MARGIN_MS = DAY_MS;
 
 export const factsOf = ({ deleted, cancelled, drafts, finalised }: JobRow): JobFacts => ({
   deleted: deleted === 1,

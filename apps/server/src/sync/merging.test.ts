@@ -1,5 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { childWrite, currentQuestionSet, evaluateTest, saveAnswer, signStage, startTest } from '@airtest/domain';
+import {
+  childWrite,
+  currentQuestionSet,
+  DAY_MS,
+  evaluateTest,
+  saveAnswer,
+  signStage,
+  startTest,
+} from '@airtest/domain';
 import { defaultQuestionSet } from '@airtest/domain/default-questions';
 import { sampleInk, Scenario, scriptedActor } from '@airtest/domain/samples';
 import { keepCurrent, restoreLost, stampAt, type PullReply } from '@airtest/sync';
@@ -7,7 +15,7 @@ import { expect, test } from 'vitest';
 import { scene } from './testing/scene';
 import { NETWORKS } from './testing/tablet';
 import { answer, book, contentOf, count, rebook, slideWrite, sync } from './testing/work';
-import { DAY_MS, QUESTION_SET } from './testing/world';
+import { QUESTION_SET } from './testing/world';
 
 const HOUR_MS = 3_600_000;
 

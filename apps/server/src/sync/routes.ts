@@ -1,3 +1,4 @@
+import { DAY_MS } from '@airtest/domain';
 import { PROTOCOL, SYNC_LIMITS } from '@airtest/sync';
 import { JobRecords, PullReply, PushReply, Unreceived } from '@airtest/sync/api';
 import { type } from 'arktype';
@@ -12,7 +13,7 @@ import { isJobScope, readJobRecords } from './records';
 
 export const PUSH_BYTES = 16 * MEGABYTE;
 const DEFAULT_PULL = 1000;
-const RECENT_MS = 7 * 86_400_000;
+const RECENT_MS = 7 * DAY_MS;
 
 function requireProtocol(protocol: number): void {
   if (protocol < PROTOCOL) fail('upgrade_required');

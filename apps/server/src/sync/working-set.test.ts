@@ -1,10 +1,10 @@
-import { childWrite, DIAGRAM_KEY } from '@airtest/domain';
+import { childWrite, DAY_MS, DIAGRAM_KEY } from '@airtest/domain';
 import type { Unreceived } from '@airtest/sync/api';
 import { expect, test } from 'vitest';
 import { scene } from './testing/scene';
 import { NETWORKS, type Tablet } from './testing/tablet';
 import { answer, book, bytesOf, contentOf, finalise, photograph, rebook, reopen, start, sync } from './testing/work';
-import { DAY_MS, QUESTION_SET } from './testing/world';
+import { QUESTION_SET } from './testing/world';
 
 const daysAgo = (tablet: Tablet, days: number) => new Date(tablet.now().getTime() - days * DAY_MS).toISOString();
 

@@ -110,7 +110,7 @@ export function LeaveSheet({ onKeep, onDiscard }: DiscardProps): ReactElement {
   );
 }
 
-export function DiscardQuestion({ onKeep, onDiscard }: DiscardProps): ReactElement {
+function DiscardQuestion({ onKeep, onDiscard }: DiscardProps): ReactElement {
   return (
     <>
       <Text variant="headline" role="alert">

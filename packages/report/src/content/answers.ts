@@ -3,6 +3,7 @@ import {
   FIT_TO_REOCCUPY,
   formatAnswer,
   formatInstant,
+  joined,
   OUTCOME_NAMES,
   STAGE_NAMES,
   type Outcome,
@@ -12,7 +13,7 @@ import {
   type Stage,
   type StageResult,
 } from '@airtest/domain';
-import { fact, joined, type Block, type Fact, type Signed } from './certificate';
+import { fact, type Block, type Fact, type Signed } from './certificate';
 
 export const signed = (id: string, role: string, { name, signedAt, ink }: Signature): Signed => ({
   id,

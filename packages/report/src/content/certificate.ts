@@ -87,11 +87,6 @@ export interface Certificate {
 
 export const fact = (id: string, label: string, value = ''): Fact => ({ id, label, value });
 
-export const joined = (parts: (string | false | undefined)[], separator: string): string =>
-  parts.filter(Boolean).join(separator);
-
-export const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
-
 export const blocksOf = ({ lead, sections }: Certificate): Block[] => [
   ...lead,
   ...sections.flatMap((section) => section.blocks),

@@ -3,6 +3,7 @@ import {
   drawPlan,
   EQUIPMENT_KIND_NAMES,
   formatDay,
+  joined,
   photoTime,
   QUANTITIES,
   SETUP_NAMES,
@@ -10,7 +11,7 @@ import {
   type Snapshot,
 } from '@airtest/domain';
 import { signed } from './answers';
-import { fact, joined, type Block } from './certificate';
+import { fact, type Block } from './certificate';
 
 const MEASURED = ['tempC', 'pressureHpa', 'graticuleDiamUm', 'filterDiamMm'] as const;
 
@@ -59,7 +60,7 @@ export function photoBlocks({ content, results }: Snapshot): Block[] {
       width,
       height,
       caption: `${i + 1}. ${description}`,
-      detail: joined([stage && `Stage ${stage}`, area !== description && area, photoTime(taken)], ' · '),
+      detail: joined([stage && `Stage ${stage}`, area !== description && area, photoTime(taken)]),
     }));
   return [{ kind: 'photos', photos }];
 }

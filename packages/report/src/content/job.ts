@@ -1,5 +1,5 @@
-import { dayOf, formatDay, formatInstant, TEST_TYPE_NAMES, type Instant, type Snapshot } from '@airtest/domain';
-import { fact, joined, type Block } from './certificate';
+import { dayOf, formatDay, formatInstant, joined, TEST_TYPE_NAMES, type Instant, type Snapshot } from '@airtest/domain';
+import { fact, type Block } from './certificate';
 
 /** `6 Jan 2027`, or the first and last days when there are several. */
 function days(instants: (Instant | undefined)[]): string | undefined {
@@ -7,7 +7,7 @@ function days(instants: (Instant | undefined)[]): string | undefined {
   return all.length > 1 ? `${formatDay(all[0]!)} to ${formatDay(all.at(-1)!)}` : all[0] && formatDay(all[0]);
 }
 
-export const oneLine = (address = ''): string => address.trim().replace(/,?\s*\n\s*/g, ', ');
+const oneLine = (address = ''): string => address.trim().replace(/,?\s*\n\s*/g, ', ');
 
 export function jobBlocks({
   job,
@@ -41,7 +41,7 @@ export function jobBlocks({
     fact('authorisedBy', 'Authorised by', signer ?? (issue ? people[issue.issuedBy] : 'Not yet signed')),
     fact('consultancy', 'Issued by', consultancy.name),
     fact('consultancyAddress', 'Address of issuer', oneLine(consultancy.address)),
-    fact('contact', 'Contact', joined([consultancy.phone, consultancy.email], ' · ')),
+    fact('contact', 'Contact', joined([consultancy.phone, consultancy.email])),
     fact(
       'accreditation',
       'Accreditation no.',

@@ -1,5 +1,5 @@
-import { FIGURES, METHOD_NAMES, type Method, type Snapshot, type Test, type TestType } from '@airtest/domain';
-import { fact, joined, type Block } from './certificate';
+import { FIGURES, joined, METHOD_NAMES, type Method, type Snapshot, type Test, type TestType } from '@airtest/domain';
+import { fact, type Block } from './certificate';
 
 const INDICATOR = `${FIGURES.clearanceIndicatorFml} f/ml`;
 

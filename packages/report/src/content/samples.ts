@@ -4,6 +4,7 @@ import {
   dayOf,
   formatDay,
   formatTime,
+  joined,
   OUTCOME_NAMES,
   zoneName,
   type ColumnId,
@@ -15,7 +16,7 @@ import {
   type TestContent,
   type Titled,
 } from '@airtest/domain';
-import { fact, joined, type Block, type Column, type Sample } from './certificate';
+import { fact, type Block, type Column, type Sample } from './certificate';
 
 const BLANK_ROW = Object.fromEntries(COLUMN_IDS.map((id) => [id, ''])) as Record<ColumnId, string>;
 

@@ -1,5 +1,5 @@
-import { FIGURES, OUTCOME_NAMES, type Outcome, type Snapshot, type TestType } from '@airtest/domain';
-import { counted, fact, joined, type Block, type Verdict } from './certificate';
+import { counted, FIGURES, joined, OUTCOME_NAMES, type Outcome, type Snapshot, type TestType } from '@airtest/domain';
+import { fact, type Block, type Verdict } from './certificate';
 
 const INDICATOR = `${FIGURES.clearanceIndicatorFml} f/ml`;
 const NOT_SHOWN = `This test does not show that the air was below ${INDICATOR}.`;

@@ -1,5 +1,6 @@
 /** What a box on a consultancy's own form can show. */
-import { blocksOf, fact, factsOf, joined, type Certificate, type Fact } from '../content/certificate';
+import { joined } from '@airtest/domain';
+import { blocksOf, fact, factsOf, type Certificate, type Fact } from '../content/certificate';
 
 /** The lists, each of which one box can hold whole. */
 export const LISTS = { finding: 'Reasons for the outcome', deviation: 'Deviations', change: 'What changed' };

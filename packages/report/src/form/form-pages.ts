@@ -1,6 +1,14 @@
 /** Fills a consultancy's own form. Whatever it does not show whole goes on continuation pages. */
-import { COLUMN_IDS, type Box, type ColumnId, type FormTemplate, type Placement } from '@airtest/domain';
-import { blocksOf, counted, joined, samplesOf, type Block, type Certificate } from '../content/certificate';
+import {
+  COLUMN_IDS,
+  counted,
+  joined,
+  type Box,
+  type ColumnId,
+  type FormTemplate,
+  type Placement,
+} from '@airtest/domain';
+import { blocksOf, samplesOf, type Block, type Certificate } from '../content/certificate';
 import { INK, WHITE } from '../layout/colours';
 import type { Design } from '../layout/design';
 import { draftMark } from '../layout/drawings';
@@ -150,7 +158,7 @@ export async function layOutForm(
     const items: Item[] = [
       { kind: 'picture', file: form.file, page, x: 0, y: 0, ...size, name: 'The blank form' },
       ...entries,
-      ...strip(type, size, joined(line, ' · ')),
+      ...strip(type, size, joined(line)),
       ...(certificate.number ? [] : [draftMark(type, size)]),
     ];
     return { ...size, items };

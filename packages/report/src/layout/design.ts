@@ -1,6 +1,7 @@
 /** A template, resolved into the measurements and styles that the layout reads. */
 import {
   DEFAULT_COLUMNS,
+  joined,
   PT_PER_MM as MM,
   type ColumnId,
   type FileRef,
@@ -11,7 +12,6 @@ import {
   type Titled,
   type Typeface,
 } from '@airtest/domain';
-import { joined } from '../content/certificate';
 import { INK, legible, MUTED } from './colours';
 import { A4, type TextStyle } from './items';
 import { boxed } from './themes/boxed';

@@ -1,5 +1,6 @@
 /** Sets a certificate on A4 pages: the head of the first page, the sections, and what every page repeats. */
-import { factsOf, joined, type Certificate } from '../content/certificate';
+import { joined } from '@airtest/domain';
+import { factsOf, type Certificate } from '../content/certificate';
 import { prune } from '../content/prune';
 import type { Pace } from '../pace';
 import { setBlocks } from './blocks';
@@ -65,7 +66,7 @@ function footerOf(design: Design, certificate: Certificate): Stack {
   const small = { ...label, size: label.size - 0.5 };
   return stacked(
     { h: 5, items: [rule(0, 0, width, LINE)] },
-    type.paragraph(joined([footer, formCode], ' · '), small, width),
+    type.paragraph(joined([footer, formCode]), small, width),
     type.paragraph(numberLine(certificate), { ...label, colour: INK }, width),
   );
 }

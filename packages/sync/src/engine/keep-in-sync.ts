@@ -1,6 +1,6 @@
 import type { SyncEngine } from './engine';
 
-export const SYNC_TIMING = {
+const SYNC_TIMING = {
   /** A run of edits goes in one push. */
   afterEditMs: 1500,
   pollMs: 30_000,
@@ -9,7 +9,7 @@ export const SYNC_TIMING = {
 } as const;
 
 /** Doubles with each failure. The jitter keeps a fleet of tablets from returning to a restarted server in step. */
-export function retryDelayMs(failures: number, random: () => number): number {
+function retryDelayMs(failures: number, random: () => number): number {
   const delay = Math.min(SYNC_TIMING.firstRetryMs * 2 ** (failures - 1), SYNC_TIMING.longestRetryMs);
   return delay * (0.75 + random() / 4);
 }

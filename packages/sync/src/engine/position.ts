@@ -22,7 +22,7 @@ export interface Position {
   refetch?: boolean;
 }
 
-export const FIRST_CURSOR = '0';
+const FIRST_CURSOR = '0';
 export const FROM_THE_START = { cursor: FIRST_CURSOR, refetch: true };
 const KEY = 'sync.position';
 

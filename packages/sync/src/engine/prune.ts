@@ -1,5 +1,5 @@
 /** Keeps the device to its working set. Nothing unsent is ever removed. */
-import { digest } from '@airtest/domain';
+import { DAY_MS, digest } from '@airtest/domain';
 import { horizonAt } from '../protocol/jobs';
 import { LIST, type Sql } from '../store/database';
 import { selectJobs } from '../store/jobs';
@@ -51,7 +51,7 @@ export async function dropColleaguesJobs(sql: Sql, userId: string): Promise<void
   await updatePosition(sql, { lingering });
 }
 
-const PRUNE_EVERY_MS = 14 * 86_400_000;
+const PRUNE_EVERY_MS = 14 * DAY_MS;
 
 /**
  * Removes finished jobs that are older than the working set. Call it only when the device is up to date. A job goes

@@ -1,4 +1,4 @@
-import type { Instant } from '@airtest/domain';
+import { MINUTE_MS, type Instant } from '@airtest/domain';
 import { ServerError } from '../session/http';
 import type { Sql } from '../store/database';
 import type { StoreOwner } from '../store/write';
@@ -45,7 +45,7 @@ export const UNKNOWN_STATUS: SyncStatus = {
   lostJobs: [],
 };
 
-const CLOCK_TOLERANCE_MS = 5 * 60_000;
+const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 
 /** Whether anything on this device has yet to reach the server. */
 export const unsentCount = (status: SyncStatus): number =>

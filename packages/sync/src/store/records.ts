@@ -40,7 +40,7 @@ export async function selectRecords<Data extends object>(
 }
 
 /** The test or appointment that a record belongs to, or `''` for reference data. */
-export function ownerOf({ type, id, data }: SyncRecord): string {
+function ownerOf({ type, id, data }: SyncRecord): string {
   if (type === 'conflict') return ownerOf((data as Conflict).lost);
   if (type === 'resolution') return testIdOf((data as Resolution).recordId);
   return isReferenceType(type) || type === 'profile' ? '' : testIdOf(id);

@@ -1,4 +1,4 @@
-import { Refusal } from '@airtest/domain';
+import { counted, Refusal } from '@airtest/domain';
 import { hasConsultancy } from '../../accounts/accounts';
 import { backUp } from '../../backup/backup';
 import { withDeps } from '../with-deps';
@@ -10,5 +10,5 @@ export async function backup(file: string): Promise<void> {
       throw new Refusal('There is no consultancy here to back up. Check AIRTEST_DATA and DATABASE_URL.');
     return backUp(deps, file);
   });
-  console.log(`Backed up the database and ${files} ${files === 1 ? 'file' : 'files'} to ${file}.`);
+  console.log(`Backed up the database and ${counted(files, 'file')} to ${file}.`);
 }

@@ -22,8 +22,6 @@ export interface Person {
   role: Role;
 }
 
-export const DAY_MS = 86_400_000;
-
 /** The weakest that argon2 allows, for there are many sign-ins. */
 const PASSWORD_HASH = hashSync(PASSWORD, { memoryCost: 8, timeCost: 1 });
 

@@ -1,12 +1,4 @@
-import {
-  appointmentWrite,
-  clashesWith,
-  dayOf,
-  endOfVisit,
-  formatDayAs,
-  formatTime,
-  TEST_TYPE_NAMES,
-} from '@airtest/domain';
+import { appointmentWrite, clashesWith, dayOf, formatDayAs, TEST_TYPE_NAMES, visitTimes } from '@airtest/domain';
 import type { Job } from '@airtest/sync';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -38,7 +30,6 @@ function AppointmentDetail({ job }: { job: Job }): ReactElement {
   const near = useAppointmentsRound([dayOf(startsAt)]);
   const delivery = useDeliveries()(job);
   const editable = admin && !job.hidden;
-  const until = appointment.durationMin ? ` to ${formatTime(endOfVisit(appointment))}` : '';
 
   return (
     <Screen
@@ -61,7 +52,7 @@ function AppointmentDetail({ job }: { job: Job }): ReactElement {
         <Column gap={24}>
           <Group title="Visit" padded>
             <Column gap={2}>
-              <Text variant="figure">{`${formatTime(startsAt)}${until}`}</Text>
+              <Text variant="figure">{visitTimes(appointment)}</Text>
               <Text color="muted">{formatDayAs(startsAt, 'cccc d LLLL yyyy')}</Text>
             </Column>
             <Inline wrap>

@@ -1,12 +1,12 @@
 import {
   addDays,
   clashesWith,
+  DAY_MS,
   dayOf,
-  endOfVisit,
   formatDay,
-  formatTime,
   readSlot,
-  Refusal,
+  unlessRefused,
+  visitTimes,
   type Appointment,
   type Day,
   type TypedSlot,
@@ -17,23 +17,11 @@ import { Notice } from '../../ui';
 import { useJobs } from '../diary/use-jobs';
 import { useNames } from '../people/use-team';
 
-const DAY_MS = 86_400_000;
-
 type Visit = Partial<Pick<WithId<Appointment>, 'id' | 'durationMin' | 'cancelled'>>;
-
-/** The slot, once enough has been typed to know it. */
-function slotTyped(typed: TypedSlot): ReturnType<typeof readSlot> | undefined {
-  try {
-    return readSlot(typed, new Date());
-  } catch (error) {
-    if (error instanceof Refusal) return undefined;
-    throw error;
-  }
-}
 
 /** What the visit would clash with, if it were at the typed slot. */
 export function useClashes(typed: TypedSlot, visit: Visit): WithId<Appointment>[] {
-  const slot = slotTyped(typed);
+  const slot = unlessRefused(() => readSlot(typed, new Date()));
   const near = useAppointmentsRound([dayOf(slot?.startsAt ?? new Date())]);
   return slot ? clashesWith({ ...visit, ...slot }, near) : [];
 }
@@ -49,10 +37,7 @@ export function ClashNotice({ clashes }: { clashes: WithId<Appointment>[] }): Re
   const nameOf = useNames();
   const [first] = clashes;
   if (!first) return null;
-  const lines = clashes.map(
-    (other) =>
-      `${other.siteName}, ${formatDay(other.startsAt)}, ${formatTime(other.startsAt)}${other.durationMin ? ` to ${formatTime(endOfVisit(other))}` : ''}`,
-  );
+  const lines = clashes.map((other) => `${other.siteName}, ${formatDay(other.startsAt)}, ${visitTimes(other)}`);
   return (
     <Notice tone="warn" title={`Clash: ${nameOf(first.analystId)} is already booked`} message={lines.join('\n')} />
   );

@@ -1,6 +1,7 @@
 import {
   clashesWith,
   copyAppointment,
+  counted,
   dayOf,
   formatTime,
   type Appointment,
@@ -12,8 +13,6 @@ import { useState, type ReactElement } from 'react';
 import { useWorkspace } from '../../data';
 import { Button, Calendar, Sheet, showToast } from '../../ui';
 import { ClashNotice, useAppointmentsRound } from './clashes';
-
-const dayCount = (count: number): string => `${count} ${count === 1 ? 'day' : 'days'}`;
 
 export function CopySheet({
   appointment,
@@ -34,7 +33,7 @@ export function CopySheet({
 
   async function save(): Promise<void> {
     await store.write(copies);
-    showToast(`Copied to ${dayCount(copies.length)}.`, {
+    showToast(`Copied to ${counted(copies.length, 'day')}.`, {
       undo: () => store.write(copies.map((copy) => ({ ...copy, deleted: true }))),
     });
     onClose();
@@ -51,7 +50,7 @@ export function CopySheet({
         <>
           <ClashNotice clashes={copies.flatMap(({ data }) => clashesWith(data, near))} />
           <Button
-            label={copies.length > 0 ? `Copy to ${dayCount(copies.length)}` : 'Choose the days'}
+            label={copies.length > 0 ? `Copy to ${counted(copies.length, 'day')}` : 'Choose the days'}
             variant="primary"
             disabled={copies.length === 0}
             onPress={save}

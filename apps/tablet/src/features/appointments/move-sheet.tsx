@@ -1,7 +1,7 @@
 import { moveAppointment, typedSlot, type Appointment, type TypedSlot, type WithId } from '@airtest/domain';
 import type { ReactElement } from 'react';
 import { useWorkspace } from '../../data';
-import { Button, Sheet, useForm } from '../../ui';
+import { FormSheet, useForm } from '../../ui';
 import { ClashNotice, useClashes } from './clashes';
 import { SlotFields } from './slot-fields';
 import { useDiaryChanges } from './use-diary-changes';
@@ -22,15 +22,15 @@ export function MoveSheet({ appointment, to, onClose }: MoveSheetProps): ReactEl
   });
   const clashes = useClashes(form.values, appointment);
   return (
-    <Sheet
+    <FormSheet
       title="Move or reassign"
       subtitle={appointment.siteName}
-      dirty={form.dirty}
+      form={form}
+      action={clashes.length > 0 ? 'Move anyway' : 'Move'}
       onClose={onClose}
-      footer={<Button label={clashes.length > 0 ? 'Move anyway' : 'Move'} variant="primary" onPress={form.submit} />}
     >
       <SlotFields form={form} />
       <ClashNotice clashes={clashes} />
-    </Sheet>
+    </FormSheet>
   );
 }

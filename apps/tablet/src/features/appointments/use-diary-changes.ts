@@ -1,4 +1,4 @@
-import { appointmentWrite, formatDay, formatTime, type Appointment, type WithId, type Write } from '@airtest/domain';
+import { appointmentWrite, formatDayAndTime, type Appointment, type WithId, type Write } from '@airtest/domain';
 import { useWorkspace } from '../../data';
 import { showToast } from '../../ui';
 import { useNames } from '../people/use-team';
@@ -18,7 +18,7 @@ export function useDiaryChanges(): DiaryChanges {
   };
   const move: DiaryChanges['move'] = (before, write) => {
     const { analystId, startsAt } = write.data;
-    return change(before, write, `Moved to ${nameOf(analystId)}, ${formatDay(startsAt)}, ${formatTime(startsAt)}.`);
+    return change(before, write, `Moved to ${nameOf(analystId)}, ${formatDayAndTime(startsAt)}.`);
   };
   return { change, move };
 }

@@ -1,2 +1,3 @@
 export { loadEngine, missingGlyphs, renderSnapshot } from './load-engine';
 export { PdfPage, PdfViewer } from './pdf-viewer';
+export { usePdf } from './use-pdf';

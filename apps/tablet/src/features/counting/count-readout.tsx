@@ -1,4 +1,4 @@
-import { describeStoppingRule, type Measurement, type StoppingRule, type Tally } from '@airtest/domain';
+import { describeStoppingRule, joined, type Measurement, type StoppingRule, type Tally } from '@airtest/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Figure, Group, Inline, Progress, Text, useLayout } from '../../ui';
@@ -48,7 +48,7 @@ export function CountReadout({ tally, rule, reached, measurement }: CountReadout
             {reached ? 'Stopping rule reached. You can finish.' : describeStoppingRule(rule)}
           </Text>
           <Text variant="caption" color="muted" tabular numberOfLines={1}>
-            {[rejected > 0 && `${rejected} rejected`, recent].filter(Boolean).join(' · ') || 'No fields yet'}
+            {joined([rejected > 0 && `${rejected} rejected`, recent]) || 'No fields yet'}
           </Text>
         </Notes>
       </Column>

@@ -1,18 +1,13 @@
-import { centreOf, type Point } from '@airtest/domain';
+import { centreOf } from '@airtest/domain';
 import { altered, grownBy, movedBy, removed, SELECT, selectedItem, SNAP } from '@airtest/domain/plan-editing';
 import type { KeyPress } from '../../platform/canvas-input/types';
+import { ARROWS } from '../drawing/arrows';
 import { ZOOM_STEP } from './canvas-controls';
 import { TOOLS } from './tool-bar';
 import type { PlanEditor } from './use-plan-editor';
 import type { PlanViewport } from './use-viewport';
 
 const PAN_STEP_PX = 40;
-const ARROWS: Record<string, Point> = {
-  ArrowLeft: { x: -1, y: 0 },
-  ArrowRight: { x: 1, y: 0 },
-  ArrowUp: { x: 0, y: -1 },
-  ArrowDown: { x: 0, y: 1 },
-};
 
 export interface KeyTargets {
   editor: PlanEditor;

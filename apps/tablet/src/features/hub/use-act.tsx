@@ -1,7 +1,7 @@
 import { CORRECTION_REASON, Refusal, type Correctable, type TestContent, type Write } from '@airtest/domain';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useWorkspace } from '../../data';
-import { Button, Sheet, Text, TextField, useForm } from '../../ui';
+import { FormSheet, Text, TextField, useForm } from '../../ui';
 import { latestTest } from './live-tests';
 
 /** Runs an action on the test as it is at that moment, and resolves to its writes once they are stored. */
@@ -51,12 +51,7 @@ export function useAct(testId: string): { act: Act; correctionSheet: ReactNode }
 function CorrectionSheet({ message, answer, decline }: Question): ReactElement {
   const form = useForm({ correctionReason: '' }, answer);
   return (
-    <Sheet
-      title="Correct a result"
-      dirty={form.dirty}
-      onClose={decline}
-      footer={<Button label="Save correction" variant="primary" busy={form.busy} onPress={form.submit} />}
-    >
+    <FormSheet title="Correct a result" form={form} action="Save correction" onClose={decline}>
       <Text>{message}</Text>
       <TextField
         label="Reason for the correction"
@@ -65,6 +60,6 @@ function CorrectionSheet({ message, answer, decline }: Question): ReactElement {
         autoFocus
         {...form.field(CORRECTION_REASON)}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,6 +1,6 @@
 import { acceptWarning, type IssueCheck, type Warning } from '@airtest/domain';
 import { useState, type ReactElement } from 'react';
-import { Button, Group, IconButton, Notice, Row, Sheet, Text, TextField, useForm } from '../../ui';
+import { Button, FormSheet, Group, IconButton, Notice, Row, Text, TextField, useForm } from '../../ui';
 import { useHub } from '../hub/hub-context';
 import { withQuestionsFolded } from '../results/findings';
 
@@ -69,18 +69,13 @@ function AcceptSheet({ warning, onClose }: { warning: Warning; onClose(): void }
     save(acceptWarning(content, key, comment)).then(onClose),
   );
   return (
-    <Sheet
-      title="Accept a warning"
-      dirty={form.dirty}
-      onClose={onClose}
-      footer={<Button label="Accept warning" variant="primary" busy={form.busy} onPress={form.submit} />}
-    >
+    <FormSheet title="Accept a warning" form={form} action="Accept warning" onClose={onClose}>
       <Text>{text}</Text>
       <TextField
         label="Reason"
         hint={`${needsReason ? 'Needed before you can finalise' : 'Optional'}. It prints with the deviation.`}
         {...form.field('comment')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

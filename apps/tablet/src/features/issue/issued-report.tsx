@@ -6,13 +6,14 @@ import { useWorkspace } from '../../data';
 import { printPdf } from '../../platform/print';
 import { shareFile } from '../../platform/share';
 import { Button, Column, Inline, OutcomeChip, Text, useLayout } from '../../ui';
+import { usePdf } from '../certificate';
 import { ButtonPair } from '../hub/button-pair';
 import { useHub } from '../hub/hub-context';
 import { StepScreen } from '../hub/step-screen';
 import { awaitingAttempt, NextAttempt } from '../visit/next-attempt';
 import { useVisit } from '../visit/use-visit';
 import { IssuedNotices } from './issued-notices';
-import { StoredPdf, usePdf } from './stored-pdf';
+import { StoredPdf } from './stored-pdf';
 
 /** The Report step of a finalised test: the certificate, and the ways to hand it over. */
 export function IssuedReport({ report }: { report: Report }): ReactElement {

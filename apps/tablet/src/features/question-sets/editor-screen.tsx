@@ -1,4 +1,4 @@
-import { TEST_TYPE_NAMES, TEST_TYPES, type Stage } from '@airtest/domain';
+import { counted, TEST_TYPE_NAMES, TEST_TYPES, type Stage } from '@airtest/domain';
 import { discardDraft, draftWrite, publishDraft, setChanges } from '@airtest/domain/question-editing';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useWorkspace } from '../../data';
@@ -37,7 +37,7 @@ function Editor({ versions, current, draft }: Drafting): ReactElement {
   const [sheet, setSheet] = useState<'preview' | 'publish'>();
   const close = (): void => setSheet(undefined);
   const changes = useMemo(() => setChanges(current, draft), [current, draft]);
-  const changed = `${changes.length} ${changes.length === 1 ? 'change' : 'changes'}`;
+  const changed = counted(changes.length, 'change');
   const next = current.version + 1;
 
   async function publish(): Promise<void> {

@@ -1,4 +1,4 @@
-import { QUESTION_KIND_NAMES, sectionsOf, type Question, type QuestionDraft } from '@airtest/domain';
+import { joined, QUESTION_KIND_NAMES, sectionsOf, type Question, type QuestionDraft } from '@airtest/domain';
 import { conditionText, eitherOf, isRuleQuestion, moveQuestion } from '@airtest/domain/question-editing';
 import { useState, type ReactElement } from 'react';
 import { useWorkspace } from '../../data';
@@ -14,7 +14,7 @@ function summary(question: Question, { questions }: QuestionDraft): string {
     required ? 'Required' : 'Optional',
     failsOn && `Fails on ${eitherOf(failsOn)}`,
   ];
-  return facts.filter(Boolean).join(' · ') + (condition ? `\nAsked when ${condition}` : '');
+  return joined(facts) + (condition ? `\nAsked when ${condition}` : '');
 }
 
 export function QuestionList({ draft, stage, changes, edit }: DraftListProps): ReactElement {

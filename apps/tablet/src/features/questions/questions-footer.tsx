@@ -1,4 +1,4 @@
-import { assessTest, missingPhotos, type Stage } from '@airtest/domain';
+import { assessTest, counted, missingPhotos, type Stage } from '@airtest/domain';
 import type { ReactElement } from 'react';
 import { Button, Column, Text, useLayout } from '../../ui';
 import { useHub } from '../hub/hub-context';
@@ -49,7 +49,7 @@ export function QuestionsFooter(): ReactElement {
       <>
         {photos > 0 && (
           <Button
-            label={`${photos} ${photos === 1 ? 'photo' : 'photos'} to take`}
+            label={`${counted(photos, 'photo')} to take`}
             icon="camera"
             large
             onPress={() => go({ step: 'photos', stage })}

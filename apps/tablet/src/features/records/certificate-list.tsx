@@ -1,4 +1,4 @@
-import { formatDay, TEST_TYPE_NAMES } from '@airtest/domain';
+import { formatDay, joined, TEST_TYPE_NAMES } from '@airtest/domain';
 import type { Certificate, CertificateFilter } from '@airtest/sync/api';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
@@ -49,7 +49,7 @@ function CertificateRow({ certificate }: { certificate: Certificate }): ReactEle
       onPress={() => open(certificate)}
     >
       <Text variant="caption" color="muted" style={phone && { marginBottom: 6 }}>
-        {[number, dateLine(certificate), !phone && analyst].filter(Boolean).join(' · ')}
+        {joined([number, dateLine(certificate), !phone && analyst])}
       </Text>
       {phone && chips}
     </Row>

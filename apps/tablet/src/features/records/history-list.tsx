@@ -1,4 +1,4 @@
-import { formatInstant } from '@airtest/domain';
+import { capitalised, formatInstant, joined } from '@airtest/domain';
 import type { HistoryEntry } from '@airtest/sync/api';
 import { useState, type ReactElement } from 'react';
 import { useApiQuery } from '../../data';
@@ -8,7 +8,7 @@ import { useRefetchAfterSync } from '../sync/use-sync-status';
 
 function sentence(action: HistoryEntry['action'], { field, before, after }: HistoryEntry['changes'][number]): string {
   const values = action === 'Changed' ? `${before || 'blank'} → ${after || 'blank'}` : before || after;
-  return field ? `${field[0]!.toUpperCase()}${field.slice(1)}: ${values}` : values;
+  return field ? `${capitalised(field)}: ${values}` : values;
 }
 
 const linesOf = ({ action, changes }: HistoryEntry): string =>
@@ -22,7 +22,7 @@ function EntryRow({ entry }: { entry: HistoryEntry }): ReactElement {
         {linesOf(entry)}
       </Text>
       <Text variant="caption" color="muted">
-        {[who, formatInstant(editedAt), revision > 1 && `revision ${revision}`].filter(Boolean).join(' · ')}
+        {joined([who, formatInstant(editedAt), revision > 1 && `revision ${revision}`])}
       </Text>
       {note && (
         <Text variant="caption" color="warn">

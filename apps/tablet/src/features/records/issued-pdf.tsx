@@ -1,22 +1,14 @@
 import { MissingFile } from '@airtest/sync';
 import type { Revision } from '@airtest/sync/api';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useWorkspace } from '../../data';
 import { printPdf } from '../../platform/print';
 import { shareFile } from '../../platform/share';
 import { Button, Column, Empty, Inline, Loaded, Text } from '../../ui';
-import { PdfViewer } from '../certificate';
+import { PdfViewer, usePdf } from '../certificate';
 
 /** The very file that was issued, from this device or else the server. */
 export function IssuedPdf({ revision: { number, pdf, standing } }: { revision: Revision }): ReactElement {
-  const { files } = useWorkspace();
-  const file = useQuery({
-    queryKey: ['issuedPdf', pdf],
-    queryFn: () => files.read(pdf),
-    staleTime: Infinity,
-    gcTime: 0,
-  });
+  const file = usePdf(pdf);
   const name = `${number}.pdf`;
   if (file.error instanceof MissingFile)
     return (

@@ -1,11 +1,10 @@
-import { formatInstant } from '@airtest/domain';
+import { counted, formatInstant } from '@airtest/domain';
 import type { Revision, TestRecord } from '@airtest/sync/api';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useWorkspace } from '../../data';
 import { shareFile } from '../../platform/share';
 import { Button, Column, Detail, Group, Notice, Row, Text } from '../../ui';
-import { counted } from '../sync/summary';
 import { CertificateChips } from './certificate-chips';
 import { ReopenSheet } from './reopen-sheet';
 

@@ -3,7 +3,7 @@ import type { TestRecord } from '@airtest/sync/api';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWorkspace } from '../../data';
-import { Button, Sheet, Text, TextField, useForm } from '../../ui';
+import { FormSheet, Text, TextField, useForm } from '../../ui';
 
 /** Starts one amendment that will replace every certificate of the test that is still in force. */
 export function ReopenSheet({ record, onClose }: { record: TestRecord; onClose(): void }): ReactElement {
@@ -26,12 +26,7 @@ export function ReopenSheet({ record, onClose }: { record: TestRecord; onClose()
   });
 
   return (
-    <Sheet
-      title="Reopen this test"
-      dirty={form.dirty}
-      onClose={onClose}
-      footer={<Button label="Reopen test" variant="primary" onPress={form.submit} />}
-    >
+    <FormSheet title="Reopen this test" form={form} action="Reopen test" onClose={onClose}>
       <Text>
         This makes a copy to correct, sign and finalise. The new revision then replaces{' '}
         {inForce.map(({ number }) => number).join(' and ')}. Every issued PDF is kept.
@@ -43,6 +38,6 @@ export function ReopenSheet({ record, onClose }: { record: TestRecord; onClose()
         autoFocus
         {...form.field('reason')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

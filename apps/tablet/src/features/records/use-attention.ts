@@ -1,9 +1,8 @@
-import { formatDay, TEST_TYPE_NAMES } from '@airtest/domain';
+import { counted, formatDay, joined, TEST_TYPE_NAMES } from '@airtest/domain';
 import type { Attention, AttentionItem } from '@airtest/sync/api';
 import { router } from 'expo-router';
 import { useApiQuery } from '../../data';
 import type { IconName, Tone } from '../../ui';
-import { counted } from '../sync/summary';
 import { useRefetchAfterSync, useSyncReport } from '../sync/use-sync-status';
 import { useWorded } from '../sync/use-worded';
 
@@ -36,7 +35,7 @@ export interface Matters {
 const openSyncLog = (): void => router.push('/settings/sync');
 
 function matterOf({ kind, siteName, testType, analyst, at, detail, testId, appointmentId }: AttentionItem): Matter {
-  const subtitle = [TEST_TYPE_NAMES[testType], formatDay(at), analyst].filter(Boolean).join(' · ');
+  const subtitle = joined([TEST_TYPE_NAMES[testType], formatDay(at), analyst]);
   const open = (): void => router.push(testId ? `/records/${testId}` : `/appointment/${appointmentId}`);
   // Late edits are compared, and marked as reviewed, in the sync log.
   return { kind, title: siteName, subtitle, detail, open: kind === 'lateEdits' ? openSyncLog : open };

@@ -1,7 +1,7 @@
 import type { Preview, TestContent } from '@airtest/domain';
 import { lazy, Suspense, useState, type ReactElement, type ReactNode } from 'react';
 import { Modal } from 'react-native';
-import { DiscardQuestion, Loading, Screen, Sheet, Toaster } from '../../ui';
+import { LeaveSheet, Loading, Screen, Toaster } from '../../ui';
 import { LiveFigures, LiveWorking } from './live-figures';
 
 /** The sheet brings a megabyte of gesture and animation code, which no other step of the hub should wait for. */
@@ -46,11 +46,7 @@ export function LiveForm({
           </LiveSheet>
         </Suspense>
       </Screen>
-      {asking && (
-        <Sheet title="Leave this screen?" width="narrow" onClose={() => setAsking(false)}>
-          <DiscardQuestion onKeep={() => setAsking(false)} onDiscard={onClose} />
-        </Sheet>
-      )}
+      {asking && <LeaveSheet onKeep={() => setAsking(false)} onDiscard={onClose} />}
       <Toaster />
     </Modal>
   );

@@ -1,4 +1,4 @@
-import { driftPercent, formatTime, runOf, runProgress, volumeL, type Pump, type WithId } from '@airtest/domain';
+import { driftPercent, formatTime, joined, runOf, runProgress, volumeL, type Pump, type WithId } from '@airtest/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Chip, Row } from '../../ui';
@@ -39,7 +39,7 @@ export function PumpRow({ pump, onEdit, onStop }: PumpRowProps): ReactElement {
   const warning = drift ? `Drift ${drift}%` : pump.endAt && !run ? 'No end flow' : undefined;
   return (
     <Row
-      title={[pump.equipmentRef, wearer?.name, pump.location].filter(Boolean).join(' · ')}
+      title={joined([pump.equipmentRef, wearer?.name, pump.location])}
       subtitle={runSummary(pump)}
       onPress={readOnly ? undefined : onEdit}
       actions={running && <Button label="Stop" name={`Stop ${pump.equipmentRef}`} icon="stop" large onPress={onStop} />}

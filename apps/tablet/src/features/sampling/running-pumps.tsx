@@ -1,4 +1,4 @@
-import { formatTime, runProgress, type Pump, type TestContent, type WithId } from '@airtest/domain';
+import { counted, formatTime, runProgress, type Pump, type TestContent, type WithId } from '@airtest/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Column, Icon, IconButton, makeStyles, RADIUS, SIZE, Text, Touchable } from '../../ui';
@@ -30,7 +30,7 @@ export function RunningPumps({
   if (running.length === 0) return null;
 
   const open = (): void => router.push(`/pumps/${appointmentId}`);
-  const title = running.length === 1 ? '1 pump running' : `${running.length} pumps running`;
+  const title = `${counted(running.length, 'pump')} running`;
   if (compact) return <IconButton icon="pump" label={title} variant="secondary" onPress={open} />;
 
   const needs = running.flatMap(({ content, pump }) => runProgress(content, pump, now).need ?? []);

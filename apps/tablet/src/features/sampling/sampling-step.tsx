@@ -1,4 +1,5 @@
 import {
+  counted,
   freePumps,
   nextSlideLabel,
   NOT_APPLICABLE,
@@ -32,7 +33,7 @@ function firstAdvice({ samplesNeeded, stages }: TestResults): string {
       ? 'Stage 3 is omitted, so no sample is needed.'
       : 'No sample is needed, but any that you take will count.';
   if (samplesNeeded === undefined) return 'Give the size under Questions to see how many samples are needed.';
-  return `This test needs at least ${samplesNeeded} ${samplesNeeded === 1 ? 'sample' : 'samples'}. Add a pump to start.`;
+  return `This test needs at least ${counted(samplesNeeded, 'sample')}. Add a pump to start.`;
 }
 
 export function SamplingStep(): ReactElement {

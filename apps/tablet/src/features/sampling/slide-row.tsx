@@ -1,4 +1,12 @@
-import { isCounted, type Slide, type SlideResult, type TestContent, type WithId } from '@airtest/domain';
+import {
+  capitalised,
+  isCounted,
+  joined,
+  type Slide,
+  type SlideResult,
+  type TestContent,
+  type WithId,
+} from '@airtest/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Inline, Row, Text, useLayout } from '../../ui';
@@ -13,8 +21,6 @@ interface SlideRowProps {
   next: boolean;
   onEdit(): void;
 }
-
-const sentence = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1);
 
 /** It has no count yet, and its pump, if it has one, has stopped. */
 export function isCountable({ pumps }: TestContent, slide: Slide, result: SlideResult | undefined): boolean {
@@ -31,7 +37,7 @@ export function SlideRow({ slide, result, next, onEdit }: SlideRowProps): ReactE
   const countable = !readOnly && isCountable(content, slide, result);
   const facts = [
     isCounted(slide) && `${slide.fibres} fibres in ${slide.fields} fields`,
-    state !== 'counted' && !(state === 'blank' && isCounted(slide)) && sentence(reported),
+    state !== 'counted' && !(state === 'blank' && isCounted(slide)) && capitalised(reported),
     slide.pool && `Pool ${slide.pool}`,
     replaced && `Replaces ${replaced.label}`,
   ];
@@ -44,7 +50,7 @@ export function SlideRow({ slide, result, next, onEdit }: SlideRowProps): ReactE
   return (
     <Row
       title={`${slide.label} · ${pump?.location ?? 'Field blank'}`}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={joined(facts)}
       trailing={desktop && outcome}
       onPress={readOnly ? undefined : onEdit}
       actions={

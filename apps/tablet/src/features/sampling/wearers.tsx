@@ -13,11 +13,11 @@ import {
   Button,
   Choice,
   Columns,
+  FormSheet,
   Group,
   optionsOf,
   OutcomeChip,
   Row,
-  Sheet,
   showToast,
   TextField,
   useForm,
@@ -69,13 +69,7 @@ export function WearerSheet({ wearer, onClose }: { wearer: WearerForm; onClose()
   }
 
   return (
-    <Sheet
-      title={id ? 'Wearer' : 'Add wearer'}
-      width="wide"
-      dirty={form.dirty}
-      onClose={onClose}
-      footer={<Button label="Save wearer" variant="primary" busy={form.busy} onPress={form.submit} />}
-    >
+    <FormSheet title={id ? 'Wearer' : 'Add wearer'} width="wide" form={form} action="Save wearer" onClose={onClose}>
       <Columns min={260}>
         <TextField label="Name" required autoCapitalize="words" autoComplete="off" {...form.field('name')} />
         <TextField label="Employer" required {...form.field('employer')} />
@@ -100,6 +94,6 @@ export function WearerSheet({ wearer, onClose }: { wearer: WearerForm; onClose()
       </Columns>
       {id && <Button label="Remove wearer" variant="destructive" onPress={() => remove(id)} />}
       {correctionSheet}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWorkspace } from '../../data';
-import { Button, Sheet, showToast, TextField, useForm } from '../../ui';
+import { FormSheet, showToast, TextField, useForm } from '../../ui';
 import { PasswordField } from '../session/account-fields';
 
 export function NameSheet({ onClose }: { onClose(): void }): ReactElement {
@@ -11,12 +11,7 @@ export function NameSheet({ onClose }: { onClose(): void }): ReactElement {
     onClose();
   });
   return (
-    <Sheet
-      title="Change name"
-      dirty={form.dirty}
-      onClose={onClose}
-      footer={<Button label="Save name" variant="primary" busy={form.busy} onPress={form.submit} />}
-    >
+    <FormSheet title="Change name" form={form} action="Save name" onClose={onClose}>
       <TextField
         label="Name"
         hint="Certificates that are already issued keep the name they had."
@@ -25,7 +20,7 @@ export function NameSheet({ onClose }: { onClose(): void }): ReactElement {
         autoComplete="name"
         {...form.field('name')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 
@@ -37,12 +32,12 @@ export function PasswordSheet({ onClose }: { onClose(): void }): ReactElement {
     onClose();
   });
   return (
-    <Sheet
+    <FormSheet
       title="Change password"
       subtitle="This signs out your other devices."
-      dirty={form.dirty}
+      form={form}
+      action="Save password"
       onClose={onClose}
-      footer={<Button label="Save password" variant="primary" busy={form.busy} onPress={form.submit} />}
     >
       <PasswordField
         label="Current password"
@@ -51,6 +46,6 @@ export function PasswordSheet({ onClose }: { onClose(): void }): ReactElement {
         {...form.field('currentPassword')}
       />
       <PasswordField label="New password" autoComplete="new-password" {...form.field('password')} />
-    </Sheet>
+    </FormSheet>
   );
 }

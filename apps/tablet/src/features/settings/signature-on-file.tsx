@@ -1,7 +1,7 @@
 import { setSignatureOnFile, type Ink, type Profile } from '@airtest/domain';
 import { useState, type ReactElement } from 'react';
 import { useWorkspace } from '../../data';
-import { Button, Column, Group, Row, Sheet, showToast, useForm } from '../../ui';
+import { Button, Column, FormSheet, Group, Row, showToast, useForm } from '../../ui';
 import { InkView, SignaturePad } from '../signatures';
 
 export function SignatureOnFile({ profile }: { profile: Profile }): ReactElement {
@@ -39,15 +39,9 @@ export function SignatureOnFile({ profile }: { profile: Profile }): ReactElement
 function PadSheet({ onSave, onClose }: { onSave(ink: Ink): Promise<void>; onClose(): void }): ReactElement {
   const form = useForm({ ink: [] as Ink }, ({ ink }) => onSave(ink).then(onClose));
   return (
-    <Sheet
-      title="Signature on file"
-      scroll={false}
-      dirty={form.dirty}
-      onClose={onClose}
-      footer={<Button label="Save signature" variant="primary" onPress={form.submit} />}
-    >
+    <FormSheet title="Signature on file" scroll={false} form={form} action="Save signature" onClose={onClose}>
       <SignaturePad {...form.choice('ink')} />
       <Button label="Clear" variant="plain" disabled={!form.dirty} onPress={() => form.reset()} />
-    </Sheet>
+    </FormSheet>
   );
 }

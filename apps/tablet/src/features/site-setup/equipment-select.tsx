@@ -2,6 +2,7 @@ import {
   calibrationOn,
   EQUIPMENT_KIND_NAMES,
   formatDay,
+  joined,
   type Day,
   type Equipment,
   type EquipmentKind,
@@ -44,13 +45,11 @@ export function EquipmentSelect({
       const until = formatDay(calibratedUntil);
       const expired = calibratedUntil < day && `Calibration expired on ${until}.`;
       const elsewhere = inUse?.has(item.id) && `In use: ${inUse.get(item.id)}.`;
-      const warning = [expired, elsewhere].filter(Boolean).join(' ');
+      const warning = joined([expired, elsewhere], ' ');
       return {
         value: item.id,
         label: item.ref,
-        detail: [value && `${value} µm`, item.description, warning || `Calibrated until ${until}`]
-          .filter(Boolean)
-          .join(' · '),
+        detail: joined([value && `${value} µm`, item.description, warning || `Calibrated until ${until}`]),
         ...(warning && { warning, icon: 'warning', tone: 'warn' }),
       };
     });

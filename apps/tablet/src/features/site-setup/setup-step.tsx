@@ -2,11 +2,11 @@ import {
   dayOf,
   graticuleSetup,
   keysOf,
-  QUANTITIES,
   saveSetup,
   SETUP_EQUIPMENT,
   SETUP_FIELDS,
   SETUP_NAMES,
+  setupQuantity,
   type Setup,
   type SetupField,
   type Snapshot,
@@ -22,8 +22,6 @@ import { EquipmentSelect } from './equipment-select';
 type EquipmentField = keyof typeof SETUP_EQUIPMENT;
 
 const OTHER_EQUIPMENT = keysOf(SETUP_EQUIPMENT).filter((field) => field !== 'microscopeId' && field !== 'graticuleId');
-const quantityFor = (field: SetupField): (typeof QUANTITIES)[keyof typeof QUANTITIES] | undefined =>
-  QUANTITIES[field as keyof typeof QUANTITIES];
 
 export function SetupStep(): ReactElement {
   const { report } = useHub();
@@ -42,7 +40,7 @@ function SetupFields(): ReactElement {
     <Spotlight wanted={wanted?.id === field ? wanted : undefined}>
       <SavedField
         label={SETUP_NAMES[field]}
-        quantity={quantityFor(field)}
+        quantity={setupQuantity(field)}
         value={setup[field] ?? ''}
         onSave={(text) => save({ [field]: text })}
         {...more}
@@ -98,7 +96,7 @@ function SetupFields(): ReactElement {
 
 function IssuedSetup({ content: { setup }, equipment }: Snapshot): ReactElement {
   const shown = (field: SetupField, value: string): string =>
-    equipment.find(({ id }) => id === value)?.ref ?? `${value} ${quantityFor(field)?.unit ?? ''}`.trim();
+    equipment.find(({ id }) => id === value)?.ref ?? `${value} ${setupQuantity(field)?.unit ?? ''}`.trim();
   return (
     <Group>
       {SETUP_FIELDS.flatMap((field) => {

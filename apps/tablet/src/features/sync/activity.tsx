@@ -1,8 +1,7 @@
-import { formatDay, formatInstant } from '@airtest/domain';
+import { counted, formatDay, formatInstant, joined } from '@airtest/domain';
 import type { LogEntry } from '@airtest/sync';
 import { useState, type ReactElement } from 'react';
 import { Group, Row, type IconName } from '../../ui';
-import { counted } from './summary';
 
 const FIRST_SHOWN = 8;
 
@@ -11,7 +10,7 @@ function lineOf(entry: LogEntry): { title: string; icon: IconName } {
     case 'synced': {
       const sent = entry.sent > 0 && `sent ${counted(entry.sent, 'change')}`;
       const received = entry.received > 0 && `received ${counted(entry.received, 'change')}`;
-      return { title: `Synced: ${[sent, received].filter(Boolean).join(', ')}`, icon: 'synced' };
+      return { title: `Synced: ${joined([sent, received], ', ')}`, icon: 'synced' };
     }
     case 'failed':
       return { title: entry.message, icon: 'offline' };

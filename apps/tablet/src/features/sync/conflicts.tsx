@@ -1,3 +1,4 @@
+import { joined } from '@airtest/domain';
 import { keepCurrent, restoreLost, type OpenConflict } from '@airtest/sync';
 import type { ReactElement } from 'react';
 import { useWorkspace } from '../../data';
@@ -19,7 +20,7 @@ function ConflictGroup({ wording, ...conflict }: OpenConflict & { wording: Wordi
   }
 
   return (
-    <Group padded title={['Conflict', wording.site].filter(Boolean).join(' at ')}>
+    <Group padded title={joined(['Conflict', wording.site], ' at ')}>
       <Text variant="headline">{wording.subject}</Text>
       <TwoValues
         before={{ title: 'Kept', byline: wording.byline(kept), absent: kept.deleted ? 'Deleted' : undefined }}

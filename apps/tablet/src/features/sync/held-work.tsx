@@ -1,10 +1,10 @@
+import { counted, joined } from '@airtest/domain';
 import { versionKeyOf } from '@airtest/sync';
 import type { HeldWork, Review } from '@airtest/sync/api';
 import { useState, type ReactElement } from 'react';
 import { useWorkspace } from '../../data';
 import { Button, Column, Columns, Group, Row, Sheet, Text } from '../../ui';
 import { useNames } from '../people/use-team';
-import { counted } from './summary';
 import { useWorded } from './use-worded';
 
 function HeldSheet(props: { work: HeldWork; title: string; onClose(): void; onChange(): unknown }): ReactElement {
@@ -38,7 +38,7 @@ function HeldSheet(props: { work: HeldWork; title: string; onClose(): void; onCh
       </Text>
       {worded.map(({ version, wording }) => (
         <Column key={versionKeyOf(version)} gap={2}>
-          <Text variant="headline">{[wording.subject, wording.site].filter(Boolean).join(' at ')}</Text>
+          <Text variant="headline">{joined([wording.subject, wording.site], ' at ')}</Text>
           <Text>
             {version.deleted
               ? 'Deleted'

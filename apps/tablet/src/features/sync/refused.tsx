@@ -1,3 +1,4 @@
+import { joined } from '@airtest/domain';
 import { keyOf, type FailedFile, type RejectedChange } from '@airtest/sync';
 import { useState, type ReactElement } from 'react';
 import { useStoreQuery, useWorkspace } from '../../data';
@@ -71,7 +72,7 @@ export function Refused(props: { rejected: RejectedChange[]; failedFiles: Failed
         {worded.map(({ version, message, wording }) => (
           <Row
             key={keyOf(version)}
-            title={[wording.subject, wording.site].filter(Boolean).join(' at ')}
+            title={joined([wording.subject, wording.site], ' at ')}
             subtitle={message}
             trailing={<Chip label="Rejected" tone="fail" icon="error" />}
             onPress={() => setOpenKey(keyOf(version))}

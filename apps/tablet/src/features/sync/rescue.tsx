@@ -1,4 +1,4 @@
-import { dayOf, formatInstant } from '@airtest/domain';
+import { counted, dayOf, formatInstant } from '@airtest/domain';
 import { unsentCount } from '@airtest/sync';
 import { loadRescuedWork, packUnsentWork, readRescueFile, type RescuedWork } from '@airtest/sync/rescue';
 import { useState, type ReactElement } from 'react';
@@ -7,7 +7,6 @@ import { pickDocument } from '../../platform/documents';
 import { shareFile } from '../../platform/share';
 import { Button, Group, Notice, Row, Sheet, showToast, Text } from '../../ui';
 import { useNames } from '../people/use-team';
-import { counted } from './summary';
 import { useSyncStatus } from './use-sync-status';
 
 const ZIP = 'application/zip';

@@ -1,4 +1,4 @@
-import { dayOf, formatDayAs, formatTime } from '@airtest/domain';
+import { counted, dayOf, formatDayAs, formatTime } from '@airtest/domain';
 import type { SyncStatus } from '@airtest/sync';
 import type { IconName, Tone } from '../../ui';
 
@@ -11,8 +11,6 @@ export interface Summary {
   icon: IconName;
   tone: Tone;
 }
-
-export const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 function lastSyncOf({ lastSyncAt }: SyncStatus, now: Date): string {
   if (!lastSyncAt) return 'Never synced';

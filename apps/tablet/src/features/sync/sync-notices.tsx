@@ -1,16 +1,17 @@
-import { formatDay, MINUTE_MS } from '@airtest/domain';
+import { counted, DAY_MIN, formatDay, MINUTE_MS } from '@airtest/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWorkspace } from '../../data';
 import { Button, Notice } from '../../ui';
-import { counted } from './summary';
 import { useReview } from './use-review';
 import { useSyncStatus } from './use-sync-status';
 
 function span(ms: number): string {
   const minutes = Math.round(Math.abs(ms) / MINUTE_MS);
   if (minutes < 120) return counted(minutes, 'minute');
-  return minutes < 48 * 60 ? counted(Math.round(minutes / 60), 'hour') : counted(Math.round(minutes / 1440), 'day');
+  return minutes < 2 * DAY_MIN
+    ? counted(Math.round(minutes / 60), 'hour')
+    : counted(Math.round(minutes / DAY_MIN), 'day');
 }
 
 export function ClockNotice(): ReactElement | null {

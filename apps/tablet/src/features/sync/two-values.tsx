@@ -1,3 +1,4 @@
+import { capitalised } from '@airtest/domain';
 import type { ValueChange } from '@airtest/domain/audit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -10,8 +11,7 @@ export interface Side {
   absent?: string;
 }
 
-const labelled = (field: string, value: string): string =>
-  `${field && `${field[0]!.toUpperCase()}${field.slice(1)}: `}${value || 'none'}`;
+const labelled = (field: string, value: string): string => `${field && `${capitalised(field)}: `}${value || 'none'}`;
 
 /** Two versions of a record side by side, showing only the values in which they differ. */
 export function TwoValues(props: { before: Side; after: Side; changes: ValueChange[] }): ReactElement {

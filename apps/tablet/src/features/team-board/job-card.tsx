@@ -1,4 +1,4 @@
-import { endOfVisit, formatTime, TEST_TYPE_NAMES } from '@airtest/domain';
+import { TEST_TYPE_NAMES, visitTimes } from '@airtest/domain';
 import type { Job } from '@airtest/sync';
 import Move from 'lucide-react-native/icons/move';
 import { router } from 'expo-router';
@@ -28,7 +28,7 @@ export const JobCard = memo(function JobCard({
   onGrab,
 }: JobCardProps): ReactElement {
   const styles = useStyles();
-  const { id, startsAt, durationMin, siteName, testType } = job.appointment;
+  const { id, siteName, testType } = job.appointment;
   const cancelled = job.status === 'cancelled';
   const movable = job.status !== 'completed';
   return (
@@ -40,8 +40,7 @@ export const JobCard = memo(function JobCard({
     >
       <Touchable onPress={() => router.push(`/appointment/${id}`)} style={styles.words}>
         <Text variant="label" color="muted" tabular>
-          {formatTime(startsAt)}
-          {durationMin ? ` to ${formatTime(endOfVisit(job.appointment))}` : ''}
+          {visitTimes(job.appointment)}
         </Text>
         <Text
           variant="label"

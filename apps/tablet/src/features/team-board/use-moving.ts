@@ -20,7 +20,7 @@ export interface Place {
   analystId: string;
 }
 
-export const isAt = ({ day, analystId }: Place, appointment: Appointment): boolean =>
+const isAt = ({ day, analystId }: Place, appointment: Appointment): boolean =>
   appointment.analystId === analystId && dayOf(appointment.startsAt) === day;
 
 export interface Moving {

@@ -1,4 +1,4 @@
-import { rangeMessage, Refusal, requireQuantity, type Quantity } from '@airtest/domain';
+import { rangeMessage, requireQuantity, unlessRefused, type Quantity } from '@airtest/domain';
 import { useState, type ReactElement } from 'react';
 import { NumberField } from '../../ui';
 
@@ -10,14 +10,8 @@ interface MeasureFieldProps {
   onInvalid?: () => void;
 }
 
-function read(quantity: Quantity, text: string): number | undefined {
-  try {
-    return Number(requireQuantity(quantity, text));
-  } catch (error) {
-    if (error instanceof Refusal) return undefined;
-    throw error;
-  }
-}
+const read = (quantity: Quantity, text: string): number | undefined =>
+  unlessRefused(() => Number(requireQuantity(quantity, text)));
 
 /** A number that takes effect as it is typed, and follows `value` when something else, such as a drag, changes it. */
 export function MeasureField({ quantity, value, onChange, onInvalid }: MeasureFieldProps): ReactElement {

@@ -1,4 +1,4 @@
-import { Refusal, type FileRef, type Template, type TestType } from '@airtest/domain';
+import { unlessRefused, type FileRef, type Template, type TestType } from '@airtest/domain';
 import { checkedTemplate } from '@airtest/domain/templates';
 import { useEffect, useState, type ReactElement } from 'react';
 import samplePhoto from '../../../assets/sample-photo.jpg';
@@ -11,14 +11,8 @@ import { SAMPLE_PHOTO, useSample } from './use-sample';
 const TYPING_PAUSE_MS = 250;
 
 /** Nothing while a value is half typed: the field says what is wrong, and the last good preview stays. */
-function drawable(template: Template): Template | undefined {
-  try {
-    return checkedTemplate({ ...template, name: 'Preview' });
-  } catch (error) {
-    if (error instanceof Refusal) return undefined;
-    throw error;
-  }
-}
+const drawable = (template: Template): Template | undefined =>
+  unlessRefused(() => checkedTemplate({ ...template, name: 'Preview' }));
 
 /** A sample certificate in this template, made by the same code as a real one, as the template changes. */
 export function Preview({ template, testType }: { template: Template; testType: TestType }): ReactElement {

@@ -1,8 +1,8 @@
 import {
   canDiscard,
   discardTest,
-  formatDay,
-  formatTime,
+  formatDayAndTime,
+  joined,
   restored,
   shownReport,
   stepsDone,
@@ -29,7 +29,7 @@ export function TestRow({ test: { content, reports }, job, replaced }: TestRowPr
   const name = TEST_TYPE_NAMES[testType];
   const done = report ? undefined : stepsDone(content, job);
   const facts = [
-    report ? `Certificate ${report.number}` : `Started ${formatDay(startedAt)}, ${formatTime(startedAt)}`,
+    report ? `Certificate ${report.number}` : `Started ${formatDayAndTime(startedAt)}`,
     amends && `Revision ${amends.revision}`,
     previousAttempt && `Follows ${previousAttempt.number}`,
   ];
@@ -43,7 +43,7 @@ export function TestRow({ test: { content, reports }, job, replaced }: TestRowPr
   return (
     <Row
       title={name}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={joined(facts)}
       onPress={() => router.push(`/test/${content.id}`)}
       actions={
         !report &&

@@ -1,8 +1,7 @@
 /** A formal certificate: a serif, centred, in a ruled border, with numbered sections. */
-import type { Box } from '@airtest/domain';
+import { joined, type Box } from '@airtest/domain';
 import { INK, TONES } from '../colours';
 import { A4, moved, rect, rule, stacked } from '../items';
-import { joined } from '../../content/certificate';
 import { logoIn } from './emblems';
 import type { Theme } from './theme';
 
@@ -37,7 +36,7 @@ export const classic: Theme = {
       type.paragraph(name, { size: logo ? 12 : 16, colour: accent, bold: true, align: 'centre' }, width),
       1,
       type.paragraph(address, small, width),
-      type.paragraph(joined([contact, accreditation], ' · '), small, width),
+      type.paragraph(joined([contact, accreditation]), small, width),
       { h: 24, items: [rule(width / 2 - 28, 12, 56, brand, 0.9)] },
     );
   },

@@ -1,9 +1,18 @@
 /** Something that a user might do on a tablet, chosen by the dice. Between them they write every type of record. */
-import { childWrite, contentFiles, DEFAULT_TEMPLATE, DIAGRAM_KEY, filesOf, Refusal, type Write } from '@airtest/domain';
+import {
+  childWrite,
+  contentFiles,
+  DAY_MS,
+  DEFAULT_TEMPLATE,
+  DIAGRAM_KEY,
+  filesOf,
+  Refusal,
+  type Write,
+} from '@airtest/domain';
 import { keepCurrent, keyOf, MissingFile, restoreLost, versionKeyOf } from '@airtest/sync';
 import { Crash, NETWORKS, type Tablet } from '../tablet';
 import { book, bytesOf, finalise, photograph, pumpWrite, rebook, reopen, slideWrite, start } from '../work';
-import { DAY_MS, QUESTION_SET } from '../world';
+import { QUESTION_SET } from '../world';
 import { check, type State } from './state';
 
 /** The same in both consultancies, and few, so that edits collide. */

@@ -1,6 +1,7 @@
 /** What must hold once the faults have stopped. Invariants 3, 7 and 9 are also checked as the run goes. */
 import { createHash } from 'node:crypto';
 import {
+  DAY_MS,
   filesOf,
   resultsMatch,
   type Appointment,
@@ -11,7 +12,7 @@ import {
 } from '@airtest/domain';
 import { hashOf, keyOf, versionKeyOf } from '@airtest/sync';
 import type { Disk, Tablet } from '../tablet';
-import { DAY_MS, type Person } from '../world';
+import { type Person } from '../world';
 import { check, type State } from './state';
 
 const ofType = <Data extends object>(records: SyncRecord[], wanted: string) =>

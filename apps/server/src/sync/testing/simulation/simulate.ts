@@ -1,9 +1,10 @@
 /** One seeded run: real tablets and the real server, under every fault that we know of. */
+import { DAY_MS } from '@airtest/domain';
 import { setImmediate } from 'node:timers/promises';
 import type { Review } from '@airtest/sync/api';
 import { NETWORKS, type Network, type Tablet } from '../tablet';
 import { book, start } from '../work';
-import { DAY_MS, memoryDatabase, World, type Person } from '../world';
+import { memoryDatabase, World, type Person } from '../world';
 import { edit, JOB_IDS, reopenTwice, watched } from './edits';
 import { checkFilesKept, checkPendingShown, checkServer, checkTablet } from './invariants';
 import { probe } from './probes';

@@ -1,4 +1,4 @@
-import { TEST_TYPE_NAMES, TYPEFACE_NAMES, type FormTemplate, type Placement } from '@airtest/domain';
+import { TEST_TYPE_NAMES, TYPEFACE_NAMES, type FormTemplate, type Placement, type Point } from '@airtest/domain';
 import { addBox, changeBox, isInResultsRow, nextPlace, removeBox, replacePaper } from '@airtest/domain/templates';
 import type { FormItem } from '@airtest/report';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
@@ -33,8 +33,6 @@ const VIEWS = optionsOf({ design: 'Design', preview: 'Preview' });
 const PANELS = optionsOf({ items: 'Items', settings: 'Settings' });
 const TEXT_BOX = { w: 120, h: 18 };
 const COLUMN_BOX = { w: 60, h: 18 };
-
-type Point = { x: number; y: number };
 
 interface DesignerProps {
   form: FormTemplate;

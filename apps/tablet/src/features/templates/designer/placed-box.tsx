@@ -5,16 +5,11 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, Text, View, type ViewInstance } from 'react-native';
 import { canvasStyles } from '../../../platform/canvas-input';
 import { PALETTES } from '../../../ui';
+import { ARROWS } from '../../drawing/arrows';
 import { useDrag } from './use-drag';
 
 /** The form is white paper in any theme. */
 const { accent, onAccent } = PALETTES.light;
-const ARROWS: Record<string, [number, number]> = {
-  ArrowLeft: [-1, 0],
-  ArrowRight: [1, 0],
-  ArrowUp: [0, -1],
-  ArrowDown: [0, 1],
-};
 const HANDLE_PX = 44;
 
 interface PlacedBoxProps {
@@ -57,7 +52,7 @@ export function PlacedBox({
 
   function onKeyDown(event: { nativeEvent: { key: string; shiftKey?: boolean }; preventDefault(): void }): void {
     const { key, shiftKey } = event.nativeEvent;
-    const [dx, dy] = ARROWS[key] ?? [];
+    const { x: dx, y: dy } = ARROWS[key] ?? {};
     if (dx !== undefined && dy !== undefined)
       onChange(shiftKey ? { w: box.w + dx, h: box.h + dy } : { x: box.x + dx, y: box.y + dy });
     else if (key === 'Delete' || key === 'Backspace') onRemove();
