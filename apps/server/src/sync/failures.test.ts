@@ -39,6 +39,19 @@ test('F11: when 2 of 30 photos do not arrive, the status says so until they do',
   expect(await ann.status()).toMatchObject({ pendingPhotos: 0, problem: undefined });
 });
 
+test('a tablet that has pulled a record is still fetching until it holds the record’s file', async () => {
+  const { office, ann, testId } = await scene();
+  await sync(ann, office);
+  const photo = await photograph(office, testId);
+  await sync(office);
+  const state = async () => [(await ann.status()).fetchingFiles, await ann.files.has(photo)];
+
+  await ann.engine.syncRecords();
+  expect(await state()).toEqual([true, false]);
+  await ann.engine.syncFiles();
+  expect(await state()).toEqual([false, true]);
+});
+
 test('F1: files are found by name after the folder moves, and one that is missing holds up no other', async () => {
   const { world, ann, testId } = await scene();
   const [lost, ...others] = [

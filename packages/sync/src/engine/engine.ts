@@ -29,6 +29,9 @@ export interface SyncReport {
 export class SyncEngine {
   private current = UNKNOWN_STATUS;
   private running = 0;
+  /** Counts the pulls that brought news, and the opening of the store, since either may leave files to fetch. */
+  private arrivals = 1;
+  private arrivalsFetched = 0;
   private readonly problems: { records?: SyncProblem; files?: SyncProblem } = {};
   private readonly listeners = new Set<() => void>();
   private readonly records: RecordSync;
@@ -66,7 +69,12 @@ export class SyncEngine {
         this.problems.records ??= problemOf(error);
         return this.current;
       });
-    const status = { ...stored, syncing: this.running > 0, problem: this.problems.records ?? this.problems.files };
+    const status = {
+      ...stored,
+      syncing: this.running > 0,
+      fetchingFiles: this.arrivalsFetched < this.arrivals,
+      problem: this.problems.records ?? this.problems.files,
+    };
     if (JSON.stringify(status) !== JSON.stringify(this.current)) {
       this.current = status;
       for (const listener of [...this.listeners]) listener();
@@ -75,10 +83,20 @@ export class SyncEngine {
   });
 
   /** Pushes and pulls. It never rejects: it resolves to whether it succeeded, and the status says why not. */
-  readonly syncRecords = oneAtATime(() => this.attempt('records', () => this.inTurn(() => this.records.run())));
+  readonly syncRecords = oneAtATime(() =>
+    this.attempt('records', async () => {
+      if ((await this.inTurn(() => this.records.run())) > 0) this.arrivals += 1;
+    }),
+  );
 
   /** Uploads and downloads. It runs beside `syncRecords`, so that a long upload delays no record. */
-  readonly syncFiles = oneAtATime(() => this.attempt('files', () => this.fileSync.run()));
+  readonly syncFiles = oneAtATime(() =>
+    this.attempt('files', async () => {
+      const { arrivals } = this;
+      await this.fileSync.run();
+      this.arrivalsFetched = arrivals;
+    }),
+  );
 
   /** Records, then files. Resolves to whether both succeeded. */
   async syncNow(): Promise<boolean> {
@@ -115,7 +133,7 @@ export class SyncEngine {
   async withdraw(version: SyncRecord): Promise<void> {
     await this.inTurn(() => this.change((sql) => withdrawRejected(sql, version)));
     this.store.database.announce([{ ...version, deleted: true }], 'remote');
-    await this.syncRecords();
+    await this.syncNow();
   }
 
   /** Stops reporting a file that cannot be sent. */

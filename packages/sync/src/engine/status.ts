@@ -15,6 +15,8 @@ export interface SyncStatus {
   /** False until the counts have been read, just after the store opens. */
   known: boolean;
   syncing: boolean;
+  /** Records have arrived, and the logo, plans and photos that they need offline may not have. */
+  fetchingFiles: boolean;
   /** Why the last attempt failed. */
   problem?: SyncProblem;
   /** When records were last sent and received in full. */
@@ -36,6 +38,7 @@ export interface SyncStatus {
 export const UNKNOWN_STATUS: SyncStatus = {
   known: false,
   syncing: false,
+  fetchingFiles: false,
   pendingChanges: 0,
   rejectedChanges: 0,
   pendingPhotos: 0,
@@ -61,7 +64,10 @@ export function problemOf(error: unknown): SyncProblem {
 
 type Counts = Pick<SyncStatus, 'pendingChanges' | 'rejectedChanges' | 'pendingPhotos' | 'pendingFiles' | 'failedFiles'>;
 
-export async function readStatus(sql: Sql, owner: StoreOwner): Promise<Omit<SyncStatus, 'syncing' | 'problem'>> {
+export async function readStatus(
+  sql: Sql,
+  owner: StoreOwner,
+): Promise<Omit<SyncStatus, 'syncing' | 'fetchingFiles' | 'problem'>> {
   const { lastSyncAt, lostJobs, clockAheadMs } = await readPosition(sql);
   const waiting = "FROM files WHERE state IN ('unsent', 'check') AND ref";
   const [counts] = await sql.all<Counts>(

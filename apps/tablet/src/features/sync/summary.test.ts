@@ -10,7 +10,14 @@ const COUNTS = {
   failedFiles: 0,
   conflicts: 0,
 };
-const SYNCED = { ...COUNTS, known: true, syncing: false, lostJobs: [], lastSyncAt: '2027-01-06T09:30:00Z' };
+const SYNCED = {
+  ...COUNTS,
+  known: true,
+  syncing: false,
+  fetchingFiles: false,
+  lostJobs: [],
+  lastSyncAt: '2027-01-06T09:30:00Z',
+};
 
 test('F11: with the records sent and 2 photos not, the badge says so', () => {
   expect(summarise({ ...SYNCED, pendingPhotos: 2 }, NOW).headline).toBe('2 photos unsent');
@@ -22,6 +29,7 @@ test('it says "Synced" only when nothing is outstanding and the last attempt wor
     ...Object.keys(COUNTS).map((count) => ({ [count]: 1 })),
     ...(['offline', 'signIn', 'upgrade', 'failed'] as const).map((kind) => ({ problem: { kind, message: '' } })),
     { lastSyncAt: undefined },
+    { fetchingFiles: true },
   ];
   for (const other of others) expect(summarise({ ...SYNCED, ...other }, NOW).headline).not.toBe('Synced');
 });

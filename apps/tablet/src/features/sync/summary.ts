@@ -20,7 +20,10 @@ function lastSyncOf({ lastSyncAt }: SyncStatus, now: Date): string {
 
 const PROBLEMS = { offline: 'Offline', signIn: 'Sign in to sync', upgrade: 'Update to sync', failed: 'Sync failed' };
 
-/** It says "Synced" only when every record and file has reached the server and the last attempt worked. */
+/**
+ * It says "Synced" only when every record and file has reached the server, the files that are needed offline are here,
+ * and the last attempt worked.
+ */
 export function summarise(status: SyncStatus, now: Date): Summary {
   const { problem, pendingChanges, pendingPhotos, pendingFiles, rejectedChanges, failedFiles, conflicts } = status;
   const outstanding = [
@@ -36,7 +39,8 @@ export function summarise(status: SyncStatus, now: Date): Summary {
   if (problem?.kind === 'signIn' || problem?.kind === 'upgrade')
     return { ...common, headline: PROBLEMS[problem.kind], icon: 'warning', tone: 'warn' };
   if (rejectedChanges + failedFiles > 0) return { ...common, headline: outstanding[0]!, icon: 'error', tone: 'fail' };
-  const headline = outstanding[0] ?? (problem ? PROBLEMS[problem.kind] : status.lastSyncAt ? 'Synced' : 'Syncing');
+  const progress = status.lastSyncAt && !status.fetchingFiles ? 'Synced' : 'Syncing';
+  const headline = outstanding[0] ?? (problem ? PROBLEMS[problem.kind] : progress);
   if (problem?.kind === 'failed' || conflicts > 0) return { ...common, headline, icon: 'warning', tone: 'warn' };
   return {
     ...common,
