@@ -18,7 +18,7 @@ function LoadSheet({ work, onClose }: { work: RescuedWork; onClose(): void }): R
 
   async function load(): Promise<void> {
     const problems = await loadRescuedWork(workspace.api, workspace, work);
-    await workspace.sync.syncRecords();
+    await workspace.sync.syncNow();
     if (problems.length > 0) return setRefused([...new Set(problems)]);
     onClose();
     showToast(`Loaded ${name}’s work`);
