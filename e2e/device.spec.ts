@@ -81,7 +81,7 @@ test('the app is installable, opens offline in one tab at a time, and keeps its 
   openTablet,
 }) => {
   await consultancy.book(analyst, 'leak');
-  const tablet = await openTablet(analyst);
+  const tablet = await openTablet(analyst, { shell: false });
   const devTools = await tablet.context.newCDPSession(tablet.page);
   expect((await devTools.send('Page.getInstallabilityErrors')).installabilityErrors).toEqual([]);
   expect(await tablet.context.cookies()).toMatchObject([{ httpOnly: true, sameSite: 'Strict' }]);

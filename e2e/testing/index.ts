@@ -57,7 +57,7 @@ export const test = base.extend<Fixtures>({
   async openTablet({ server }, use, testInfo) {
     const tablets: Tablet[] = [];
     await use(async (person, options) => {
-      const tablet = await Tablet.launch(server.url, options);
+      const tablet = await Tablet.launch(server.url, { shell: true, ...options });
       tablets.push(tablet);
       if (person) await tablet.signIn(person);
       return tablet;

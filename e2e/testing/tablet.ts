@@ -2,13 +2,15 @@ import { chromium, type BrowserContext, type BrowserContextOptions, type Page } 
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { chromiumPath } from '../../scripts/chromium';
+import { chromiumPath, headlessShellPath } from '../../scripts/chromium';
 import { SIZES, type Size } from './looks';
 
 export interface TabletOptions extends BrowserContextOptions {
   size?: Size;
   /** False for a browser that refuses the camera. Otherwise it has one, which shows a test card. */
   camera?: boolean;
+  /** True for Chromium's headless shell, which runs pages alike but knows nothing of installing them. */
+  shell?: boolean;
 }
 
 const ACTION_LIMIT_MS = 30_000;
@@ -36,9 +38,9 @@ export class Tablet {
   }
 
   private async start() {
-    const { size = 'tablet', camera = true, ...options } = this.options;
+    const { size = 'tablet', camera = true, shell = false, ...options } = this.options;
     this.context = await chromium.launchPersistentContext(this.profile, {
-      executablePath: chromiumPath,
+      ...(shell ? { executablePath: headlessShellPath } : { executablePath: chromiumPath, channel: 'chromium' }),
       args: [
         '--use-fake-device-for-media-stream',
         camera ? '--use-fake-ui-for-media-stream' : '--deny-permission-prompts',
