@@ -4,7 +4,6 @@ import {
   EQUIPMENT_KIND_NAMES,
   inRegisterOrder,
   type CalibrationStatus,
-  type Equipment,
   type EquipmentKind,
 } from '@airtest/domain';
 import { router } from 'expo-router';
