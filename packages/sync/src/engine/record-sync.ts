@@ -61,17 +61,23 @@ export class RecordSync {
     return received;
   }
 
-  /** While one reply is being stored, the next batch is already on its way. A crash between only causes a replay. */
+  /**
+   * One batch is on its way at a time. Meanwhile the reply before it is stored and the batch after it is read, so that
+   * the server never waits for the device. A crash between only causes a replay.
+   */
   private async push(): Promise<number> {
     const { database } = this.store;
     const limit = Math.ceil(SYNC_LIMITS.changesPerPush / this.shrink);
+    const batchAfter = (seq: number): Promise<Batch | undefined> => database.read((sql) => nextBatch(sql, limit, seq));
     let sent = 0;
-    let batch = await database.read((sql) => nextBatch(sql, limit, 0));
+    let batch = await batchAfter(0);
     let sending = batch && this.send(batch, (await database.read(readPosition)).head);
     while (batch && sending) {
       const done: Batch = batch;
+      const lastSeq = done.entries.at(-1)!.seq;
+      const ready = await batchAfter(lastSeq);
       const reply: PushReply = await sending;
-      batch = await database.read((sql) => nextBatch(sql, limit, done.entries.at(-1)!.seq));
+      batch = ready ?? (await batchAfter(lastSeq));
       sending = batch && this.send(batch, reply.head);
       await this.apply([...reply.conflicts, ...reply.current], async (sql) => {
         await settleBatch(sql, done, reply.rejected);

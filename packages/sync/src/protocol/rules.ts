@@ -61,7 +61,9 @@ export function changeObjection(next: SyncRecord, held: SyncRecord | undefined, 
 
 export function isDeeperThan(value: unknown, levels: number): boolean {
   if (typeof value !== 'object' || value === null) return false;
-  return levels === 0 || Object.values(value).some((part) => isDeeperThan(part, levels - 1));
+  if (levels === 0) return true;
+  for (const part of Object.values(value)) if (typeof part === 'object' && isDeeperThan(part, levels - 1)) return true;
+  return false;
 }
 
 /** A NUL or half of a surrogate pair, as `JSON.stringify` writes them. Postgres cannot read either. */
