@@ -152,7 +152,7 @@ test('a stage signed as passed on one tablet fails when another has entered a fa
   await ann.write(signStage(clearance.content, 2, { name: 'Sample Analyst', ink: sampleInk() }, actor));
   expect(evaluateTest(await contentOf(ann, testId)).stages[1]).toMatchObject({ verdict: 'pass', signed: true });
   const question = set.questions.find(({ stage, failsOn }) => stage === 2 && failsOn?.length)!;
-  await spare.write(saveAnswer(await contentOf(spare, testId), question.id, question.failsOn![0]!));
+  await spare.write(saveAnswer(await contentOf(spare, testId), question.id, question.failsOn![0]!, spare.actor));
   await sync(spare, ann);
   expect(evaluateTest(await contentOf(ann, testId)).stages[1]).toMatchObject({ verdict: 'fail', signed: false });
 });

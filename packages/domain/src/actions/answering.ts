@@ -7,6 +7,7 @@ import type { Equipment, Question, WithId } from '../records/types';
 import { childWrite, Refusal, type Actor, type Write } from '../records/writes';
 import { parseDay } from '../time';
 import { guardFailingCounts, type Correctable } from './failing-counts';
+import { guardSignedFailures } from './signed-failures';
 import { optionalText } from './typed-text';
 
 function setupValue(field: SetupField, typed: string): string {
@@ -43,9 +44,16 @@ function answerValue(question: Question, typed: string): string {
 }
 
 /** Saves an answer as typed or tapped. An empty one clears it. */
-export function saveAnswer(content: TestContent, questionId: string, typed: string): Write[] {
+export function saveAnswer(
+  content: TestContent,
+  questionId: string,
+  typed: string,
+  actor: Actor,
+  correction: Correctable = {},
+): Write[] {
   const question = content.questionSet.questions.find(({ id }) => id === questionId);
   if (!question) throw new Refusal('This test does not ask that question.', questionId);
   const value = answerValue(question, typed);
-  return value === (content.answers[questionId] ?? '') ? [] : [childWrite(content.id, 'answer', questionId, { value })];
+  if (value === (content.answers[questionId] ?? '')) return [];
+  return guardSignedFailures(content, [childWrite(content.id, 'answer', questionId, { value })], correction, actor);
 }

@@ -14,6 +14,24 @@ export interface Correctable {
   correctionReason?: string;
 }
 
+/** Records each change with its reason, or refuses with `message` when there is a change and no reason. */
+export function correctionWrites(
+  content: TestContent,
+  changes: string[],
+  { correctionReason }: Correctable,
+  message: string,
+  actor: Actor,
+): Write[] {
+  return changes.map((change) =>
+    childWrite(content.id, 'correction', actor.newId(), {
+      change,
+      reason: requiredText(correctionReason, CORRECTION_REASON, message, 'long'),
+      at: actor.now().toISOString(),
+      by: actor.userId,
+    }),
+  );
+}
+
 export const countOf = (slide: Slide): string =>
   isCounted(slide) ? `${slide.fibres} fibres in ${slide.fields} fields` : 'no count';
 
@@ -37,12 +55,7 @@ function likelyResults(content: TestContent): SlideResult[] {
  * other change to it (its count, its pump's figures, the diameters) needs a reason, which is kept and printed.
  * A high count is guarded from the moment it is saved, even while a figure that its result needs is still to come.
  */
-export function guardFailingCounts(
-  content: TestContent,
-  writes: Write[],
-  { correctionReason }: Correctable,
-  actor: Actor,
-): Write[] {
+export function guardFailingCounts(content: TestContent, writes: Write[], form: Correctable, actor: Actor): Write[] {
   const likely = likelyResults(content);
   const failing = evaluateTest(content).slides.filter(
     ({ failingCount, measurement }, index) => failingCount || (!measurement && likely[index]?.failingCount),
@@ -83,17 +96,6 @@ export function guardFailingCounts(
       ? `${was.label} (${from}) no longer shows a failure`
       : `${was.label} was corrected from ${from} to ${to}`;
   });
-  if (changes.length === 0) return writes;
-
-  const reason = requiredText(
-    correctionReason,
-    CORRECTION_REASON,
-    'This changes a failing result. Give the reason for the correction.',
-    'long',
-  );
-  const correction = { reason, at: actor.now().toISOString(), by: actor.userId };
-  return [
-    ...writes,
-    ...changes.map((change) => childWrite(content.id, 'correction', actor.newId(), { change, ...correction })),
-  ];
+  const message = 'This changes a failing result. Give the reason for the correction.';
+  return [...writes, ...correctionWrites(content, changes, form, message, actor)];
 }

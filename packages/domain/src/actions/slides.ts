@@ -5,8 +5,8 @@ import { canPool, isCounted, runOf } from '../outcome/slides';
 import type { TestContent } from '../records/content';
 import type { SlideKind } from '../records/kinds';
 import type { Pump, Slide, WithId } from '../records/types';
-import { childWrite, Refusal, type Actor, type Write } from '../records/writes';
-import { CORRECTION_REASON, guardFailingCounts, type Correctable } from './failing-counts';
+import { Refusal, type Actor, type Write } from '../records/writes';
+import { correctionWrites, guardFailingCounts, type Correctable } from './failing-counts';
 import { itemOf, itemRemoval, itemWrite } from './items';
 import { defined, optionalText, requiredText } from './typed-text';
 
@@ -114,24 +114,13 @@ export function saveSlide(content: TestContent, form: SlideForm, actor: Actor): 
   });
   checkReplacement(content, slide, earlier);
   const writes = guardFailingCounts(content, [itemWrite(content.id, 'slide', slide)], form, actor);
-  return earlier?.kind === 'dirty' && slide.kind !== 'dirty'
-    ? [...writes, undirtied(content, earlier, form, actor)]
-    : writes;
-}
-
-/** A dirty slide fails the test, so taking that back is a correction like any other. */
-function undirtied(content: TestContent, { label }: Slide, { correctionReason }: Correctable, actor: Actor): Write {
-  return childWrite(content.id, 'correction', actor.newId(), {
-    change: `${label} had been recorded as dirty`,
-    reason: requiredText(
-      correctionReason,
-      CORRECTION_REASON,
-      `${label} is recorded as dirty. Give the reason for the correction.`,
-      'long',
-    ),
-    at: actor.now().toISOString(),
-    by: actor.userId,
-  });
+  if (earlier?.kind !== 'dirty' || slide.kind === 'dirty') return writes;
+  // A dirty slide fails the test, so taking that back is a correction like any other.
+  const message = `${earlier.label} is recorded as dirty. Give the reason for the correction.`;
+  return [
+    ...writes,
+    ...correctionWrites(content, [`${earlier.label} had been recorded as dirty`], form, message, actor),
+  ];
 }
 
 export function removeSlide(content: TestContent, slideId: string, actor: Actor): Write[] {

@@ -79,7 +79,7 @@ describe('what blocks finalising', () => {
 
     test('also a failing answer, and a count whose pump run was deleted, but not a count that passed', () => {
       const test = completeTest('reassurance');
-      expect(checked(test, saveAnswer(test.content, 'noDebris', 'no')[0]).blockers).toHaveLength(1);
+      expect(checked(test, saveAnswer(test.content, 'noDebris', 'no', test.actor)[0]).blockers).toHaveLength(1);
       expect(checked(test, recount(test, '4'))).toMatchObject({ blockers: [], warnings: [] });
       const pumpId = test.pump();
       const [counted] = saveSlide(

@@ -26,9 +26,8 @@ function explainedDeviations(content: TestContent, { asked, stages, samplesPrint
     timeReason &&
       `The visual inspection took ${inspectionMinutes(content)} minutes against an estimate of ${ruleAnswer(content, 'estimatedInspectionMin')}. Reason: ${timeReason}`,
     omitReason && `Stage 3, the air test, was omitted. Reason: ${omitReason}`,
-    ...(samplesPrinted
-      ? [...drifts, ...content.corrections.map(({ change, reason }) => `${change}. Reason: ${reason}`)]
-      : []),
+    ...(samplesPrinted ? drifts : []),
+    ...content.corrections.map(({ change, reason }) => `${change}. Reason: ${reason}`),
   ].filter((text) => typeof text === 'string' && text !== '') as string[];
 }
 

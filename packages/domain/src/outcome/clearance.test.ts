@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { checkBeforeIssue, draftHash } from '..';
+import { checkBeforeIssue, draftHash, saveAnswer } from '..';
 import { completeTest, sampleOffice, Scenario, scriptedActor } from '../samples';
 
 const verdicts = (test) => test.results.stages.map(({ verdict, locked }) => (locked ? 'locked' : verdict));
@@ -50,6 +50,15 @@ test('changing an earlier stage locks the later ones again and keeps their data'
   ]);
   expect(test.results.outcome).toBe('inconclusive');
   expect(test.signStage(2).results.outcome).toBe('pass');
+});
+
+test('a stage that was signed as failed passes only by a correction, which prints', () => {
+  const test = new Scenario('fourStage').answerRest(1).signStage(1).answer({ extraCleaningMin: '25' }).answerRest(2);
+  test.signStage(2).answer({ stage2Comments: 'Cleaned again' });
+  expect(() => test.answer({ extraCleaningMin: '5' })).toThrow(expect.objectContaining({ field: 'correctionReason' }));
+  expect(() => test.answer({ extraCleaningMin: '' })).toThrow('Give the reason');
+  test.apply(saveAnswer(test.content, 'extraCleaningMin', '2.5', test.actor, { correctionReason: 'Missed the point' }));
+  expect(test.snapshot().deviations[0]).toMatch(/After stage 2 was signed.*25 minutes". Reason: Missed the point/);
 });
 
 test('un-signing an earlier stage cannot hide a failing sample', () => {

@@ -102,7 +102,7 @@ export class Scenario {
   }
 
   answer(answers: Record<string, string>): this {
-    for (const [id, value] of Object.entries(answers)) this.apply(saveAnswer(this.content, id, value));
+    for (const [id, value] of Object.entries(answers)) this.apply(saveAnswer(this.content, id, value, this.actor));
     return this;
   }
 

@@ -73,6 +73,8 @@ export function methodBlocks({ content: { test }, results }: Snapshot): Block[] 
     test.testType === 'personal' &&
       test.method === 'hsg248' &&
       `It also needs no drift and, for 4 hours, at least ${FIGURES.fourHourMinVolumeL} l of air.`,
+    test.testType === 'personal' &&
+      'Sampling of a specific activity or for respirator suitability is for information unless it fails.',
     test.testType === 'fourStage' && test.eightyPercentRule && eightyPercentRule(),
     'A filter too dirty to count fails the test until it is replaced. A sample that was replaced is listed, and does not count.',
   ];

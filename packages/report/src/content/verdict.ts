@@ -58,7 +58,10 @@ export function verdictOf(snapshot: Snapshot): Verdict {
   return {
     outcome,
     word: OUTCOME_NAMES[outcome],
-    statement: STATEMENTS[testType][outcome] ?? 'No conclusion can be drawn from this test.',
+    statement:
+      outcome === 'n/a' && samplesTaken === 0
+        ? 'There is no valid sample, so no conclusion can be drawn from this test.'
+        : (STATEMENTS[testType][outcome] ?? 'No conclusion can be drawn from this test.'),
     detail: joined(
       [
         figures,

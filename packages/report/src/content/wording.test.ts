@@ -39,6 +39,14 @@ it('says that the air test passed by the 80% rule only while stage 3 stands', ()
   expect(headline(test.answer({ noDebris: 'no' }))).toBe('');
 });
 
+it('does not call a background test with no valid sample a baseline', () => {
+  const test = new Scenario('background').setUp().answerRest();
+  test.sample({ fibres: '', voidReason: 'Pump failed' });
+  expect(compose(test.snapshot()).verdict.statement).toContain('no valid sample');
+  test.sample();
+  expect(compose(test.snapshot()).verdict.statement).toContain('are a baseline');
+});
+
 it('does not claim that the fixed limit needs enough samples', () => {
   expect(said(atStage3(), 'verdictRule').value).toContain('enough samples');
   expect(said(atStage3({ method: 'fixedLimit' }), 'verdictRule').value).not.toContain('enough samples');

@@ -38,7 +38,7 @@ export function PreviewSheet(props: { draft: QuestionDraft; stage?: Stage; onClo
   const asked = askedQuestions(content, content.answers.airTestOmitted !== 'yes');
 
   async function answer(questionId: string, text: string): Promise<void> {
-    const writes = saveAnswer(content, questionId, text);
+    const writes = saveAnswer(content, questionId, text, actor);
     setContent((latest) => applyRecords(latest, writes));
   }
 

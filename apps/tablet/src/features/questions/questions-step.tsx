@@ -1,6 +1,7 @@
 import { answerTo, formatAnswer, saveAnswer, sectionsOf, stageOf, type Place, type Question } from '@airtest/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useWorkspace } from '../../data';
 import { Detail, Empty, Group } from '../../ui';
 import { useHub } from '../hub/hub-context';
 import { Spotlight } from '../hub/spotlight';
@@ -20,13 +21,14 @@ interface AskedProps {
 
 /** Memoised, so that an answer draws its own question again and no other. */
 const Asked = memo(function Asked({ question, value, wanted, act }: AskedProps): ReactElement {
+  const { actor } = useWorkspace();
   return (
     <View style={styles.asked}>
       <Spotlight wanted={wanted}>
         <QuestionField
           question={question}
           value={value}
-          onSave={(text) => act((content) => saveAnswer(content, question.id, text))}
+          onSave={(text) => act((content, correction) => saveAnswer(content, question.id, text, actor, correction))}
         />
       </Spotlight>
     </View>
