@@ -103,3 +103,14 @@ test('a database from the first release opens with its unsent work, and one from
   database.pragma('user_version = 999');
   await expect(loneDevice({ driver: sqliteDriver(database) })).rejects.toThrow('newer version');
 });
+
+test('two parts of one record that are changed at the same moment are both kept', async () => {
+  const { store } = await loneDevice();
+  const { id } = store.owner.user;
+  await Promise.all(
+    [{ jobTitle: 'Analyst' }, { phone: '0113 496 0000' }].map((part) =>
+      store.update('profile', id, (held) => ({ type: 'profile', id, data: { ...held, ...part } })),
+    ),
+  );
+  expect(await store.get('profile', id)).toMatchObject({ jobTitle: 'Analyst', phone: '0113 496 0000' });
+});

@@ -56,6 +56,15 @@ export class LocalStore {
     this.database.announce(versions, 'local');
   }
 
+  /** Changes part of a record. It is read and written in one transaction, so that edits made together are all kept. */
+  async update<T extends RecordType>(type: T, id: string, change: (held?: RecordData[T]) => Write): Promise<void> {
+    const versions = await this.database.transaction(async (sql) => {
+      const [held] = await selectRecords<RecordData[T]>(sql, 'id = ? AND type = ?', [id, type]);
+      return commitWrites(sql, this.owner, [change(held?.data)]);
+    });
+    this.database.announce(versions, 'local');
+  }
+
   /** Calls the listener after each commit, with the records that changed. Returns how to stop. */
   subscribe(listener: ChangeListener): () => void {
     return this.database.subscribe(listener);

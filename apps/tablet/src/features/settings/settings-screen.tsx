@@ -17,11 +17,8 @@ export function SettingsScreen(): ReactElement {
   const [sheet, setSheet] = useState<'name' | 'password'>();
   const close = (): void => setSheet(undefined);
 
-  // Read afresh, since the field beside it may have been saved a moment ago.
-  const saveText = (field: 'jobTitle' | 'phone') => async (text: string) => {
-    const held = await store.record('profile', user.id);
-    await store.write([setProfileText(user.id, held?.data ?? {}, field, text)]);
-  };
+  const saveText = (field: 'jobTitle' | 'phone') => (text: string) =>
+    store.update('profile', user.id, (held = {}) => setProfileText(user.id, held, field, text));
 
   return (
     <Screen title="Settings">

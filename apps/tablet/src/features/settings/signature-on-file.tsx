@@ -8,7 +8,8 @@ export function SignatureOnFile({ profile }: { profile: Profile }): ReactElement
   const { store, user } = useWorkspace();
   const [signing, setSigning] = useState(false);
   const { signature } = profile;
-  const save = (ink: Ink | undefined): Promise<void> => store.write([setSignatureOnFile(user.id, profile, ink)]);
+  const save = (ink: Ink | undefined): Promise<void> =>
+    store.update('profile', user.id, (held = {}) => setSignatureOnFile(user.id, held, ink));
 
   async function remove(): Promise<void> {
     await save(undefined);
