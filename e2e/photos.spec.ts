@@ -185,7 +185,7 @@ test('a denied camera offers the library, and full storage blocks new photos', a
 }) => {
   const leak = new Scenario('leak', await consultancy.visit(analyst, 'leak'));
   await analyst.save(leak.writes);
-  const { page } = await openTablet(analyst, { camera: false, size: 'phone' });
+  const { page } = await openTablet(analyst, { camera: false, shell: false, size: 'phone' });
   await openTest(page, leak.content.id, 'photos');
   await button(page, 'Take photos').click();
   await expect(page.getByText('and allow Camera')).toBeVisible();

@@ -9,7 +9,7 @@ export interface TabletOptions extends BrowserContextOptions {
   size?: Size;
   /** False for a browser that refuses the camera. Otherwise it has one, which shows a test card. */
   camera?: boolean;
-  /** True for Chromium's headless shell, which runs pages alike but knows nothing of installing them. */
+  /** True for Chromium's headless shell, which runs pages alike but cannot install them or refuse a permission. */
   shell?: boolean;
 }
 
