@@ -50,7 +50,7 @@ export async function takeLink(page: Page) {
   return link;
 }
 
-export interface Booking {
+interface Booking {
   site?: string;
   client?: string;
   testType?: string;

@@ -16,7 +16,7 @@ import { button, choose, textbox } from './office';
 import { downloaded, pdfText } from './pdf';
 
 /** Typed runs are dated yesterday, so that they are over whenever the tests run. */
-export const YESTERDAY = formatDay(addDays(dayOf(new Date()), -1));
+const YESTERDAY = formatDay(addDays(dayOf(new Date()), -1));
 
 export const tab = (page: Page, name: string) => page.getByRole('tab', { name: new RegExp(`^${name}(,|$)`) });
 export const figure = (within: Page | Locator, name: string) => within.getByRole('group', { name, exact: true });
@@ -48,7 +48,7 @@ export async function setUpSite(page: Page) {
   await expect(tab(page, 'Site setup, done')).toBeVisible();
 }
 
-export async function tapAnswer(page: Page, question: string, answer: string) {
+async function tapAnswer(page: Page, question: string, answer: string) {
   const radio = page
     .getByRole('radiogroup', { name: question, exact: true })
     .getByRole('radio', { name: answer, exact: true });
@@ -78,7 +78,7 @@ export async function answerQuestions(
   await expect(button(page, /^Next unanswered/)).toBeHidden();
 }
 
-export interface TypedRun {
+interface TypedRun {
   pump: string;
   location: string;
   flow?: string;

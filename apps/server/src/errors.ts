@@ -25,7 +25,7 @@ export const ERRORS = {
 
 export type ErrorCode = keyof typeof ERRORS;
 
-export interface ErrorDetail {
+interface ErrorDetail {
   message?: string;
   /** The input that the message belongs beside. */
   field?: string;

@@ -21,7 +21,7 @@ import { pacer } from './pace';
 import { writePdf } from './pdf/document';
 import { openFaces } from './pdf/face';
 
-export interface CalculationRecord {
+interface CalculationRecord {
   /** A UUID for the file. */
   id: string;
   check: CalculationCheck;

@@ -22,13 +22,13 @@ import type { Column } from './headings';
 import type { Row } from './row';
 import { readTable, type Table, type TableFormat } from './table';
 
-export interface SampleCount extends Run, Optics {
+interface SampleCount extends Run, Optics {
   sample: string;
   /** Absent while the sample awaits its count. */
   count?: { fibres: Decimal; fields: number };
 }
 
-export interface SampleResult {
+interface SampleResult {
   sample: string;
   volumeL: Decimal;
   calculated: Decimal | null;

@@ -1,7 +1,7 @@
 export * from './counts';
 export * from './equipment';
 export { LIMITS } from './grid';
-export { describeProblem, describeWhere, type Problem } from './row';
+export { describeProblem, describeWhere } from './row';
 export { checkFileSize, SHEET_TYPES, type Table } from './table';
 export * from './write';
 export * from './media-types';

@@ -6,7 +6,7 @@ import type { Api } from './session/api';
 import type { SqlDriver } from './store/database';
 import { LocalStore } from './store/local-store';
 
-export interface DeviceParts {
+interface DeviceParts {
   /** A database and a folder that belong to this server and user alone. */
   driver: SqlDriver;
   folder: MediaFolder;

@@ -6,7 +6,7 @@ import type { Deps } from '../deps';
 import { fail } from '../errors';
 import { writeServerRecords } from '../sync';
 
-export type Account = Tables['accounts'];
+type Account = Tables['accounts'];
 
 /** Who is making a change, and in which consultancy. */
 interface Author {

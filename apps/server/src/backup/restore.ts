@@ -14,7 +14,7 @@ import { backUp } from './backup';
 import { copyTables } from './copy-tables';
 import { DATABASE_ENTRY, Manifest, MANIFEST_ENTRY, MEDIA_PREFIX, withScratch, withSqliteFile } from './format';
 
-export interface Restored extends Manifest {
+interface Restored extends Manifest {
   /** Files whose bytes in the backup are not those that their names promise. They are left out. */
   damaged: string[];
   /** A backup of the records that the restore replaced. */

@@ -13,7 +13,7 @@ import { csvNameOf, fileNameOf } from './pack';
 import { eachCertificate } from './search';
 import { ANSWERS, APPOINTMENTS, CALIBRATION, CERTIFICATES, HISTORY, PEOPLE, SAMPLES, type Table } from './sheets';
 
-export interface Exported {
+interface Exported {
   certificates: number;
   /** Files that the records name and the server does not hold. */
   missing: string[];

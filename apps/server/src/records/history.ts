@@ -10,7 +10,7 @@ import type { Lineage } from './lineage';
 type Received = Tables['history'] & { version: SyncRecord };
 
 /** People's names and equipment's references, by id. */
-export type Names = Map<string, string>;
+type Names = Map<string, string>;
 
 export async function readNames(db: Db, consultancyId: string): Promise<Names> {
   const users = await listReference(db, consultancyId, 'user');

@@ -18,7 +18,7 @@ const SERVER_DEVICE_ID = '00000000-0000-0000-0000-000000000000';
 const PARENT_TYPES = new Set(['appointment', 'test', 'conflict']);
 
 /** What the sender of some versions needs to hear. */
-export interface Verdicts {
+interface Verdicts {
   conflicts: SyncRecord<Conflict>[];
   current: SyncRecord[];
   rejected: Rejection[];

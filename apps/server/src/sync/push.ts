@@ -5,7 +5,7 @@ import { readChange, type Arrival } from './arrival';
 import { requireKnownHead } from './counter';
 import { Ledger } from './ledger';
 
-export interface Push {
+interface Push {
   seen?: string | null;
   changes: unknown[];
   resend?: boolean;

@@ -2,7 +2,7 @@
 import { formatDay, OUTCOME_NAMES, type Outcome } from '@airtest/domain';
 import type { Held } from './look-up';
 
-export interface Answer {
+interface Answer {
   tone: 'good' | 'caution' | 'bad' | 'plain';
   title: string;
   message: string;

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { ShownFile } from '../platform/files/types';
 import { useWorkspace } from './use-workspace';
 
-export interface FileUri {
+interface FileUri {
   uri?: string;
   /** It is not on this device and could not be fetched. It is tried again after each sync. */
   missing: boolean;

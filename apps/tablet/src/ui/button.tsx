@@ -55,7 +55,7 @@ export function Button(props: ButtonProps): ReactElement {
   );
 }
 
-export interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'disabled' | 'style'> {
+interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'disabled' | 'style'> {
   icon: IconName;
   variant?: keyof typeof VARIANTS;
   color?: ColorName;

@@ -91,7 +91,7 @@ export function Choice<T>({ options, value, onChange, disabled, ...frame }: Choi
   );
 }
 
-export interface MultiChoiceProps<T> extends Omit<ChoiceProps<T>, 'value' | 'onChange'> {
+interface MultiChoiceProps<T> extends Omit<ChoiceProps<T>, 'value' | 'onChange'> {
   value: readonly T[];
   onChange(value: T[]): unknown;
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from './text';
 import { makeStyles, RADIUS, type ColorName } from './theme';
 
-export interface FigureProps {
+interface FigureProps {
   label: string;
   value: string;
   unit?: string;
@@ -33,7 +33,7 @@ export function Figure({ label, value, unit, note, color, small }: FigureProps):
   );
 }
 
-export interface ProgressProps {
+interface ProgressProps {
   label: string;
   /** From 0 to 1. */
   value: number;

@@ -5,7 +5,7 @@ import { Text } from './text';
 import { makeStyles, RADIUS, SIZE, type ColorName } from './theme';
 import { Touchable } from './touchable';
 
-export interface GroupProps {
+interface GroupProps {
   title?: string;
   /** Beside the title: a plain button or a chip. */
   action?: ReactNode;
@@ -52,7 +52,7 @@ export function Divider(): ReactElement {
   return <View style={useStyles().divider} />;
 }
 
-export interface RowProps {
+interface RowProps {
   title: string;
   subtitle?: string;
   /** Muted text at the end of the row. */

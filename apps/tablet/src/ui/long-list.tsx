@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Divider } from './group';
 import { makeStyles, RADIUS } from './theme';
 
-export interface LongListProps<T> {
+interface LongListProps<T> {
   items: readonly T[];
   keyOf(item: T): string;
   /** A `Row`. Rows are recycled, so it must keep no state of its own. */

@@ -13,7 +13,7 @@ const ICON_OF: Record<Tone, IconName> = {
   fail: 'error',
 };
 
-export interface NoticeProps {
+interface NoticeProps {
   tone?: Tone;
   icon?: IconName;
   title?: string;

@@ -11,7 +11,7 @@ import { saveFailure, showFailure } from './toasts';
 const PAUSE_MS = 900;
 const FIELDS = { text: TextField, number: NumberField, date: DateField, time: TimeField };
 
-export interface SavedFieldProps extends Omit<
+interface SavedFieldProps extends Omit<
   NumberFieldProps,
   'onChangeText' | 'onSubmit' | 'onPick' | 'onFocus' | 'onBlur' | 'status'
 > {

@@ -11,7 +11,7 @@ import { Touchable } from './touchable';
 const SEARCH_FROM = 10;
 const MOST_SHOWN = 50;
 
-export interface SelectProps<T> extends ChoiceProps<T> {
+interface SelectProps<T> extends ChoiceProps<T> {
   placeholder?: string;
   /** What to do when there are no options. */
   empty?: string;

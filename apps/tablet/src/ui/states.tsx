@@ -7,7 +7,7 @@ import { Text } from './text';
 import { useColors } from './theme';
 import { messageOf } from './toasts';
 
-export interface EmptyProps {
+interface EmptyProps {
   title?: string;
   /** What to do next. */
   message?: string;
@@ -44,7 +44,7 @@ export function Loading({ label = 'Loading' }: { label?: string }): ReactElement
   );
 }
 
-export interface ErrorStateProps {
+interface ErrorStateProps {
   title?: string;
   error: unknown;
   onRetry?: () => unknown;

@@ -4,7 +4,7 @@ import { Text } from './text';
 import { makeStyles, RADIUS, SIZE } from './theme';
 import { Touchable } from './touchable';
 
-export interface SwitchProps {
+interface SwitchProps {
   label: string;
   hint?: string;
   error?: string;

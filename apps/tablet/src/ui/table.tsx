@@ -14,7 +14,7 @@ export interface TableColumn<T> {
   numeric?: boolean;
 }
 
-export interface TableProps<T> {
+interface TableProps<T> {
   label: string;
   /** The first column is the row's title when the table is too narrow for columns. */
   columns: TableColumn<T>[];

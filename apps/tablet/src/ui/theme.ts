@@ -99,7 +99,7 @@ export function makeStyles<T extends Parameters<typeof StyleSheet.create>[0]>(bu
   };
 }
 
-export interface Layout {
+interface Layout {
   width: number;
   phone: boolean;
   desktop: boolean;

@@ -13,7 +13,7 @@ const steps = (count: number, step: number): Option<string>[] =>
 const HOURS = steps(24, 1);
 const MINUTES = steps(12, 5);
 
-export interface TimeFieldProps extends TextFieldProps {
+interface TimeFieldProps extends TextFieldProps {
   /** False where the present moment is an unlikely answer, as in a booking. */
   now?: boolean;
 }

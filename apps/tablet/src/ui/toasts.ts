@@ -1,6 +1,6 @@
 import { Refusal } from '@airtest/domain';
 
-export interface Toast {
+interface Toast {
   message: string;
   failed?: boolean;
   undo?: () => unknown;

@@ -3,7 +3,7 @@ import { Pressable, type PressableProps, type ViewProps } from 'react-native';
 import { makeStyles } from './theme';
 import { useAction } from './use-action';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress?: () => unknown;
   style?: ViewProps['style'];
   /** `fill` shades a bare row or icon under the finger; `dim` fades something that has a ground of its own. */

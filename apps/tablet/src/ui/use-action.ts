@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { showFailure } from './toasts';
 
-export interface Action<Args extends unknown[]> {
+interface Action<Args extends unknown[]> {
   run(...args: Args): void;
   busy: boolean;
 }

@@ -2,7 +2,7 @@ import { usePreventRemove } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { LeaveSheet } from './sheet';
 
-export interface LeaveGuard {
+interface LeaveGuard {
   /** Render this anywhere on the screen. */
   question: ReactNode;
   /** Call it before leaving after a save. */

@@ -17,7 +17,7 @@ import { formatInstant } from '../time';
 import { PHOTO, PUMP, SLIDE, WEARER, type Fields } from './fields';
 
 /** What a record's ids refer to. */
-export interface Surroundings {
+interface Surroundings {
   content: TestContent;
   /** A person's name or an item of equipment's reference. */
   nameOf(id: string): string | undefined;

@@ -4,7 +4,7 @@ import { TEST_TYPES, type Method, type TestType } from '../records/kinds';
 import type { Consultancy, Ink, Profile, WithId } from '../records/types';
 import { Refusal, type Write } from '../records/writes';
 
-export interface TypedConsultancy {
+interface TypedConsultancy {
   name: string;
   address: string;
   phone: string;

@@ -19,7 +19,7 @@ export interface TypedCalibration {
   value?: string;
 }
 
-export interface TypedEquipment extends TypedCalibration {
+interface TypedEquipment extends TypedCalibration {
   kind: EquipmentKind;
   ref: string;
   description?: string;

@@ -4,7 +4,7 @@ import type { Method } from '../records/kinds';
 import type { Decimal } from '../records/types';
 import { FIGURES } from './figures';
 
-export interface Flows {
+interface Flows {
   flowStartLpm: Decimal;
   flowEndLpm: Decimal;
 }

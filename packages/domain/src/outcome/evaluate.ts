@@ -12,7 +12,7 @@ import { evaluateSlides } from './slides';
 import { clearanceGaps, evaluateStages } from './stages';
 import { evaluateWearers } from './wearers';
 
-export interface Assessment {
+interface Assessment {
   results: TestResults;
   gaps: Gap[];
   /** The test has an air test, or should have one. */

@@ -1,6 +1,6 @@
 import type { Question } from '../records/types';
 
-export interface QuestionSection {
+interface QuestionSection {
   /** A heading may come round again, so each run is known by its first question. */
   id: string;
   title?: string;

@@ -65,7 +65,7 @@ export const TEST_CHILD_TYPES = [
   'acceptance',
   'report',
 ] as const satisfies readonly RecordType[];
-export type TestChildType = (typeof TEST_CHILD_TYPES)[number];
+type TestChildType = (typeof TEST_CHILD_TYPES)[number];
 
 /** What every device of a consultancy holds. */
 export const REFERENCE_TYPES = [

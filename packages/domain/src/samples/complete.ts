@@ -2,7 +2,7 @@ import { SIGNERS, type Stage, type TestType } from '../records/kinds';
 import type { PhotoPreset, Picture } from '../records/types';
 import { Scenario, type ScenarioOptions } from './scenario';
 
-export interface CompleteOptions extends ScenarioOptions {
+interface CompleteOptions extends ScenarioOptions {
   /** Supplies each expected photo. Without it, none is taken. */
   picture?: (preset: PhotoPreset, testId: string) => Picture;
 }

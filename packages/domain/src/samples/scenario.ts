@@ -29,7 +29,7 @@ export interface ScenarioOptions extends Pick<TestStart, 'after' | 'previousAtte
 }
 
 /** A finished run of 60 minutes at 8 l/min unless told otherwise. */
-export type SampleRun = Partial<PumpForm> & { minutes?: number; flowLpm?: string };
+type SampleRun = Partial<PumpForm> & { minutes?: number; flowLpm?: string };
 
 const SIGNER_SAMPLES = { analyst: 'Sample Analyst', client: 'Sample Client', contractor: 'Sample Supervisor' };
 const LOCATIONS = ['Centre of the room', 'Beside the boiler', 'By the doorway', 'Under the window'];

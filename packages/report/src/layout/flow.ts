@@ -11,7 +11,7 @@ export interface Slab extends Stack {
   repeat?: Stack[];
 }
 
-export interface Span {
+interface Span {
   top: number;
   bottom: number;
 }

@@ -95,7 +95,7 @@ async function sectionSlabs(design: Design, { sections }: Certificate, pace: Pac
 }
 
 /** What a consultancy's own form has already shown, on the pages that come first. */
-export interface Earlier {
+interface Earlier {
   pages: number;
   shown: ReadonlySet<string>;
 }

@@ -6,7 +6,7 @@ import { Painter } from './painter';
 import { Pictures, type ReadFile } from './pictures';
 import { save } from './save';
 
-export interface Manuscript {
+interface Manuscript {
   pages: Page[];
   faces: Faces;
   title: string;

@@ -20,7 +20,7 @@ export function memoryFiles() {
     },
   };
 }
-export type MemoryFiles = ReturnType<typeof memoryFiles>;
+type MemoryFiles = ReturnType<typeof memoryFiles>;
 
 /** A shaded, grainy picture. At 1280 × 960 it is close to the 180 kB that the camera allows a photo. */
 export function drawJpeg(width: number, height: number): Uint8Array {

@@ -3,7 +3,7 @@ import { deviceOf, isCopy } from './stamp';
 
 export const outranks = (a: { stamp: string }, b: { stamp: string }): boolean => a.stamp > b.stamp;
 
-export interface Merged {
+interface Merged {
   winner: SyncRecord;
   /** The other version, when it was replaced by someone who had not seen it. */
   lost?: SyncRecord;

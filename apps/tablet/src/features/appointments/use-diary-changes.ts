@@ -3,7 +3,7 @@ import { useWorkspace } from '../../data';
 import { showToast } from '../../ui';
 import { useNames } from '../people/use-team';
 
-export interface DiaryChanges {
+interface DiaryChanges {
   /** Saves a change to an appointment, says so, and offers to put it back as it was. */
   change(before: WithId<Appointment>, write: Write<'appointment'>, message: string): Promise<void>;
   move(before: WithId<Appointment>, write: Write<'appointment'>): Promise<void>;

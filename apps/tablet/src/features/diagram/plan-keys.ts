@@ -9,7 +9,7 @@ import type { PlanViewport } from './use-viewport';
 
 const PAN_STEP_PX = 40;
 
-export interface KeyTargets {
+interface KeyTargets {
   editor: PlanEditor;
   viewport: PlanViewport;
   readOnly?: boolean;

@@ -24,7 +24,7 @@ export interface CarryIn {
   end(cancelled: boolean): void;
 }
 
-export interface Ghost {
+interface Ghost {
   shape: Shape;
   /** The stored shape that it stands in for. */
   liftedId?: string;

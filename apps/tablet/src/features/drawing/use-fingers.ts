@@ -2,7 +2,7 @@ import type { Point } from '@airtest/domain';
 import { useRef } from 'react';
 import type { GestureResponderEvent, ViewProps } from 'react-native';
 
-export interface FingerListeners {
+interface FingerListeners {
   onDown(finger: Point): void;
   /** Every finger that came down on the view, the first one first. */
   onMove(fingers: Point[]): void;

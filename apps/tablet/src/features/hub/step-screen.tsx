@@ -19,7 +19,7 @@ export function NextStep({ variant = 'primary' }: Pick<ButtonProps, 'variant'>):
   return <Button label={`Next: ${name}`} variant={variant} large onPress={() => hub.go(next)} />;
 }
 
-export interface StepScreenProps extends Pick<ScreenProps, 'toolbar' | 'width' | 'scroll' | 'children'> {
+interface StepScreenProps extends Pick<ScreenProps, 'toolbar' | 'width' | 'scroll' | 'children'> {
   /** Beside the title. A phone has room for one icon. */
   actions?: ReactNode;
   /** The main action. It is `NextStep` unless the step has its own, and `null` leaves it out. */

@@ -31,7 +31,7 @@ const MOST_SEGMENT_LETTERS = 24;
 const MOST_IN_SIGHT = 7;
 const YES_NO = { yes: 'Yes', no: 'No' };
 
-export interface QuestionFieldProps {
+interface QuestionFieldProps {
   question: Question;
   /** The stored answer, if it suits the question. */
   value: string | undefined;

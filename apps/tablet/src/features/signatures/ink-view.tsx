@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../ui';
 import { DrawingView } from '../drawing/marks';
 
-export interface InkViewProps {
+interface InkViewProps {
   ink: Ink;
   /** The accessible name, such as "Analyst’s signature". */
   label: string;

@@ -11,7 +11,7 @@ import { useFingers } from '../drawing/use-fingers';
 const LEAST_STEP = 2;
 const SIGNING_LINE = 'M32 192 H568 M34 164 l14 14 m0 -14 l-14 14';
 
-export interface SignaturePadProps {
+interface SignaturePadProps {
   value: Ink;
   onChange(ink: Ink): void;
   error?: string;

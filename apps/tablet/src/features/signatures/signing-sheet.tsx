@@ -9,7 +9,7 @@ import { SignaturePad } from './signature-pad';
 const AROUND_PAD_PX = 300;
 const LEAST_PAD_PX = 116;
 
-export interface SigningSheetProps {
+interface SigningSheetProps {
   title: string;
   /** The signer is the signed-in user, so their name is filled in and their signature on file is offered. */
   byUser?: boolean;

@@ -11,7 +11,7 @@ import {
 import type { ReactElement } from 'react';
 import { Select, type Option } from '../../ui';
 
-export interface EquipmentSelectProps {
+interface EquipmentSelectProps {
   kind: EquipmentKind;
   register: WithId<Equipment>[];
   /** The day of use, on which its calibration must hold. */

@@ -2,7 +2,7 @@ import { counted, dayOf, formatDayAs, formatTime } from '@airtest/domain';
 import type { SyncStatus } from '@airtest/sync';
 import type { IconName, Tone } from '../../ui';
 
-export interface Summary {
+interface Summary {
   /** The one thing that matters most. */
   headline: string;
   /** Everything that is outstanding, most serious first. */

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Columns, makeStyles, RADIUS, Text } from '../../ui';
 
-export interface Side {
+interface Side {
   title: string;
   byline?: string;
   /** Said in place of the values. */

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useWorkspace } from '../../data';
 import { showToast } from '../../ui';
 
-export interface Start extends Omit<TestStart, 'consultancy' | 'questionSets'> {
+interface Start extends Omit<TestStart, 'consultancy' | 'questionSets'> {
   /** The plan of an earlier visit to the site. */
   plan?: SitePlan;
 }

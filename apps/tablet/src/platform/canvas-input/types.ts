@@ -1,7 +1,7 @@
 import type { RefObject } from 'react';
 import type { ViewInstance, ViewStyle } from 'react-native';
 
-export interface WheelTurn {
+interface WheelTurn {
   /** Within the view. */
   at: { x: number; y: number };
   /** Over 1 to zoom in. */

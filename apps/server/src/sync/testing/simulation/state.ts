@@ -40,7 +40,7 @@ export class Dice {
 }
 
 /** A version as the simulation saw it made. */
-export interface Made {
+interface Made {
   version: SyncRecord;
   by: Person;
   disk: Disk;

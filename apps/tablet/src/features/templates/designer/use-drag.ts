@@ -4,7 +4,7 @@ import type { GestureResponderEvent, ViewProps } from 'react-native';
 /** A finger that moves less than this has tapped. */
 const TAP_PX = 4;
 
-export interface Drag<Start> {
+interface Drag<Start> {
   start: Start;
   /** In the window. */
   x: number;
