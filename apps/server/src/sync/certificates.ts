@@ -1,6 +1,8 @@
 /** Indexes each report as it arrives, checks its sums, and raises with an admin whatever needs one. */
 import {
+  applyRecords,
   digest,
+  evaluateTest,
   resultsMatch,
   type Instant,
   type Report,
@@ -53,7 +55,18 @@ export function originalOf(testId: string, tests: Map<string, Test>): string {
   return [...chain].at(-1)!;
 }
 
-type Raised = { testId: string; kind: FlagKind; about: string[] };
+/** `showsFailure`: the late edits would turn a certificate that did not fail into one that does. */
+type Raised = { testId: string; kind: FlagKind; about: string[]; showsFailure?: boolean };
+
+function wouldFail(testRecords: SyncRecord[], late: SyncRecord[]): boolean {
+  return testRecords
+    .filter(({ type }) => type === 'report')
+    .map(({ data }) => data as Report)
+    .some(
+      ({ outcome, snapshot }) =>
+        outcome !== 'fail' && evaluateTest(applyRecords(snapshot.content, late)).outcome === 'fail',
+    );
+}
 
 /** Sets each certificate's standing, and returns what is wrong. Only an admin can have written a test's `amends`. */
 function judge(certificates: Certificate[], records: SyncRecord[]): Raised[] {
@@ -78,13 +91,18 @@ function judge(certificates: Certificate[], records: SyncRecord[]): Raised[] {
       raised.push({ testId, kind: 'twoCertificates', about: rivals.map((rival) => rival.reportId) });
   }
   for (const testId of new Set(certificates.map((certificate) => certificate.testId))) {
-    const late = lateEdits(records.filter(({ id }) => id.startsWith(testId)));
-    if (late.length > 0) raised.push({ testId, kind: 'lateEdits', about: late.map(versionKeyOf).sort() });
+    const own = records.filter(({ id }) => id.startsWith(testId));
+    const late = lateEdits(own);
+    if (late.length === 0) continue;
+    const inDoubt = certificates.some((each) => each.testId === testId && each.standing !== 'genuine');
+    const showsFailure = !inDoubt && wouldFail(own, late);
+    raised.push({ testId, kind: 'lateEdits', about: late.map(versionKeyOf).sort(), showsFailure });
   }
   return raised;
 }
 
-async function reviewJob(tx: Tx, consultancyId: string, appointmentId: string, at: Instant): Promise<void> {
+/** Call it with the consultancy's counter locked. */
+export async function reviewJob(tx: Tx, consultancyId: string, appointmentId: string, at: Instant): Promise<void> {
   const certificates = await tx
     .selectFrom('certificates')
     .selectAll()
@@ -94,7 +112,6 @@ async function reviewJob(tx: Tx, consultancyId: string, appointmentId: string, a
     .orderBy('reportId')
     .execute();
   const raised = judge(certificates, await readJobRecords(tx, consultancyId, appointmentId));
-  await insertRows(tx, 'certificates', certificates, { key: ['reportId'], update: ['standing', 'replacedBy'] });
 
   const earlier = await tx
     .deleteFrom('flags')
@@ -113,6 +130,12 @@ async function reviewJob(tx: Tx, consultancyId: string, appointmentId: string, a
     );
   });
   await insertRows(tx, 'flags', flags);
+
+  // Nobody should be told that a pass stands while evidence of a failure waits for an admin.
+  const failing = flags.filter(({ reviewedBy }, index) => reviewedBy === null && raised[index]!.showsFailure);
+  for (const certificate of certificates)
+    if (failing.some(({ testId }) => testId === certificate.testId)) certificate.standing = 'underReview';
+  await insertRows(tx, 'certificates', certificates, { key: ['reportId'], update: ['standing', 'replacedBy'] });
 }
 
 export async function indexCertificates(

@@ -11,7 +11,7 @@ async function counted(tablet: Tablet, testId: string, fibres: string) {
 }
 
 test.each(['before', 'after'])('a slide changed elsewhere that arrives %s the report is a late edit', async (when) => {
-  const { office, ann, spare, testId, review } = await scene();
+  const { office, ann, spare, testId, review, certificates } = await scene();
   await counted(ann, testId, '3');
   await sync(ann, spare);
   const report = await finalise(ann, testId);
@@ -24,12 +24,26 @@ test.each(['before', 'after'])('a slide changed elsewhere that arrives %s the re
   }
   const { flags } = await review();
   expect(flags).toMatchObject([{ kind: 'lateEdits', testId, numbers: [report.number] }]);
+  // Thirty fibres would fail it, so it is not vouched for until an admin has looked.
+  expect(await certificates()).toMatchObject([{ standing: 'underReview' }]);
   await office.api.post('/api/sync/reviewed', flags[0]);
   expect((await review()).flags).toEqual([]);
+  expect(await certificates()).toMatchObject([{ standing: 'genuine' }]);
 
   await answer(spare, testId, 'q1', 'later still');
   await sync(spare);
   expect((await review()).flags).toHaveLength(1);
+});
+
+test('a late edit that shows no failure leaves the certificate in force', async () => {
+  const { ann, spare, testId, review, certificates } = await scene();
+  await counted(ann, testId, '3');
+  await sync(ann, spare);
+  await finalise(ann, testId);
+  await spare.write([slideWrite(testId, '4')]);
+  await sync(ann, spare);
+  expect((await review()).flags).toMatchObject([{ kind: 'lateEdits' }]);
+  expect(await certificates()).toMatchObject([{ standing: 'genuine' }]);
 });
 
 test('an ordinary certificate is genuine and raises nothing', async () => {

@@ -6,6 +6,8 @@ import { accountOf } from '../accounts/accounts';
 import type { Db } from '../db/database';
 import { fail } from '../errors';
 import { defineRoute } from '../http/route';
+import { reviewJob } from './certificates';
+import { lockCounter } from './counter';
 import { decideHeld, listHeld } from './held';
 import { among } from './known';
 import { push } from './push';
@@ -66,14 +68,19 @@ const markReviewed = defineRoute({
   async handle({ deps, session, body }) {
     if (body.kind !== 'lateEdits')
       fail('invalid', { message: 'Reopen the test and issue an amendment to settle this.' });
-    await deps.database.db
-      .updateTable('flags')
-      .set({ reviewedBy: session.userId })
-      .where('consultancyId', '=', session.consultancyId)
-      .where('testId', '=', body.testId)
-      .where('kind', '=', body.kind)
-      .where('digest', '=', body.digest)
-      .execute();
+    await deps.database.write(async (tx) => {
+      await lockCounter(tx, session.consultancyId);
+      const flag = await tx
+        .updateTable('flags')
+        .set({ reviewedBy: session.userId })
+        .where('consultancyId', '=', session.consultancyId)
+        .where('testId', '=', body.testId)
+        .where('kind', '=', body.kind)
+        .where('digest', '=', body.digest)
+        .returning('appointmentId')
+        .executeTakeFirst();
+      if (flag) await reviewJob(tx, session.consultancyId, flag.appointmentId, deps.now().toISOString());
+    });
   },
 });
 

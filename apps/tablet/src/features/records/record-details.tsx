@@ -43,7 +43,7 @@ export function RecordDetails({ testId, record, shown, onShow }: RecordDetailsPr
         <Notice
           tone="warn"
           title="Under review"
-          message="It should not be relied on until the test is reopened and one amendment is issued."
+          message="It should not be relied on until it is settled. The sync log says why, and what to do."
         />
       )}
       {!!shown?.unsentFiles && (

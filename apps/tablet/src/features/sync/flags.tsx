@@ -10,7 +10,7 @@ const FLAGS: Record<FlagKind, { title: string; advice: string }> = {
   lateEdits: {
     title: 'Edited after it was finalised',
     advice:
-      'These were made on another device, and are not on the certificate. If one changes what the certificate should say, open the test and reopen it.',
+      'These were made on another device, and are not on the certificate. If one changes what the certificate should say, open the test and reopen it. While one shows a failure, the certificate verifies as “under review”.',
   },
   twoCertificates: {
     title: 'Two certificates for one test',
