@@ -66,3 +66,12 @@ test('a late edit and a second certificate are listed, the more serious first', 
   await office.issue(scenario);
   expect((await listed()).map((line) => line.split(' ')[0])).toEqual(['twoCertificates', 'lateEdits']);
 });
+
+test('a pass that its counts do not bear out is listed', async () => {
+  const scenario = await office.start('reassurance');
+  scenario.setUp().answerRest().sample({ fibres: '40' });
+  const report = await scenario.sign().finalise();
+  report.outcome = report.snapshot.results.outcome = 'pass';
+  await office.send(scenario);
+  expect((await listed())[0]).toBe(`resultsDiffer ${report.number}: Its results do not follow from its counts.`);
+});

@@ -38,7 +38,7 @@ test('after a restore a tablet resends its records and the files that the server
 test('what a tablet resends that its user did not write is held, and accepted under its first author', async () => {
   let jobId = '';
   let testId = '';
-  const { world, admin, ann, review, decide } = await restoredScene(async ({ office, ann }) => {
+  const { world, admin, office, ann, review, decide } = await restoredScene(async ({ office, ann }) => {
     jobId = await book(office, ann.person);
     await sync(office, ann);
     testId = await start(ann, jobId);
@@ -50,8 +50,10 @@ test('what a tablet resends that its user did not write is held, and accepted un
     waiting: 2,
   });
   expect((await world.versions(admin)).map(({ id }) => id)).not.toContain(jobId);
+  expect(await office.api.get('/api/attention')).toMatchObject({ held: 1 });
 
   await decide(true);
+  expect(await office.api.get('/api/attention')).toMatchObject({ held: 0 });
   const fresh = await world.tabletOf(admin);
   expect((await fresh.store.record('appointment', jobId))?.author).toBe(admin.id);
   expect((await fresh.store.record('test', testId))?.author).toBe(ann.person.id);

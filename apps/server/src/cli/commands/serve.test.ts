@@ -2,7 +2,18 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { airtest, apiClient, PASSWORD, serveProcess, signIn, testStorage } from '../../testing';
+import {
+  airtest,
+  apiClient,
+  mediaPath,
+  openOffice,
+  PASSWORD,
+  pullAll,
+  serveProcess,
+  signIn,
+  testStorage,
+} from '../../testing';
+import { HOSTED } from '../../testing/storage';
 
 let storage, server;
 beforeEach(async () => void (storage = await testStorage()));
@@ -62,6 +73,27 @@ test('consultancy add and password reset work while the server runs', async () =
   await airtest(['password', 'reset', '--email', EMAIL], { ...storage.env, AIRTEST_PASSWORD: password });
   expect((await admin.get('/api/people')).status).toBe(401);
   await signIn(server.fetch, EMAIL, { password });
+});
+
+test.runIf(HOSTED)('two servers that share only a database and a bucket serve one session', async () => {
+  const [first, second] = await Promise.all([
+    serveProcess(storage.env),
+    serveProcess({ ...storage.env, AIRTEST_DATA: `${storage.dir}/second` }),
+  ]);
+  server = { stop: () => Promise.all([first.stop(), second.stop()]) };
+  await airtest(ADD, { ...storage.env, AIRTEST_PASSWORD: PASSWORD });
+  const here = await signIn(first.fetch, EMAIL);
+  const there = { ...here, ...apiClient(second.fetch, { authorization: `Bearer ${here.accessToken}` }) };
+
+  const office = await openOffice(here);
+  const scenario = await office.complete('leak');
+  const { number } = await office.issue(scenario);
+  const pdf = Buffer.from(`%PDF ${number}`);
+  expect((await pullAll(there)).find(({ type }) => type === 'report')?.data.number).toBe(number);
+  expect((await there.get(mediaPath(here, scenario.content.id, pdf, 'pdf'))).bytes).toEqual(pdf);
+
+  await there.post('/auth/sign-out', { refreshToken: here.refreshToken });
+  expect((await here.get('/api/people')).status).toBe(401);
 });
 
 test.each([
