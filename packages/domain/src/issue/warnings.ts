@@ -148,7 +148,7 @@ export function warningsFor(context: IssueContext): Warning[] {
   const sampled = results.samplesPrinted && content.pumps.length > 0;
   const photos = missingPhotos(content).filter(({ stage }) => {
     const result = stage && results.stages[stage - 1];
-    return !result || (result.printed && !result.omitted);
+    return !result || result.printed;
   });
   const warnings: (Warning | false)[] = [
     ...lostFailureWarnings(context),

@@ -1,13 +1,20 @@
 import { describe, expect, it } from 'vitest';
 import { itemRemoval, restored } from '../actions/items';
+import { defaultQuestionSet } from '../default-questions';
 import { applyRecords, assembleTest } from '../records/content';
 import type { PhotoPreset, QuestionSet, Test } from '../records/types';
+import { Scenario } from '../samples';
 import { addPhoto, describePhoto, exifInstant, missingPhotos, photoTime } from '.';
 
 const skip: PhotoPreset = { id: 'skip', description: 'Skip and waste route', stage: 1, expected: true };
 const airlock: PhotoPreset = { id: 'airlock', description: 'Airlock', stage: 2, expected: true };
 const debris: PhotoPreset = { id: 'debris', description: 'Debris', stage: 2, expected: false };
-const empty = assembleTest('test', {} as Test, { photoPresets: [skip, airlock, debris] } as QuestionSet, []);
+const empty = assembleTest(
+  'test',
+  {} as Test,
+  { ...defaultQuestionSet('leak'), photoPresets: [skip, airlock, debris] } as QuestionSet,
+  [],
+);
 const actor = { userId: 'analyst', now: () => new Date('2027-01-06T10:00:00Z'), newId: () => 'photo' };
 const picture = { file: 'test/a.jpg', width: 400, height: 300 };
 
@@ -37,6 +44,12 @@ describe('a photo', () => {
     const deleted = applyRecords(content, removal);
     expect(missingPhotos(deleted, 1)).toEqual([skip]);
     expect(applyRecords(deleted, restored(removal)).photos).toEqual(content.photos);
+  });
+
+  it('is not expected of an air test that was omitted', () => {
+    const test = new Scenario('fourStage').answerRest(1).signStage(1).answerRest(2).signStage(2);
+    expect(missingPhotos(test.content, 3)).not.toEqual([]);
+    expect(missingPhotos(test.answer({ airTestOmitted: 'yes' }).content, 3)).toEqual([]);
   });
 
   it('says so when all that is known is when it was added', () => {

@@ -1,3 +1,4 @@
+import { ruleAnswer } from '../questions/answers';
 import type { TestContent } from '../records/content';
 import type { Stage } from '../records/kinds';
 import type { PhotoPreset } from '../records/types';
@@ -14,6 +15,8 @@ export function unusedPresets(content: PhotoContent, stage?: Stage): PhotoPreset
   return photoPresets(content, stage).filter((preset) => !used.has(preset.id));
 }
 
-/** The expected photos that have not been taken, of one stage or of all. */
-export const missingPhotos = (content: PhotoContent, stage?: Stage): PhotoPreset[] =>
-  unusedPresets(content, stage).filter((preset) => preset.expected);
+/** The expected photos that have not been taken, of one stage or of all. An omitted air test has nothing to show. */
+export function missingPhotos(content: TestContent, stage?: Stage): PhotoPreset[] {
+  const omitted = ruleAnswer(content, 'airTestOmitted') === 'yes';
+  return unusedPresets(content, stage).filter((preset) => preset.expected && !(omitted && preset.stage === 3));
+}

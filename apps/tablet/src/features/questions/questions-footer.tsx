@@ -44,7 +44,7 @@ export function QuestionsFooter(): ReactElement {
   }
   if (!result.signed && result.evidence !== 'inconclusive') {
     // Once the stage is over, what it looked like cannot be photographed.
-    const photos = result.omitted ? 0 : missingPhotos(content, stage).length;
+    const photos = missingPhotos(content, stage).length;
     return (
       <>
         {photos > 0 && (
