@@ -29,6 +29,8 @@ export function nextPlace({ content, results, step, done }: Hub): Place {
   }
   const unfinished = step === 'results' && assessTest(content).gaps.find(({ blocks }) => blocks);
   if (unfinished) return { step: unfinished.place.step, stage: unfinished.place.stage };
+  if (step === 'results' && stage && stage.evidence !== 'inconclusive' && !stage.signed)
+    return { step: 'questions', stage: stage.stage };
   // Results are there to be read before anyone signs, so a tick does not skip them.
   const later = STEPS.slice(STEPS.indexOf(step) + 1);
   return { step: later.find((each) => !done[each] || each === 'results') ?? 'report' };

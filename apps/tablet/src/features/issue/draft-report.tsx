@@ -31,6 +31,7 @@ export function DraftReport({ context }: { context: IssueContext }): ReactElemen
 
   const { check, file, progress } = draft;
   const { outcome } = results;
+  const { amends } = context.content.test;
   const reading = view === 'pdf' && file;
   const ready = check.blockers.length === 0;
   const toFix = withQuestionsFolded(check.blockers).filter(({ place }) => place.step !== 'report').length;
@@ -76,6 +77,13 @@ export function DraftReport({ context }: { context: IssueContext }): ReactElemen
         <StoredPdf file={reading} label="Draft certificate" />
       ) : (
         <>
+          {amends && (
+            <Notice
+              icon="history"
+              title={`Revision ${amends.revision}, which replaces ${amends.replaces.map(({ number }) => number).join(' and ')}`}
+              message={`Reason for the amendment: ${amends.reason}`}
+            />
+          )}
           <OutcomeBanner outcome={outcome} note="The outcome is worked out from the record. It cannot be chosen." />
           {reasons.length > 0 && (outcome === 'fail' || toFix === 0) && (
             <Notice

@@ -2,7 +2,7 @@ import type { Report } from '@airtest/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button, Notice } from '../../ui';
-import { LateEdits } from '../sync/late-edits';
+import { LateEditsNotice } from '../sync/late-edits';
 import type { Visit } from '../visit/use-visit';
 
 /** What has happened to a certificate since it was issued. */
@@ -18,7 +18,7 @@ export function IssuedNotices({ report, visit }: { report: Report; visit: Visit 
         title="An admin has reopened this test"
         message="Its amendment replaces this certificate once it is finalised."
       >
-        <Button label="Open the amendment" onPress={() => router.replace(`/test/${amendedBy}`)} />
+        <Button label="Open the amendment" onPress={() => router.replace(`/test/${amendedBy}?step=report`)} />
       </Notice>
     );
   }
@@ -32,7 +32,7 @@ export function IssuedNotices({ report, visit }: { report: Report; visit: Visit 
           message={`The other certificate is ${others.map(({ number }) => number).join(', ')}. The worse outcome is the one shown. Both are under review until an admin amends the test.`}
         />
       )}
-      <LateEdits testId={content.id} />
+      <LateEditsNotice testId={content.id} />
     </>
   );
 }

@@ -73,6 +73,6 @@ export function IssuedReport({ report }: { report: Report }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notices: { flexGrow: 0, maxHeight: '45%' },
+  notices: { flexGrow: 0, maxHeight: '60%' },
   noticeList: { gap: 12 },
 });

@@ -4,6 +4,7 @@ import { Chip, Group, Row } from '../../ui';
 import { useHub } from '../hub/hub-context';
 import { stageLook } from '../hub/stage-tabs';
 import { StepScreen } from '../hub/step-screen';
+import { EightyPercentNotice } from './eighty-percent-notice';
 import { Findings, withQuestionsFolded } from './findings';
 import { OutcomeBanner } from './outcome-banner';
 import { SampleTable } from './sample-table';
@@ -41,6 +42,7 @@ export function ResultsStep(): ReactElement {
         const result = results.wearers[index];
         return result && <WearerResults key={wearer.id} wearer={wearer} result={result} />;
       })}
+      <EightyPercentNotice />
       {content.slides.length > 0 && <SampleTable />}
     </StepScreen>
   );

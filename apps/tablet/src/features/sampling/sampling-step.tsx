@@ -16,6 +16,7 @@ import { Button, Chip, Empty, Group } from '../../ui';
 import { ButtonPair } from '../hub/button-pair';
 import { useHub } from '../hub/hub-context';
 import { NextStep, StepScreen } from '../hub/step-screen';
+import { EightyPercentNotice } from '../results/eighty-percent-notice';
 import { loadLiveSheet } from './live-form';
 import { Pools } from './pools';
 import { PumpEditor } from './pump-editor';
@@ -149,6 +150,7 @@ export function SamplingStep(): ReactElement {
           })}
         </Group>
       )}
+      <EightyPercentNotice />
       <Pools />
       {!readOnly && editing?.type === 'pump' && <PumpEditor entry={editing.entry} {...editor} />}
       {!readOnly && editing?.type === 'slide' && <SlideEditor entry={editing.entry} {...editor} />}

@@ -71,7 +71,7 @@ export function Flags({ flags, onChange }: { flags: RaisedFlag[]; onChange(): un
           }
         >
           <Text>{FLAGS[open.kind].advice}</Text>
-          {open.kind === 'lateEdits' && <LateEdits testId={open.testId} inSheet />}
+          {open.kind === 'lateEdits' && <LateEdits testId={open.testId} />}
         </Sheet>
       )}
     </>

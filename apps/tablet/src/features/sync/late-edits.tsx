@@ -1,8 +1,8 @@
-import { shownReport, type StoredRecord, type SyncRecord } from '@airtest/domain';
+import { counted, shownReport, type StoredRecord, type SyncRecord } from '@airtest/domain';
 import { issuedRecords, lateEdits } from '@airtest/sync';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useStoreQuery } from '../../data';
-import { Column, Group, Text } from '../../ui';
+import { Button, Column, Notice, Sheet, Text } from '../../ui';
 import { TwoValues } from './two-values';
 import { useWorded } from './use-worded';
 import type { Wording } from './wording';
@@ -13,16 +13,15 @@ function issuedVersion({ test }: Wording, edit: SyncRecord): StoredRecord | unde
 }
 
 /** What was recorded on a finalised test and is not on its certificate. Nothing, for most tests. */
-export function LateEdits({ testId, inSheet }: { testId: string; inSheet?: boolean }): ReactElement | null {
-  const edits = useStoreQuery(
+const useLateEdits = (testId: string): { edit: SyncRecord }[] =>
+  useStoreQuery(
     ['lateEdits', testId],
     async (store) => lateEdits(await store.testRecords(testId)).map((edit) => ({ edit })),
     ({ id }) => id.startsWith(testId),
-  );
-  const worded = useWorded(edits ?? [], ({ edit }) => edit);
-  if (worded.length === 0) return null;
+  ) ?? [];
 
-  const list = worded.map(({ edit, wording }) => {
+export function LateEdits({ testId }: { testId: string }): ReactElement {
+  const list = useWorded(useLateEdits(testId), ({ edit }) => edit).map(({ edit, wording }) => {
     const issued = issuedVersion(wording, edit);
     return (
       <Column key={edit.id} gap={8}>
@@ -35,14 +34,27 @@ export function LateEdits({ testId, inSheet }: { testId: string; inSheet?: boole
       </Column>
     );
   });
-  if (inSheet) return <>{list}</>;
+  return <>{list}</>;
+}
+
+export function LateEditsNotice({ testId }: { testId: string }): ReactElement | null {
+  const { length } = useLateEdits(testId);
+  const [open, setOpen] = useState(false);
+  if (length === 0) return null;
   return (
-    <Group
-      padded
-      title="Late edits"
-      note="These were made on another device. They are kept, but the certificate does not change unless an admin reopens it."
-    >
-      {list}
-    </Group>
+    <>
+      <Notice
+        tone="warn"
+        title={`${counted(length, 'late edit')} from another device`}
+        message="The certificate does not change unless an admin reopens it."
+      >
+        <Button label="See what differs" onPress={() => setOpen(true)} />
+      </Notice>
+      {open && (
+        <Sheet title="Late edits" onClose={() => setOpen(false)}>
+          <LateEdits testId={testId} />
+        </Sheet>
+      )}
+    </>
   );
 }
