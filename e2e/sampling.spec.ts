@@ -18,6 +18,8 @@ import {
   typePump,
 } from './testing/site';
 
+const PHONE_ON_ITS_SIDE = { width: 844, height: 390 };
+
 const openSampling = (page: Page, { content }: Scenario) => page.goto(`/test/${content.id}?step=sampling`);
 const cellsOf = (page: Page, label: string) => page.getByRole('row').filter({ hasText: label }).getByRole('cell');
 const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
@@ -93,7 +95,7 @@ test('F8, F9 and F18: numbers and times as people type them, a kill in mid-form,
   await expect(textbox(page, 'Start flow')).toHaveValue('1.2.3');
   await type(page, { 'Start flow': '1,5' });
   await expect(figure(page, 'Volume')).toContainText('90 litres');
-  for (const size of [SIZES.tablet, SIZES.upright, SIZES.phone]) {
+  for (const size of [SIZES.tablet, SIZES.upright, PHONE_ON_ITS_SIDE, SIZES.phone]) {
     await page.setViewportSize(size);
     await expect(figure(page, 'Volume')).toBeInViewport({ ratio: 1 });
   }
@@ -155,7 +157,9 @@ test('check 11: a dirty slide blocks a pass until it is replaced, and a failing 
   async function recordDirty(scenario: Scenario) {
     await openSampling(page, scenario);
     await button(page, 'Add slide').click();
-    await radio(page, 'Dirty').click();
+    await radio(page, 'Sample').press('ArrowLeft');
+    await expect(radio(page, 'Dirty')).toBeFocused();
+    await page.keyboard.press('Space');
     await saveForm(page, 'Save slide');
     await expect(button(page, /^S3.*Uncountable.*Fail/)).toBeVisible();
   }
@@ -185,7 +189,7 @@ test('check 11: a dirty slide blocks a pass until it is replaced, and a failing 
   await type(page, { Fibres: '4' });
   await button(page, 'Save slide').click();
   await type(dialog(page, 'Correct a result'), { 'Reason for the correction': 'The key was pressed twice' });
-  await screenshots(page, 'correction');
+  await look(page, 'correction');
   await saveForm(page, 'Save correction');
   await expect(button(page, /^S3.*Replaced by S4/)).toBeVisible();
   await screenshots(page, 'replaced');
@@ -230,6 +234,9 @@ test('the counter takes taps and keys, survives a kill, signals its stop, and co
     await page.keyboard.press(key);
   await expect(figure(page, 'Fields')).toContainText('19 of 20');
   await look(page, 'counter');
+  await page.setViewportSize(PHONE_ON_ITS_SIDE);
+  await expect(button(page, 'Next field').getByText('Next field')).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize(SIZES.tablet);
   const beforeStop = await rhythms();
   await expect(shown(page, 'fields today')).toBeHidden();
   await page.keyboard.press('Enter');

@@ -28,6 +28,11 @@
       #root {
         display: flex;
       }
+      /* A field that takes the focus brings its label and its error into view with it. */
+      input,
+      textarea {
+        scroll-margin-block: 36px 64px;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0b0c0f;

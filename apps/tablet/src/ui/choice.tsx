@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
+import { radioKeys } from '../platform/radio-keys';
 import { FieldFrame, type FieldFrameProps } from './field-frame';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -26,6 +27,10 @@ export interface ChoiceProps<T> extends FieldFrameProps {
 export const optionsOf = <T extends string>(names: Record<T, string>): Option<T>[] =>
   (Object.keys(names) as T[]).map((value) => ({ value, label: names[value] }));
 
+/** Tab lands on the chosen option, or else the first. */
+const isTabStop = <T,>(options: readonly Option<T>[], value: T | undefined, option: Option<T>): boolean =>
+  option === (options.find((each) => each.value === value) ?? options[0]);
+
 /** Two to four short options, side by side. `perRow` wraps more of them into a grid. */
 export function Segmented<T>({
   options,
@@ -39,7 +44,12 @@ export function Segmented<T>({
   const colors = useColors();
   return (
     <FieldFrame {...frame}>
-      <View role="radiogroup" aria-label={frame.label} style={[styles.track, !!perRow && styles.wrap]}>
+      <View
+        role="radiogroup"
+        aria-label={frame.label}
+        {...radioKeys.group}
+        style={[styles.track, !!perRow && styles.wrap]}
+      >
         {options.map((option) => {
           const chosen = option.value === value;
           const ink = chosen ? 'onAccent' : 'text';
@@ -49,6 +59,7 @@ export function Segmented<T>({
               role="radio"
               aria-label={option.label}
               aria-checked={chosen}
+              {...(!disabled && radioKeys.radio(isTabStop(options, value, option)))}
               disabled={disabled}
               feedback={chosen ? 'dim' : 'fill'}
               onPress={() => onChange(option.value)}
@@ -75,13 +86,14 @@ export function Choice<T>({ options, value, onChange, disabled, ...frame }: Choi
   const styles = useStyles();
   return (
     <FieldFrame {...frame}>
-      <View role="radiogroup" aria-label={frame.label} style={styles.list}>
+      <View role="radiogroup" aria-label={frame.label} {...radioKeys.group} style={styles.list}>
         {options.map((option) => (
           <OptionRow
             key={String(option.value)}
             role="radio"
             option={option}
             chosen={option.value === value}
+            {...(!disabled && radioKeys.radio(isTabStop(options, value, option)))}
             disabled={disabled}
             onPress={() => onChange(option.value)}
           />
@@ -118,7 +130,7 @@ export function MultiChoice<T>({ options, value, onChange, disabled, ...frame }:
   );
 }
 
-interface OptionRowProps {
+interface OptionRowProps extends Pick<ViewProps, 'tabIndex'> {
   role: 'radio' | 'checkbox';
   option: Option<unknown>;
   chosen: boolean;
@@ -126,12 +138,13 @@ interface OptionRowProps {
   onPress(): unknown;
 }
 
-function OptionRow({ role, option, chosen, disabled, onPress }: OptionRowProps): ReactElement {
+function OptionRow({ role, option, chosen, disabled, onPress, ...focus }: OptionRowProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const { ink, soft } = TONES[option.tone ?? 'accent'];
   return (
     <Touchable
+      {...focus}
       role={role}
       aria-label={option.label}
       aria-checked={chosen}

@@ -10,6 +10,7 @@ export * from './figure';
 export * from './form-sheet';
 export * from './group';
 export * from './icon';
+export * from './layer';
 export * from './layout';
 export * from './notice';
 export * from './saved-field';

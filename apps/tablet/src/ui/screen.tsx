@@ -41,7 +41,7 @@ export function Screen(props: ScreenProps): ReactElement {
   const colors = useColors();
   const barEdge = use(BarEdge);
   const insets = { ...useSafeAreaInsets(), ...(barEdge && { [barEdge]: 0 }) };
-  const { gutter, phone } = useLayout();
+  const { gutter, phone, short } = useLayout();
   const [scrolled, setScrolled] = useState(false);
   const refresh = useAction(onRefresh);
   const column = [
@@ -60,7 +60,7 @@ export function Screen(props: ScreenProps): ReactElement {
         ]}
       >
         {(title || toolbar) && (
-          <View style={[column, styles.header, { paddingTop: phone ? 8 : 20 }]}>
+          <View style={[column, styles.header, { paddingTop: phone ? 8 : 20 }, short && styles.lowHeader]}>
             {title && <TitleBar {...props} />}
             {toolbar}
           </View>
@@ -86,7 +86,9 @@ export function Screen(props: ScreenProps): ReactElement {
         )}
         {footer && (
           <View style={[styles.footerBar, { paddingBottom: insets.bottom }]}>
-            <View style={[column, styles.footer, !phone && styles.footerWide]}>{footer}</View>
+            <View style={[column, styles.footer, (!phone || short) && styles.footerWide, short && styles.lowFooter]}>
+              {footer}
+            </View>
           </View>
         )}
       </View>
@@ -96,14 +98,14 @@ export function Screen(props: ScreenProps): ReactElement {
 
 function TitleBar({ title, subtitle, back, actions }: ScreenProps): ReactElement {
   const styles = useStyles();
-  const { phone } = useLayout();
+  const { phone, short } = useLayout();
   const caption = subtitle && (
-    <Text variant={phone ? 'caption' : 'body'} color="muted" numberOfLines={2}>
+    <Text variant={phone || short ? 'caption' : 'body'} color="muted" numberOfLines={short ? 1 : 2}>
       {subtitle}
     </Text>
   );
   // Beside a phone's large title, the actions leave no room for it.
-  const captionBelow = phone && !back;
+  const captionBelow = phone && !short && !back;
   return (
     <View>
       <Inline gap={4} style={styles.titleBar}>
@@ -116,7 +118,7 @@ function TitleBar({ title, subtitle, back, actions }: ScreenProps): ReactElement
           />
         )}
         <View style={captionBelow ? styles.wholeTitle : styles.title}>
-          <Text variant={phone && back ? 'title' : 'largeTitle'} heading={1} numberOfLines={2}>
+          <Text variant={short || (phone && back) ? 'title' : 'largeTitle'} heading={1} numberOfLines={2}>
             {title}
           </Text>
           {!captionBelow && caption}
@@ -140,6 +142,7 @@ const useStyles = makeStyles((colors) => ({
   scrolled: { backgroundColor: colors.line },
   column: { width: '100%', alignSelf: 'center' },
   header: { gap: 12, paddingBottom: 8 },
+  lowHeader: { gap: 4, paddingTop: 4, paddingBottom: 4 },
   titleBar: { minHeight: SIZE.target },
   back: { marginLeft: -12 },
   wholeTitle: { flexGrow: 1, maxWidth: '100%' },
@@ -148,5 +151,6 @@ const useStyles = makeStyles((colors) => ({
   content: { gap: 24, paddingTop: 12 },
   footerBar: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.line },
   footer: { gap: 8, paddingVertical: 12 },
+  lowFooter: { paddingVertical: 4 },
   footerWide: { flexDirection: 'row', justifyContent: 'flex-end', alignItems: 'center', gap: 12 },
 }));

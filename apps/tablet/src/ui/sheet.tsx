@@ -1,7 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './button';
+import { Layer } from './layer';
 import { Columns, Inline } from './layout';
 import { Text } from './text';
 import { FLOATING_SHADOW, makeStyles, RADIUS, useLayout } from './theme';
@@ -34,23 +35,27 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const styles = useStyles();
-  const { phone, gutter } = useLayout();
+  const { phone, short, gutter } = useLayout();
   const insets = useSafeAreaInsets();
   const [asking, setAsking] = useState(false);
   const close = (): void => (dirty ? setAsking(true) : onClose());
+  const marginPx = short ? 8 : 24;
+  const margins = {
+    paddingBottom: insets.bottom + marginPx,
+    paddingHorizontal: Math.max(insets.left, insets.right) + marginPx,
+  };
   const padding = { paddingHorizontal: gutter };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={close}
-    >
+    <Layer transparent label={title} onClose={close}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View style={[styles.stage, phone ? styles.atFoot : styles.centred, { paddingTop: insets.top + 24 }]}>
+        <View
+          style={[
+            styles.stage,
+            phone ? styles.atFoot : [styles.centred, margins],
+            { paddingTop: insets.top + marginPx },
+          ]}
+        >
           <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={close} />
           <View
             style={[
@@ -58,7 +63,7 @@ export function Sheet({
               phone ? [styles.footSheet, { paddingBottom: insets.bottom }] : { maxWidth: WIDTHS[width] },
             ]}
           >
-            <Inline style={[styles.header, { paddingLeft: gutter }]}>
+            <Inline style={[styles.header, short && styles.lowHeader, { paddingLeft: gutter }]}>
               <View style={styles.title}>
                 <Text variant="title" heading={2}>
                   {title}
@@ -81,10 +86,10 @@ export function Sheet({
                 {children}
               </ScrollView>
             ) : (
-              <View style={[styles.body, styles.content, padding]}>{children}</View>
+              <View style={[styles.body, styles.content, short && styles.low, padding]}>{children}</View>
             )}
             {(asking || footer) && (
-              <View style={[styles.footer, padding]}>
+              <View style={[styles.footer, short && styles.low, padding]}>
                 {asking ? <DiscardQuestion onKeep={() => setAsking(false)} onDiscard={onClose} /> : footer}
               </View>
             )}
@@ -92,7 +97,7 @@ export function Sheet({
         </View>
         <Toaster atTop />
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 
@@ -128,7 +133,7 @@ const useStyles = makeStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   stage: { flex: 1, alignItems: 'center' },
   atFoot: { justifyContent: 'flex-end' },
-  centred: { justifyContent: 'center', padding: 24 },
+  centred: { justifyContent: 'center' },
   sheet: {
     width: '100%',
     flexShrink: 1,
@@ -138,6 +143,8 @@ const useStyles = makeStyles((colors) => ({
   },
   footSheet: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   header: { paddingTop: 12, paddingRight: 8, paddingBottom: 4 },
+  lowHeader: { paddingTop: 4, paddingBottom: 0 },
+  low: { paddingTop: 8, paddingBottom: 8 },
   title: { flex: 1 },
   body: { flexGrow: 0, flexShrink: 1 },
   content: { gap: 16, paddingTop: 8, paddingBottom: 20 },

@@ -71,6 +71,8 @@ export const FLOATING_SHADOW = '0 8px 32px rgba(0, 0, 0, 0.24)';
 
 const RAIL_FROM_PX = 700;
 const SHORT_UNDER_PX = 480;
+/** An upright phone with its keyboard open is as low as one on its side, but never this wide. */
+const SHORT_FROM_WIDTH_PX = 560;
 const SIDEBAR_FROM_PX = 1100;
 
 // `useColorScheme` reads the media query at every render, and Chromium sends no event for a change that has been read.
@@ -111,5 +113,7 @@ interface Layout {
 export function useLayout(): Layout {
   const { width, height } = useWindowDimensions();
   const phone = width < RAIL_FROM_PX;
-  return { width, phone, desktop: width >= SIDEBAR_FROM_PX, short: height < SHORT_UNDER_PX, gutter: phone ? 16 : 24 };
+  const desktop = width >= SIDEBAR_FROM_PX;
+  const short = height < SHORT_UNDER_PX && width >= SHORT_FROM_WIDTH_PX && !desktop;
+  return { width, phone, desktop, short, gutter: phone || short ? 16 : 24 };
 }

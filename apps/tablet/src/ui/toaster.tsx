@@ -16,7 +16,7 @@ const ABOVE_BARS_PX = { phone: 156, wide: 92 };
 export function Toaster({ atTop }: { atTop?: boolean }): ReactElement | null {
   const id = useId();
   const styles = useStyles();
-  const { phone } = useLayout();
+  const { phone, short } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
   const { toast, hosts } = useSyncExternalStore(subscribeToToasts, toastState, toastState);
 
@@ -40,7 +40,10 @@ export function Toaster({ atTop }: { atTop?: boolean }): ReactElement | null {
   };
   return (
     <View
-      style={[styles.host, atTop ? { top: top + 16 } : { bottom: bottom + ABOVE_BARS_PX[phone ? 'phone' : 'wide'] }]}
+      style={[
+        styles.host,
+        atTop ? { top: top + 16 } : { bottom: bottom + ABOVE_BARS_PX[phone && !short ? 'phone' : 'wide'] },
+      ]}
     >
       <View
         role={toast.failed ? 'alert' : 'status'}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Figure, Group, Inline, Progress, Text, useLayout } from '../../ui';
 
-const FIELDS_SHOWN = { phone: 6, wide: 12 };
+const FIELDS_SHOWN = { narrow: 6, wide: 12 };
 
 interface CountReadoutProps {
   tally: Tally;
@@ -15,29 +15,30 @@ interface CountReadoutProps {
 
 /** Its height never changes, so that the keys under it stay where the fingers left them. */
 export function CountReadout({ tally, rule, reached, measurement }: CountReadoutProps): ReactElement {
-  const { phone } = useLayout();
+  const { phone, short } = useLayout();
+  const narrow = phone || short;
   const { fields, fibres, open, rejected } = tally;
   const recent =
-    fields.length > 0 && `Last fields: ${fields.slice(-FIELDS_SHOWN[phone ? 'phone' : 'wide']).join(', ')}`;
-  const Notes = phone ? Column : Inline;
+    fields.length > 0 && `Last fields: ${fields.slice(-FIELDS_SHOWN[narrow ? 'narrow' : 'wide']).join(', ')}`;
+  const Notes = narrow ? Column : Inline;
   return (
     <Group padded>
-      <Inline>
-        <Column grow style={styles.widest}>
-          <Figure small={phone} label="Fields" value={String(fields.length)} unit={`of ${rule.fields}`} />
+      <Inline wrap={short}>
+        <Column style={short ? styles.half : styles.widest}>
+          <Figure small={narrow} label="Fields" value={String(fields.length)} unit={`of ${rule.fields}`} />
         </Column>
-        <Column grow>
-          <Figure small={phone} label="This field" value={String(open)} />
+        <Column style={short ? styles.half : styles.share}>
+          <Figure small={narrow} label="This field" value={String(open)} />
         </Column>
-        <Column grow>
-          <Figure small={phone} label="Fibres" value={String(fibres)} />
+        <Column style={short ? styles.half : styles.share}>
+          <Figure small={narrow} label="Fibres" value={String(fibres)} />
         </Column>
-        <Column grow style={styles.widest}>
+        <Column style={short ? styles.half : styles.widest}>
           <Figure
-            small={phone}
+            small={narrow}
             label="Calculated"
             value={measurement?.calculated ?? '–'}
-            unit={phone ? undefined : measurement && 'f/ml'}
+            unit={narrow ? undefined : measurement && 'f/ml'}
           />
         </Column>
       </Inline>
@@ -56,4 +57,9 @@ export function CountReadout({ tally, rule, reached, measurement }: CountReadout
   );
 }
 
-const styles = StyleSheet.create({ widest: { flex: 1.4 }, apart: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({
+  share: { flex: 1, minWidth: 0 },
+  widest: { flex: 1.4, minWidth: 0 },
+  half: { width: '47%' },
+  apart: { justifyContent: 'space-between' },
+});

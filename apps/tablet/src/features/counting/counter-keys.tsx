@@ -45,7 +45,7 @@ interface KeyProps {
 function Key({ count, onKey }: KeyProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const { phone } = useLayout();
+  const { phone, short } = useLayout();
   const { name, keys, face, ink, ground } = KEYS[count];
   const main = count === 'fibre' || count === 'nextField';
   return (
@@ -61,10 +61,10 @@ function Key({ count, onKey }: KeyProps): ReactElement {
       ) : (
         <Icon name={face.icon} color={ink} size={main ? 64 : 32} />
       )}
-      <Text variant={main ? 'title' : phone ? 'label' : 'headline'} color={ink} align="center">
+      <Text variant={main ? 'title' : phone || short ? 'label' : 'headline'} color={ink} align="center">
         {name}
       </Text>
-      {!phone && (
+      {!phone && !short && (
         <Text aria-hidden variant="caption" color={ink} style={styles.shortcut}>
           {keys[0]}
         </Text>

@@ -20,7 +20,7 @@ import {
 import { useKeepAwake } from 'expo-keep-awake';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useWorkspace } from '../../data';
 import { playCue } from '../../platform/cues';
 import { Button, IconButton, Notice, Screen, showToast, useLayout } from '../../ui';
@@ -52,7 +52,7 @@ function Opening(subject: Subject): ReactElement {
 function Counter({ content, slide, count }: Subject & { count: Count }): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { actor } = useWorkspace();
-  const { phone, gutter } = useLayout();
+  const { phone, short, gutter } = useLayout();
   const { act, correctionSheet } = useAct(content.id);
   // Not simply back: after a kill the counter is opened straight from the diary.
   const close = (): void => router.dismissTo(`/test/${content.id}?step=sampling`);
@@ -123,25 +123,31 @@ function Counter({ content, slide, count }: Subject & { count: Count }): ReactEl
             label={phone ? 'Finish' : 'Finish count'}
             name="Finish count"
             variant={reached ? 'primary' : 'secondary'}
-            large={!phone}
+            large={!phone && !short}
             disabled={fields === 0}
             onPress={finish}
           />
         </>
       }
     >
-      <View style={[styles.counter, { paddingBottom: gutter }]}>
-        <CountReadout
-          {...{ tally, rule, reached }}
-          measurement={counted && optics ? measure([counted], optics, content.test.method) : undefined}
-        />
-        {count.failure && <Notice tone="fail" message={count.failure} />}
-        {tiredEyes && <Notice tone="warn" message={tiredEyes} />}
-        {isCounted(slide) && !slide.tally && (
-          <Notice
-            message={`Finishing will replace the typed count of ${slide.fibres} fibres in ${slide.fields} fields.`}
+      <View style={[styles.counter, short && styles.abreast, { paddingBottom: gutter }]}>
+        <ScrollView
+          tabIndex={short ? 0 : undefined}
+          style={short ? styles.beside : styles.above}
+          contentContainerStyle={styles.readout}
+        >
+          <CountReadout
+            {...{ tally, rule, reached }}
+            measurement={counted && optics ? measure([counted], optics, content.test.method) : undefined}
           />
-        )}
+          {count.failure && <Notice tone="fail" message={count.failure} />}
+          {tiredEyes && <Notice tone="warn" message={tiredEyes} />}
+          {isCounted(slide) && !slide.tally && (
+            <Notice
+              message={`Finishing will replace the typed count of ${slide.fibres} fibres in ${slide.fields} fields.`}
+            />
+          )}
+        </ScrollView>
         <CounterKeys listening={!correctionSheet} onKey={onKey} />
       </View>
       {correctionSheet}
@@ -149,4 +155,10 @@ function Counter({ content, slide, count }: Subject & { count: Count }): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ counter: { flex: 1, gap: 12 } });
+const styles = StyleSheet.create({
+  counter: { flex: 1, gap: 12 },
+  abreast: { flexDirection: 'row' },
+  above: { flexGrow: 0, flexShrink: 0 },
+  beside: { flexGrow: 0, width: '38%' },
+  readout: { gap: 12 },
+});

@@ -7,8 +7,8 @@ import Square from 'lucide-react-native/icons/square';
 import Stamp from 'lucide-react-native/icons/stamp';
 import Type from 'lucide-react-native/icons/type';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
-import { Icon, makeStyles, RADIUS, SIZE, Text, Touchable, type IconName } from '../../ui';
+import { View } from 'react-native';
+import { Icon, makeStyles, RADIUS, SIZE, Text, Touchable, useLayout, type IconName } from '../../ui';
 
 export const TOOLS = [
   { name: 'select', label: 'Select', key: 'v', icon: MousePointer },
@@ -36,18 +36,12 @@ export function ToolBar({ tool, onTool, onStamps, onTrace }: ToolBarProps): Reac
     <Tool key={name} label={label} icon={icon} selected={tool.name === name} onPress={() => onTool({ name })} />
   ));
   return (
-    <ScrollView
-      horizontal
-      role="toolbar"
-      aria-label="Drawing tools"
-      style={styles.bar}
-      contentContainerStyle={styles.tools}
-    >
+    <View role="toolbar" aria-label="Drawing tools" style={styles.bar}>
       {select}
       <Tool label="Stamps" icon={Stamp} selected={tool.name === 'stamp'} onPress={onStamps} />
       {drawing}
       <Tool label="Trace a plan" icon="photo" onPress={onTrace} />
-    </ScrollView>
+    </View>
   );
 }
 
@@ -63,6 +57,7 @@ function Tool({
   onPress(): void;
 }): ReactElement {
   const styles = useStyles();
+  const { phone, short } = useLayout();
   const color = selected ? 'onAccent' : 'accent';
   return (
     <Touchable
@@ -70,7 +65,7 @@ function Tool({
       {...{ 'aria-pressed': selected }}
       feedback={selected ? 'dim' : 'fill'}
       onPress={onPress}
-      style={[styles.tool, selected && styles.selected]}
+      style={[styles.tool, phone && !short && styles.fifth, selected && styles.selected]}
     >
       <Icon name={icon} color={color} />
       <Text variant="caption" color={color} numberOfLines={1}>
@@ -81,16 +76,16 @@ function Tool({
 }
 
 const useStyles = makeStyles((colors) => ({
-  bar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: colors.line },
-  tools: { flexGrow: 1, padding: 4 },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', padding: 4, borderBottomWidth: 1, borderBottomColor: colors.line },
   tool: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: SIZE.main,
-    minHeight: SIZE.main,
+    minHeight: SIZE.target,
     paddingHorizontal: 4,
     borderRadius: RADIUS.control,
   },
+  fifth: { flexGrow: 0, width: '20%', paddingHorizontal: 0 },
   selected: { backgroundColor: colors.accent },
 }));

@@ -1,7 +1,19 @@
 import type { StageResult } from '@airtest/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, Inline, makeStyles, RADIUS, SIZE, Text, TONES, Touchable, type IconName, type Tone } from '../../ui';
+import {
+  Icon,
+  Inline,
+  makeStyles,
+  RADIUS,
+  SIZE,
+  Text,
+  TONES,
+  Touchable,
+  useLayout,
+  type IconName,
+  type Tone,
+} from '../../ui';
 import { useHub } from './hub-context';
 
 /** A stage's state in a word, with its colour and icon. */
@@ -16,6 +28,7 @@ export function stageLook(stage: StageResult): { label: string; tone: Tone; icon
 
 export function StageTabs(): ReactElement {
   const styles = useStyles();
+  const { short } = useLayout();
   const { results, step, stage, go } = useHub();
   return (
     <View role="tablist" aria-label="Stages" style={styles.track}>
@@ -30,7 +43,7 @@ export function StageTabs(): ReactElement {
             aria-selected={selected}
             feedback={selected ? 'dim' : 'fill'}
             onPress={() => go({ step, stage: result.stage })}
-            style={[styles.tab, selected && styles.selected]}
+            style={[styles.tab, short && styles.besideTitle, selected && styles.selected]}
           >
             <Text variant="headline" color={result.locked ? 'muted' : 'text'}>{`Stage ${result.stage}`}</Text>
             <Inline gap={4}>
@@ -57,5 +70,6 @@ const useStyles = makeStyles((colors) => ({
     borderWidth: 2,
     borderColor: 'transparent',
   },
+  besideTitle: { minWidth: 88, minHeight: SIZE.target },
   selected: { backgroundColor: colors.surface, borderColor: colors.accent },
 }));

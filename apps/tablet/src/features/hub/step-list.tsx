@@ -1,7 +1,7 @@
 import type { Step } from '@airtest/domain';
 import { useRef, type ComponentRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Icon, makeStyles, RADIUS, SIZE, Text, Touchable } from '../../ui';
+import { Icon, makeStyles, RADIUS, SIZE, Text, Touchable, useLayout } from '../../ui';
 import { SyncBadge } from '../sync/sync-badge';
 import { useHub } from './hub-context';
 import { STEP_LOOKS, STEPS } from './steps';
@@ -20,6 +20,7 @@ function StepTab({ step, compact, onPlaced }: StepTabProps): ReactElement {
   const { name, icon } = STEP_LOOKS[step];
   const selected = hub.step === step;
   const done = hub.done[step];
+  const tile = useLayout().short && !compact;
   const ink = selected ? 'accent' : 'text';
   return (
     <Touchable
@@ -29,27 +30,37 @@ function StepTab({ step, compact, onPlaced }: StepTabProps): ReactElement {
       feedback={selected || compact ? 'dim' : 'fill'}
       onPress={() => hub.go({ step })}
       onLayout={onPlaced && (({ nativeEvent }) => onPlaced(nativeEvent.layout.x))}
-      style={[styles.tab, compact && styles.pill, selected && [styles.selected, compact && styles.selectedPill]]}
+      style={[
+        styles.tab,
+        compact && styles.pill,
+        tile && styles.tile,
+        selected && [styles.selected, compact && styles.selectedPill],
+      ]}
     >
       {!compact && <Icon name={icon} color={selected ? 'accent' : 'muted'} />}
-      <Text variant={compact ? 'label' : selected ? 'headline' : 'body'} color={ink} style={!compact && styles.name}>
+      <Text
+        variant={compact || tile ? 'label' : selected ? 'headline' : 'body'}
+        color={ink}
+        style={!compact && !tile && styles.name}
+      >
         {name}
       </Text>
       {done ? (
-        <View style={styles.tick}>
+        <View style={[styles.tick, tile && styles.corner]}>
           <Icon name="check" size={14} color="onAccent" />
         </View>
       ) : (
-        !compact && <View style={[styles.tick, styles.unticked]} />
+        !compact && !tile && <View style={[styles.tick, styles.unticked]} />
       )}
     </Touchable>
   );
 }
 
-/** The checklist, down the side of a wide screen. */
+/** The checklist, down the side of a wide screen. On a short one it is two abreast, so that all of it shows. */
 export function StepList(): ReactElement {
+  const styles = useStyles();
   return (
-    <View role="tablist" aria-label="Steps" style={useStyles().list}>
+    <View role="tablist" aria-label="Steps" style={useLayout().short ? styles.grid : styles.list}>
       {STEPS.map((step) => (
         <StepTab key={step} step={step} />
       ))}
@@ -79,6 +90,9 @@ export function StepStrip(): ReactElement {
 
 const useStyles = makeStyles((colors) => ({
   list: { gap: 2 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  tile: { width: '50%', flexDirection: 'column', justifyContent: 'center', gap: 2, paddingHorizontal: 0 },
+  corner: { position: 'absolute', top: 6, right: 20 },
   bleed: { flexGrow: 0, marginHorizontal: -16 },
   strip: { flexDirection: 'row', gap: 6, paddingHorizontal: 16 },
   badge: { paddingRight: 8 },

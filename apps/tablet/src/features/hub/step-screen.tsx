@@ -28,7 +28,7 @@ interface StepScreenProps extends Pick<ScreenProps, 'toolbar' | 'width' | 'scrol
 
 /** The page of one step, under the hub's title, checklist and stage tabs. */
 export function StepScreen({ toolbar, actions, footer, children, ...screen }: StepScreenProps): ReactElement {
-  const { phone } = useLayout();
+  const { phone, short } = useLayout();
   const { content, appointment, step, stage, readOnly } = useHub();
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const reveal = useCallback((view: ComponentRef<typeof View>): void => {
@@ -43,10 +43,12 @@ export function StepScreen({ toolbar, actions, footer, children, ...screen }: St
         back: `/appointment/${appointment.id}`,
       }
     : { title: STEP_LOOKS[step].name, subtitle: stage && `Stage ${stage}: ${STAGE_NAMES[stage]}` };
-  const bars = (phone || stage || toolbar) && (
+  const stagesBeside = short && !phone;
+  const stagesBelow = stage && !stagesBeside;
+  const bars = (phone || stagesBelow || toolbar) && (
     <>
       {phone && <StepStrip />}
-      {stage && <StageTabs />}
+      {stagesBelow && <StageTabs />}
       {toolbar}
     </>
   );
@@ -58,6 +60,7 @@ export function StepScreen({ toolbar, actions, footer, children, ...screen }: St
       actions={
         <>
           {phone && <RunningPumps appointmentId={appointment.id} compact />}
+          {stage && stagesBeside && <StageTabs />}
           {actions}
         </>
       }

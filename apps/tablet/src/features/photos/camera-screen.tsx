@@ -1,7 +1,7 @@
 import { counted, missingPhotos, subjectOf, type PhotoSubject, type TestContent } from '@airtest/domain';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import { useRef, useState, type ReactElement } from 'react';
-import { ActivityIndicator, KeyboardAvoidingView, Modal, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cameraPermissionHelp, Viewfinder } from '../../platform/camera';
 import type { CameraState, Shutter } from '../../platform/camera/types';
@@ -11,6 +11,7 @@ import {
   Icon,
   IconButton,
   Inline,
+  Layer,
   makeStyles,
   Notice,
   RADIUS,
@@ -68,13 +69,7 @@ export function CameraScreen({
   });
 
   return (
-    <Modal
-      aria-label="Camera"
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Layer label="Camera" onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.screen}>
         <View
           style={[
@@ -145,7 +140,7 @@ export function CameraScreen({
         </View>
         <Toaster />
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 

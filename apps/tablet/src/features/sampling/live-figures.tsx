@@ -7,24 +7,23 @@ import { VerdictChip } from '../results/sample-table';
 const NONE = '–';
 
 export function LiveFigures({ preview: { volumeL, result } }: { preview: Preview }): ReactElement {
-  const { phone } = useLayout();
+  const { phone, short } = useLayout();
+  const narrow = phone || short;
   const measurement = result?.state === 'counted' ? result.measurement : undefined;
   const color = result?.verdict && TONES[OUTCOME_LOOKS[result.verdict].tone].ink;
   const unit = measurement && 'f/ml';
   return (
-    <Inline gap={phone ? 16 : 32} style={styles.figures}>
-      <Figure small={phone} label="Volume" value={volumeL ?? NONE} unit={volumeL && 'litres'} />
-      {!phone && <Figure label="Calculated" value={measurement?.calculated ?? NONE} />}
+    <Inline wrap={short} gap={narrow ? 16 : 32} style={styles.figures}>
+      <Figure small={narrow} label="Volume" value={volumeL ?? NONE} unit={volumeL && 'litres'} />
+      {!narrow && <Figure label="Calculated" value={measurement?.calculated ?? NONE} />}
       <Figure
-        small={phone}
+        small={narrow}
         label="Reported"
         value={measurement?.reported ?? NONE}
         unit={unit}
         color={measurement && color}
       />
-      <Column grow style={styles.verdict}>
-        {result && <VerdictChip result={result} />}
-      </Column>
+      <Column style={styles.verdict}>{result && <VerdictChip result={result} />}</Column>
     </Inline>
   );
 }
@@ -63,6 +62,6 @@ export function LiveWorking({ content, preview }: { content: TestContent; previe
 
 const styles = StyleSheet.create({
   figures: { alignItems: 'flex-end' },
-  verdict: { alignItems: 'flex-end', paddingBottom: 4 },
+  verdict: { flexGrow: 1, alignItems: 'flex-end', paddingBottom: 4 },
   working: { paddingTop: 12 },
 });

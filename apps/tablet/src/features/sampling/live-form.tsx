@@ -1,7 +1,7 @@
 import type { Preview, TestContent } from '@airtest/domain';
 import { lazy, Suspense, useState, type ReactElement, type ReactNode } from 'react';
-import { Modal } from 'react-native';
-import { LeaveSheet, Loading, Screen, Toaster } from '../../ui';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Column, Group, Layer, LeaveSheet, Loading, Screen, Toaster, useLayout } from '../../ui';
 import { LiveFigures, LiveWorking } from './live-figures';
 
 /** The sheet brings a megabyte of gesture and animation code, which no other step of the hub should wait for. */
@@ -19,35 +19,64 @@ interface LiveFormProps {
   children: ReactNode;
 }
 
-/** The whole screen, for one pump or slide, with its volume and concentration live at the foot. */
+/** The whole screen, for one pump or slide, with its volume and concentration live at the foot, or beside a short form. */
 export function LiveForm({
   title,
   content,
   preview,
   dirty,
   onClose,
+  actions,
+  footer,
   children,
-  ...screen
 }: LiveFormProps): ReactElement {
   const [asking, setAsking] = useState(false);
   const close = (): void => (dirty ? setAsking(true) : onClose());
+  const { short } = useLayout();
+  const figures = <LiveFigures preview={preview} />;
+  const working = <LiveWorking {...{ content, preview }} />;
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={close}
-    >
-      <Screen title={title} back={close} scroll={false} {...screen}>
-        <Suspense fallback={<Loading />}>
-          <LiveSheet figures={<LiveFigures preview={preview} />} working={<LiveWorking {...{ content, preview }} />}>
-            {children}
-          </LiveSheet>
-        </Suspense>
+    <Layer label={title} onClose={close}>
+      <Screen
+        title={title}
+        back={close}
+        scroll={false}
+        width={short ? 'full' : 'form'}
+        actions={actions}
+        footer={!short && footer}
+      >
+        {short ? (
+          <View style={styles.abreast}>
+            <ScrollView keyboardShouldPersistTaps="handled" style={styles.form} contentContainerStyle={styles.fields}>
+              {children}
+            </ScrollView>
+            <Column gap={8} style={styles.beside}>
+              <ScrollView tabIndex={0} role="region" aria-label="Live result">
+                <Group padded>
+                  <View>
+                    {figures}
+                    {working}
+                  </View>
+                </Group>
+              </ScrollView>
+              {footer}
+            </Column>
+          </View>
+        ) : (
+          <Suspense fallback={<Loading />}>
+            <LiveSheet {...{ figures, working }}>{children}</LiveSheet>
+          </Suspense>
+        )}
       </Screen>
       {asking && <LeaveSheet onKeep={() => setAsking(false)} onDiscard={onClose} />}
       <Toaster />
-    </Modal>
+    </Layer>
   );
 }
+
+const styles = StyleSheet.create({
+  abreast: { flex: 1, flexDirection: 'row', gap: 12 },
+  form: { flex: 1 },
+  fields: { gap: 20, paddingBottom: 24 },
+  beside: { width: '38%', paddingBottom: 8 },
+});

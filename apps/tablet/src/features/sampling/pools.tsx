@@ -45,7 +45,7 @@ function PoolSheet({ onClose }: { onClose(): void }): ReactElement {
   );
   const options = poolableSlides(content).map(({ id, label, pumpId }) => {
     const pump = content.pumps.find((each) => each.id === pumpId);
-    return { value: id, label, detail: pump && `${pump.location} · ${runSummary(pump)}` };
+    return { value: id, label: pump ? `${label} · ${pump.location}` : label, detail: pump && runSummary(pump) };
   });
   return (
     <Sheet

@@ -140,10 +140,10 @@ export function SlideEditor({ entry, recovered, keep, onClose }: EditorProps<Sli
               label="Fields"
               quantity={QUANTITIES.fields}
               hint={describeStoppingRule(stoppingRule(content, slide ?? {}))}
-              warning={tiredEyes}
               {...form.field('fields')}
             />
           </Columns>
+          {tiredEyes && <Notice tone="warn" message={tiredEyes} />}
           <Button label="Use the counter" icon="microscope" onPress={count} />
           {result?.state === 'counted' && result.note && <Notice tone="warn" message={result.note} />}
         </Group>
@@ -158,7 +158,7 @@ export function SlideEditor({ entry, recovered, keep, onClose }: EditorProps<Sli
           />
         )}
         {kind === 'sample' && values.voided && (
-          <TextField label="Why it is void" required {...form.field('voidReason')} />
+          <TextField label="Why it is void" required autoFocus={!entry.voided} {...form.field('voidReason')} />
         )}
       </Group>
       {correctionSheet}

@@ -2,11 +2,11 @@ import { formatInstant, PAD, type Ink, type SignatureForm } from '@airtest/domai
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRecord, useWorkspace } from '../../data';
-import { Button, Column, Columns, Inline, Sheet, Text, TextField, useForm, useLayout } from '../../ui';
+import { Button, Column, Inline, Sheet, Text, TextField, useForm, useLayout } from '../../ui';
 import { SignaturePad } from './signature-pad';
 
 /** What the sheet's title, footer and margins, and the pad's label and buttons, take of the screen's height. */
-const AROUND_PAD_PX = 300;
+const AROUND_PAD_PX = { short: 190, tall: 300 };
 const LEAST_PAD_PX = 116;
 
 interface SigningSheetProps {
@@ -31,7 +31,7 @@ export function SigningSheet({ title, byUser, name = '', onSign, onClose, childr
   const form = useForm({ name: byUser ? user.name : name, ink: [] as Ink }, (values) => onSign(values).then(onClose));
   const { ink } = form.values;
   const sideBySide = width > height;
-  const padWidthPx = (Math.max(LEAST_PAD_PX, height - AROUND_PAD_PX) * PAD.w) / PAD.h;
+  const padWidthPx = (Math.max(LEAST_PAD_PX, height - AROUND_PAD_PX[short ? 'short' : 'tall']) * PAD.w) / PAD.h;
   const padActions = (
     <Inline style={styles.padActions}>
       {byUser && onFile ? (
@@ -42,12 +42,25 @@ export function SigningSheet({ title, byUser, name = '', onSign, onClose, childr
           onPress={() => form.set({ ink: onFile })}
         />
       ) : (
-        <Text variant="caption" color="muted">
-          Sign with a finger or a pen.
-        </Text>
+        !short && (
+          <Text variant="caption" color="muted">
+            Sign with a finger or a pen.
+          </Text>
+        )
       )}
       <Button label="Clear" variant="plain" disabled={ink.length === 0} onPress={() => form.set({ ink: [] })} />
     </Inline>
+  );
+  const nameField = (
+    <TextField
+      label="Name"
+      hideLabel={short}
+      placeholder={short ? 'Name' : undefined}
+      autoCapitalize="words"
+      autoComplete="off"
+      {...form.field('name')}
+      onSubmit={undefined}
+    />
   );
   const saveButton = <Button label="Save signature" variant="primary" busy={form.busy} onPress={form.submit} />;
 
@@ -61,10 +74,11 @@ export function SigningSheet({ title, byUser, name = '', onSign, onClose, childr
       onClose={onClose}
       footer={
         short ? (
-          <Columns>
+          <Inline>
+            <Column grow>{nameField}</Column>
             {padActions}
             {saveButton}
-          </Columns>
+          </Inline>
         ) : (
           saveButton
         )
@@ -75,13 +89,7 @@ export function SigningSheet({ title, byUser, name = '', onSign, onClose, childr
         <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={sideBySide && styles.words}>
           <Column>
             {children}
-            <TextField
-              label="Name"
-              autoCapitalize="words"
-              autoComplete="off"
-              {...form.field('name')}
-              onSubmit={undefined}
-            />
+            {!short && nameField}
           </Column>
         </ScrollView>
         <Column gap={4} style={sideBySide && [styles.pad, { maxWidth: padWidthPx }]}>

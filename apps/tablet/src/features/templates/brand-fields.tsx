@@ -2,6 +2,7 @@ import { LAYOUT_NAMES, LAYOUTS, TEMPLATE_LIMITS, type Layout, type Template } fr
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useWorkspace } from '../../data';
+import { radioKeys } from '../../platform/radio-keys';
 import { Choice, Group, Inline, makeStyles, RADIUS, SIZE, TextField, Touchable, type Form } from '../../ui';
 import { UploadField } from './upload-field';
 import { uploadLogo } from './uploads';
@@ -37,7 +38,7 @@ export function BrandFields({ form, title }: { form: Form<Template>; title: stri
   const { colour, accreditationMark } = form.values;
   return (
     <Group title={title} padded>
-      <Inline wrap gap={0} role="radiogroup" aria-label="Ready-made colours">
+      <Inline wrap gap={0} role="radiogroup" aria-label="Ready-made colours" {...radioKeys.group}>
         {Object.entries(SWATCHES).map(([name, swatch]) => (
           <Touchable
             key={name}
