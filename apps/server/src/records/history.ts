@@ -88,7 +88,13 @@ export async function readHistory(
   names: Names,
 ): Promise<HistoryEntry[]> {
   const history = db.selectFrom('history').selectAll().where('consultancyId', '=', consultancyId);
-  const rows = await history.where('id', '=', appointmentId).where('type', '=', 'appointment').execute();
+  const appointment = db
+    .selectFrom('records')
+    .select('recordNo')
+    .where('consultancyId', '=', consultancyId)
+    .where('id', '=', appointmentId)
+    .where('type', '=', 'appointment');
+  const rows = await history.where('recordNo', '=', appointment).execute();
   for (const { id } of tests) rows.push(...(await history.where('testId', '=', id).execute()));
   const received = rows.sort((a, b) => a.seq - b.seq).map((row) => ({ ...row, version: parseBody(row) }));
 

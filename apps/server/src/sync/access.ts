@@ -63,6 +63,7 @@ async function isPlanOfOwnSite(db: Db, caller: Caller, ref: FileRef, jobId: stri
     .selectFrom('history')
     .select('body')
     .where('consultancyId', '=', consultancyId)
+    .where('testId', '=', ownerOf(ref))
     .where('id', '=', `${ownerOf(ref)}/diagram/${DIAGRAM_KEY}`)
     .execute();
   return diagrams.some(({ body }) => body.includes(`"${ref}"`));
@@ -96,7 +97,7 @@ async function isAwaited(db: Db, { consultancyId }: Caller, ref: FileRef): Promi
 async function isWantedBranding(db: Db, { consultancyId }: Caller, ref: FileRef): Promise<boolean> {
   const branded = db
     .selectFrom('records')
-    .select('id')
+    .select('recordNo')
     .where('consultancyId', '=', consultancyId)
     .where('scope', '=', EVERYONE)
     .where('type', 'in', ['consultancy', 'template']);
@@ -104,7 +105,7 @@ async function isWantedBranding(db: Db, { consultancyId }: Caller, ref: FileRef)
     .selectFrom('history')
     .select('id')
     .where('consultancyId', '=', consultancyId)
-    .where('id', 'in', branded)
+    .where('recordNo', 'in', branded)
     .where('body', 'like', `%"${ref}"%`)
     .executeTakeFirst();
   return version !== undefined;

@@ -17,7 +17,7 @@ import { conflictIdOf, type Arrival } from './arrival';
 import { memberKey, type Current, type Known } from './known';
 import { EVERYONE, isJobScope, privateScope } from './records';
 
-type Place = Omit<Current, 'version'>;
+type Place = Pick<Current, 'scope' | 'testId'>;
 
 export interface Stored extends Current {
   body: string;
@@ -27,7 +27,7 @@ export interface Stored extends Current {
 export interface Admitted {
   /** The records whose version in force has changed, by `keyOf`. */
   changed: Map<string, Stored>;
-  history: { arrival: Arrival; testId: string | null; seq: number; won: boolean }[];
+  history: { arrival: Arrival; recordNo: number; testId: string | null; seq: number; won: boolean }[];
   held: (Arrival & { seq: number; parentId: string | null })[];
   members: { userId: string; jobId: string }[];
   rejected: Rejection[];
@@ -144,9 +144,9 @@ export class Admission {
     const won = winner === version;
     // The conflict comes first, so that no device replaces a losing value before it holds the record of that loss.
     if (lost) this.recordConflict(lost, scope, testId);
-    if (won) this.store({ version, scope, testId }, body);
+    const { recordNo } = won ? this.store(version, body, scope, testId) : current!;
     if (lost || !won) this.outcome.tell.add(keyOf(version));
-    this.outcome.history.push({ arrival, testId, won, seq: won ? this.seq : ++this.seq });
+    this.outcome.history.push({ arrival, recordNo, testId, won, seq: won ? this.seq : ++this.seq });
     this.known.received.add(versionKeyOf(version));
     this.learnFrom(version);
     // The backup may predate the assignment. By accepting someone's own work, an admin gives them the job back.
@@ -156,15 +156,17 @@ export class Admission {
 
   private recordConflict(lost: SyncRecord, scope: string, testId: string | null): void {
     const version = { ...lost, type: 'conflict', id: conflictIdOf(lost), base: null, deleted: false, data: { lost } };
-    this.store({ version, scope, testId }, JSON.stringify(version));
+    this.store(version, JSON.stringify(version), scope, testId);
     this.outcome.conflicts.push(version);
   }
 
-  private store(current: Current, body: string): void {
-    const { version, scope, testId } = current;
+  private store(version: SyncRecord, body: string, scope: string, testId: string | null): Stored {
     const key = keyOf(version);
-    this.known.current.set(key, current);
-    this.outcome.changed.set(key, { version, scope, testId, body, seq: ++this.seq });
+    const seq = ++this.seq;
+    const stored = { version, recordNo: this.known.current.get(key)?.recordNo ?? seq, scope, testId, body, seq };
+    this.known.current.set(key, stored);
+    this.outcome.changed.set(key, stored);
+    return stored;
   }
 
   /** What later arrivals in the same batch depend on. */

@@ -1,4 +1,4 @@
-/** Keeps `jobs`, `members` and `tests` in step with the records, and sends a job whole when it enters a working set. */
+/** Keeps `jobs`, `formerMembers` and `tests` in step with the records, and sends a job whole when it enters a working set. */
 import { DAY_MS, type Appointment, type Test } from '@airtest/domain';
 import { horizonAt, isUnfinished, siteKeyOf, type JobFacts } from '@airtest/sync';
 import { sql } from 'kysely';
@@ -109,6 +109,25 @@ export async function indexJobs(
     update: [...BOOKING, 'drafts', 'finalised', 'keepUntilMs', 'seq', 'planTestId'],
   });
   return jobs;
+}
+
+/** Whoever has had a job keeps the right to it, so that their unsent work is still accepted. */
+export async function indexFormerMembers(
+  tx: Tx,
+  consultancyId: string,
+  before: Map<string, JobRow>,
+  after: Map<string, JobRow>,
+  { members }: Admitted,
+): Promise<void> {
+  const earlier = [...before.values()].map(({ id, analystId }) => ({ userId: analystId, jobId: id }));
+  const former = [...earlier, ...members].filter(
+    ({ userId, jobId }) => userId !== (after.get(jobId) ?? before.get(jobId)!).analystId,
+  );
+  await insertRows(
+    tx,
+    'formerMembers',
+    former.map((member) => ({ consultancyId, ...member })),
+  );
 }
 
 /** The jobs that some device needs and may not hold: those newly assigned, and old ones that have changed. */

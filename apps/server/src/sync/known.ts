@@ -8,6 +8,7 @@ import { parseBody } from './records';
 
 export interface Current {
   version: SyncRecord;
+  recordNo: number;
   scope: string;
   testId: string | null;
 }
@@ -29,7 +30,10 @@ export interface Known {
 export const memberKey = (userId: string, jobId: string): string => `${userId} ${jobId}`;
 
 /** Runs the query only if there is something to look for, since Postgres has no empty list. */
-export async function among<Row>(values: Iterable<string>, query: (list: string[]) => Promise<Row[]>): Promise<Row[]> {
+export async function among<Value, Row>(
+  values: Iterable<Value>,
+  query: (list: Value[]) => Promise<Row[]>,
+): Promise<Row[]> {
   const list = [...new Set(values)];
   return list.length === 0 ? [] : query(list);
 }
@@ -38,33 +42,33 @@ export async function readKnown(tx: Tx, consultancyId: string, arrivals: Arrival
   const versions = arrivals.map(({ version }) => version);
   const ofType = <Data extends object>(wanted: string): SyncRecord<Data>[] =>
     versions.filter(({ type }) => type === wanted) as SyncRecord<Data>[];
-  const records = (ids: string[]): Promise<Pick<Tables['records'], 'body' | 'scope' | 'testId'>[]> =>
-    tx
+  const records = async (ids: string[]): Promise<Current[]> => {
+    const rows = await tx
       .selectFrom('records')
-      .select(['body', 'scope', 'testId'])
+      .select(['body', 'recordNo', 'scope', 'testId'])
       .where('consultancyId', '=', consultancyId)
       .where('id', 'in', ids)
       .execute();
+    return rows.map(({ body, recordNo, scope, testId }) => ({ version: parseBody({ body }), recordNo, scope, testId }));
+  };
 
-  const rows = await among(
+  const held = await among(
     versions.map(({ id }) => id),
     records,
   );
-  const held = rows.map((row): Current => ({ version: parseBody(row), scope: row.scope, testId: row.testId }));
   const history = await among(
-    held.map(({ version }) => version.id),
-    (ids) =>
+    held.map(({ recordNo }) => recordNo),
+    (numbers) =>
       tx
         .selectFrom('history')
         .select(['type', 'id', 'stamp'])
         .where('consultancyId', '=', consultancyId)
-        .where('id', 'in', ids)
+        .where('recordNo', 'in', numbers)
         .execute(),
   );
   const received = new Set(history.map(versionKeyOf));
   const replays = versions.filter((version) => received.has(versionKeyOf(version)));
-  for (const row of await among(replays.map(conflictIdOf), records))
-    held.push({ version: parseBody(row), scope: row.scope, testId: row.testId });
+  held.push(...(await among(replays.map(conflictIdOf), records)));
 
   const testIds = versions.filter(({ type }) => isTestChildType(type)).map(({ id }) => testIdOf(id));
   const tests = await among(testIds, (ids) =>

@@ -9,7 +9,7 @@ import { readChange, type Arrival } from './arrival';
 import { indexCertificates } from './certificates';
 import { advanceCounter, lockCounter, type Position } from './counter';
 import { insertRows } from './insert-rows';
-import { indexJobs, jobsEntering, resend } from './jobs';
+import { indexFormerMembers, indexJobs, jobsEntering, resend } from './jobs';
 import { among, readKnown } from './known';
 import { parseBody } from './records';
 import { sitePlanWrites } from './site-plans';
@@ -114,6 +114,7 @@ export class Ledger {
 
     await this.save(outcome);
     const jobs = await indexJobs(tx, consultancyId, known.jobs, changed);
+    await indexFormerMembers(tx, consultancyId, known.jobs, jobs, outcome);
     this.seq = await resend(tx, consultancyId, jobsEntering(known.jobs, jobs, outcome, now), admission.seq);
     await indexCertificates(tx, consultancyId, changed, jobs, now.toISOString());
     await indexForOffice(
@@ -132,16 +133,17 @@ export class Ledger {
     return { conflicts: outcome.conflicts, current, rejected: outcome.rejected };
   }
 
-  private async save({ changed, history, held, members }: Admitted): Promise<void> {
+  private async save({ changed, history, held }: Admitted): Promise<void> {
     const { tx, consultancyId } = this;
     await insertRows(
       tx,
       'records',
-      [...changed.values()].map(({ version: { id, type, stamp, deleted }, scope, testId, seq, body }) => {
+      [...changed.values()].map(({ version: { id, type, stamp, deleted }, recordNo, scope, testId, seq, body }) => {
         return {
           consultancyId,
           id,
           type,
+          recordNo,
           scope,
           testId,
           seq,
@@ -156,9 +158,9 @@ export class Ledger {
     await insertRows(
       tx,
       'history',
-      history.map(({ arrival: { version, userId, receivedAt, body }, testId, seq, won }) => {
+      history.map(({ arrival: { version, userId, receivedAt, body }, recordNo, testId, seq, won }) => {
         const { id, type, stamp } = version;
-        return { consultancyId, id, type, stamp, testId, seq, won: won ? 1 : 0, userId, receivedAt, body };
+        return { consultancyId, recordNo, id, type, stamp, testId, seq, won: won ? 1 : 0, userId, receivedAt, body };
       }),
     );
     await insertRows(
@@ -168,11 +170,6 @@ export class Ledger {
         const reason = parentId === null ? 'admin' : 'parent';
         return { consultancyId, id, type, stamp, reason, parentId, seq, rights, userId, receivedAt, body };
       }),
-    );
-    await insertRows(
-      tx,
-      'members',
-      members.map((member) => ({ consultancyId, ...member })),
     );
   }
 

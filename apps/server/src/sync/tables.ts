@@ -11,6 +11,12 @@ interface Version {
   body: string;
 }
 
+interface Member {
+  consultancyId: string;
+  userId: string;
+  jobId: string;
+}
+
 /** `records` and `history` are the truth. The tables from `jobs` to `flags` are worked out from them as they arrive. */
 export interface SyncTables {
   /** Locked first by every write, so that counter values are committed in order. */
@@ -19,6 +25,8 @@ export interface SyncTables {
   heads: { consultancyId: string; head: string };
   /** The version in force of each record. */
   records: Version & {
+    /** The counter value at its first version. Unlike an id it rises, so an index on it is only ever added to at the end. */
+    recordNo: number;
     /** Who may read it: `''` everyone, `user/<id>` that user, or the id of its appointment. */
     scope: string;
     testId: string | null;
@@ -28,6 +36,8 @@ export interface SyncTables {
   };
   /** The audit trail: every version ever received. */
   history: Version & {
+    /** Look for versions by this or by `testId`. There is no index on `id`. */
+    recordNo: number;
     testId: string | null;
     /** The order of arrival. */
     seq: number;
@@ -65,8 +75,10 @@ export interface SyncTables {
     /** The test on which a plan was last drawn. */
     planTestId: string | null;
   };
-  /** Everyone to whom a job is or was assigned. */
-  members: { consultancyId: string; userId: string; jobId: string };
+  /** Those who had a job before its present analyst. */
+  formerMembers: Member;
+  /** A view of everyone to whom a job is or was assigned. Someone who got a job back is in it twice. */
+  members: Member;
   tests: {
     consultancyId: string;
     id: string;

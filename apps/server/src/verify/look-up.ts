@@ -36,7 +36,9 @@ async function firstToArrive(db: Db, rows: Row[]): Promise<Row | undefined> {
   const first = await db
     .selectFrom('history')
     .select(['consultancyId', 'id'])
-    .where(({ or, and }) => or(rows.map((row) => and({ consultancyId: row.consultancyId, id: recordId(row) }))))
+    .where(({ or, and }) =>
+      or(rows.map((row) => and({ consultancyId: row.consultancyId, testId: row.testId, id: recordId(row) }))),
+    )
     .orderBy('receivedAt')
     .orderBy('seq')
     .executeTakeFirstOrThrow();

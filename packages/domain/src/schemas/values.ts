@@ -28,6 +28,7 @@ export const Decimal = matching(DECIMAL_PATTERN, 'a decimal number');
 /** `Date` would read 31 February as 3 March. */
 function isRealDay(text: string): boolean {
   const day = Number(text.slice(8, 10));
+  if (day >= 1 && day <= 28) return true;
   const date = new Date(Date.UTC(Number(text.slice(0, 4)), Number(text.slice(5, 7)) - 1, day));
   return date.getUTCDate() === day;
 }

@@ -4,8 +4,8 @@ import { sql, type CreateTableBuilder, type Kysely } from 'kysely';
 const TABLES: Record<string, { key: string[]; columns: string[] }> = {
   counters: { key: [], columns: ['seq#', 'head'] },
   heads: { key: ['head'], columns: [] },
-  records: { key: ['id', 'type'], columns: ['scope', 'testId?', 'seq#', 'stamp', 'deleted#', 'size#', 'body'] },
-  history: { key: ['id', 'type', 'stamp'], columns: ['testId?', 'seq#', 'won#', 'userId', 'receivedAt', 'body'] },
+  records: { key: ['id', 'type'], columns: 'recordNo# scope testId? seq# stamp deleted# size# body'.split(' ') },
+  history: { key: ['recordNo#', 'stamp'], columns: 'id type testId? seq# won# userId receivedAt body'.split(' ') },
   held: {
     key: ['id', 'type', 'stamp', 'userId'],
     columns: ['reason', 'parentId?', 'seq#', 'rights', 'receivedAt', 'body'],
@@ -16,7 +16,7 @@ const TABLES: Record<string, { key: string[]; columns: string[] }> = {
       ' ',
     ),
   },
-  members: { key: ['userId', 'jobId'], columns: [] },
+  formerMembers: { key: ['userId', 'jobId'], columns: [] },
   tests: { key: ['id'], columns: ['appointmentId', 'testType', 'startedAt', 'deleted#', 'finalised#'] },
   certificates: {
     key: ['reportId'],
@@ -47,19 +47,24 @@ const INDEXES: [table: string, name: string, columns: string[], whereNotNull?: s
   ['certificates', 'Pdf', ['pdfSha256']],
 ];
 
+const nameOf = (column: string): string => column.replace(/[#?]$/, '');
+
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
   for (const [name, { key, columns }] of Object.entries(TABLES)) {
     // Every key starts with the consultancy, so that two consultancies can use one id.
     const primaryKey = ['consultancyId', ...key];
     let table = schema.createTable(name) as CreateTableBuilder<string, string>;
     for (const column of [...primaryKey, ...columns])
-      table = table.addColumn(column.replace(/[#?]$/, ''), column.endsWith('#') ? 'bigint' : 'text', (definition) =>
+      table = table.addColumn(nameOf(column), column.endsWith('#') ? 'bigint' : 'text', (definition) =>
         column.endsWith('?') ? definition : definition.notNull(),
       );
-    await table.addPrimaryKeyConstraint(`${name}Key`, primaryKey).execute();
+    await table.addPrimaryKeyConstraint(`${name}Key`, primaryKey.map(nameOf)).execute();
   }
   for (const [table, name, columns, whereNotNull] of INDEXES) {
     const index = schema.createIndex(`${table}By${name}`).on(table).columns(columns);
     await (whereNotNull ? index.where(sql.ref(whereNotNull), 'is not', null) : index).execute();
   }
+  const members = sql`select "consultancyId", "analystId" as "userId", id as "jobId" from jobs
+    union all select "consultancyId", "userId", "jobId" from "formerMembers"`;
+  await schema.createView('members').as(members).execute();
 }

@@ -66,8 +66,8 @@ export const MUTANTS: Mutant[] = [
   server('admission')('Resent work of others is held', 'arrival.holdIfRefused && acceptable', 'false'),
   server('admission')(
     'A conflict is counted before its winner',
-    'if (lost) this.recordConflict(lost, scope, testId);\n    if (won) this.store({ version, scope, testId }, body);',
-    'if (won) this.store({ version, scope, testId }, body);\n    if (lost) this.recordConflict(lost, scope, testId);',
+    'if (lost) this.recordConflict(lost, scope, testId);\n    const { recordNo } = won ? this.store(version, body, scope, testId) : current!;',
+    'const { recordNo } = won ? this.store(version, body, scope, testId) : current!;\n    if (lost) this.recordConflict(lost, scope, testId);',
   ),
   server('ledger')('Children may arrive before parents', 'await this.enter(released);'),
   server('jobs')('A reassigned job is sent whole', '...reassigned.map(({ jobId }) => jobId), '),
