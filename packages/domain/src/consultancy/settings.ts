@@ -3,6 +3,7 @@ import { defined, optionalText, requiredText } from '../actions/typed-text';
 import { TEST_TYPES, type Method, type TestType } from '../records/kinds';
 import type { Consultancy, Ink, Profile, WithId } from '../records/types';
 import { Refusal, type Write } from '../records/writes';
+import { joined } from '../words';
 
 interface TypedConsultancy {
   name: string;
@@ -24,7 +25,7 @@ export function typedConsultancy(consultancy: Consultancy): TypedConsultancy {
 
 /** Names what every certificate must say of its issuer and has not been entered, or is empty when nothing is lacking. */
 export const lackingDetails = ({ address, accreditationNo }: Consultancy): string =>
-  [!address && 'address', !accreditationNo && 'accreditation number'].filter(Boolean).join(' and ');
+  joined([!address && 'address', !accreditationNo && 'accreditation number'], ' and ');
 
 const ORIGIN = /^(?:(https?):\/\/)?([a-z0-9](?:[a-z0-9.-]*[a-z0-9])?(?::\d{1,5})?)\/?$/;
 

@@ -5,6 +5,7 @@ import type { TestResults } from '../outcome/results';
 import { runOf } from '../outcome/slides';
 import { inspectionMinutes, ruleAnswer } from '../questions/answers';
 import type { TestContent } from '../records/content';
+import { joined } from '../words';
 import { describeChanges } from './changes';
 import { templateFor, type IssueContext } from './context';
 import { equipmentUsed } from './equipment-used';
@@ -50,7 +51,7 @@ export function buildSnapshot(context: IssueContext): Snapshot {
   const { name, address, phone, email, accreditationNo, logo } = consultancy;
   const { siteName, siteAddress, client, jobNumber } = appointment;
   const warnings = warningsFor(context).map(({ key, text }) =>
-    [text, content.acceptances[key]?.comment].filter(Boolean).join(' Reason: '),
+    joined([text, content.acceptances[key]?.comment], ' Reason: '),
   );
   const snapshot: Snapshot = {
     format: 1,

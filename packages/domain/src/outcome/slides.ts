@@ -6,6 +6,7 @@ import type { Setup } from '../records/content';
 import type { Method } from '../records/kinds';
 import type { Pump, Slide, WithId } from '../records/types';
 import { minutesBetween } from '../time';
+import { joined } from '../words';
 import type { Measurement, SlideResult } from './results';
 
 /** A pump's finished run, once it has an end and an end flow. */
@@ -110,7 +111,7 @@ export const evaluateSlides = cached(
       const replacement = members.map(({ slide }) => standIn(slide.id, replacers)).find(Boolean);
       const stands = result.state === 'counted' ? result.verdict === 'fail' : result.state === 'awaiting';
       if (!replacement || stands) return result;
-      const note = [result.note?.replace(/\.?$/, '.'), `Replaced by ${replacement.label}.`].filter(Boolean).join(' ');
+      const note = joined([result.note?.replace(/\.?$/, '.'), `Replaced by ${replacement.label}.`], ' ');
       return { ...result, replacedBy: replacement.label, note };
     });
   },
