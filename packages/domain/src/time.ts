@@ -30,8 +30,16 @@ export const formatDayAndTime = (at: Instant | Date): string => `${formatDay(at)
 /** `6 Jan 2027, 09:30 GMT`. */
 export const formatInstant = (at: Instant | Date): string => `${formatDayAndTime(at)} ${zoneName(at)}`;
 
-/** A day in a Luxon format, such as `cccc d LLLL`. */
-export const formatDayAs = (at: Instant | Day | Date, format: string): string => ukTime(at).toFormat(format);
+/**
+ * A day in a Luxon format, such as `cccc d LLLL`. For `en-US` Luxon has the names itself. For `en-GB` it asks the
+ * platform, and on iOS Hermes answers null.
+ */
+export const formatDayAs = (at: Instant | Day | Date, format: string): string =>
+  ukTime(at).toFormat(format, { locale: 'en-US' });
+
+/** `6 Jan`, as the platform abbreviates it. */
+export const formatShortDay = (at: Instant | Date): string =>
+  ukTime(at).toLocaleString({ day: 'numeric', month: 'short' });
 
 export const dayOf = (at: Instant | Date): Day => ukTime(at).toFormat('yyyy-MM-dd');
 

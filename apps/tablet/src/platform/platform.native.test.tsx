@@ -1,9 +1,14 @@
+import { formatDayAs } from '@airtest/domain';
+import { render, screen } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { device } from '../testing/device';
+import { Modal as PresentedModal, Platform, Text } from 'react-native';
+import { device, setOnline } from '../testing/device';
 import { sha256 } from './crypto';
 import { pickDocument } from './documents';
 import { openFolder } from './files';
+import { Modal } from './modal';
+import { onReconnect } from './network';
 import { printPdf } from './print';
 import { shareFile } from './share';
 
@@ -34,4 +39,28 @@ test('closing the print dialogue is not a failure', async () => {
 
 test('a hash is in lower-case hexadecimal', async () => {
   expect(await sha256(BYTES)).toBe('ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad');
+});
+
+test('days and months have their names', () => {
+  expect(formatDayAs('2027-09-06', 'cccc ccc d LLLL')).toBe('Monday Mon 6 September');
+});
+
+test('a network that is reported again unchanged is not a reconnection', () => {
+  const reconnected = jest.fn();
+  const stop = onReconnect(reconnected);
+  for (const online of [true, true, false, true, true]) setOnline(online);
+  stop();
+  expect(reconnected).toHaveBeenCalledTimes(2);
+});
+
+test('iOS is never asked to present a modal from another', () => {
+  render(
+    <Modal label="Pump" onClose={jest.fn()}>
+      <Modal transparent label="Leave this screen?" onClose={jest.fn()}>
+        <Text>Discard</Text>
+      </Modal>
+    </Modal>,
+  );
+  expect(screen.getByText('Discard')).toBeTruthy();
+  expect(screen.UNSAFE_getAllByType(PresentedModal)).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
 });

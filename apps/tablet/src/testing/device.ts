@@ -1,5 +1,6 @@
 import type { TestServer } from '@airtest/server/testing';
 import type BetterSqlite from 'better-sqlite3';
+import type { NetworkState } from 'expo-network';
 import path from 'node:path';
 
 export const outside: { server: TestServer; password: string; folder: string; Database: typeof BetterSqlite } =
@@ -13,7 +14,7 @@ export const device = {
   home: path.join(outside.folder, 'first-install'),
   online: true,
   storageFull: false,
-  networkListeners: new Set<(state: { isConnected: boolean }) => void>(),
+  networkListeners: new Set<(state: NetworkState) => void>(),
   keychain: new Map<string, { username: string; password: string; accessible?: string }>(),
   shared: [] as { uri: string; mimeType?: string; bytes: Uint8Array }[],
   printed: [] as Uint8Array[],
@@ -25,7 +26,8 @@ export const device = {
 
 export function setOnline(online: boolean) {
   device.online = online;
-  for (const listener of device.networkListeners) listener({ isConnected: online });
+  const state = { type: online ? 'WIFI' : 'NONE', isConnected: online, isInternetReachable: online } as NetworkState;
+  for (const listener of device.networkListeners) listener(state);
 }
 
 /** The device's network, on which there is only the server. */

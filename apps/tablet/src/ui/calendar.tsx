@@ -33,7 +33,7 @@ export function Calendar({ selected, around, onPick }: CalendarProps): ReactElem
       <Touchable
         key={day}
         aria-label={formatDayAs(day, 'cccc d LLLL yyyy')}
-        {...{ 'aria-pressed': chosen }}
+        aria-pressed={chosen}
         feedback={chosen ? 'dim' : 'fill'}
         onPress={() => onPick(day)}
         style={[styles.day, day === today && styles.today, chosen && styles.chosen]}

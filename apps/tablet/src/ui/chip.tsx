@@ -28,12 +28,7 @@ export function Chip({ label, tone = 'neutral', icon, onPress, selected }: ChipP
     </>
   );
   return onPress ? (
-    <Touchable
-      {...{ 'aria-pressed': selected }}
-      feedback="dim"
-      onPress={onPress}
-      style={[styles.chip, styles.target, ground]}
-    >
+    <Touchable aria-pressed={selected} feedback="dim" onPress={onPress} style={[styles.chip, styles.target, ground]}>
       {content}
     </Touchable>
   ) : (

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { Modal } from '../platform/modal';
 
 interface LayerProps {
   label: string;
@@ -25,15 +25,7 @@ export function Layer({ label, transparent, onClose, children }: LayerProps): Re
     };
   }, []);
   return (
-    <Modal
-      transparent={transparent}
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      aria-hidden={covered}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Modal {...{ label, transparent, covered, onClose }}>
       {children}
     </Modal>
   );

@@ -8,6 +8,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'on
   style?: ViewProps['style'];
   /** `fill` shades a bare row or icon under the finger; `dim` fades something that has a ground of its own. */
   feedback?: 'fill' | 'dim';
+  'aria-pressed'?: boolean;
   children?: ReactNode;
 }
 
@@ -35,6 +36,8 @@ export function Touchable({
     <Pressable
       role={role}
       disabled={disabled}
+      // iOS and Android know nothing of `aria-pressed`, and browsers nothing of this.
+      accessibilityState={{ selected: rest['aria-pressed'] }}
       onPress={() => run()}
       onKeyDown={onKeyDown}
       onHoverIn={() => setHovered(true)}

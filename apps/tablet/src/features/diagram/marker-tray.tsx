@@ -77,7 +77,7 @@ const MarkerChip = memo(function MarkerChip(
     >
       <Touchable
         aria-label={`Marker ${source.label}, ${source.location}${placed ? ', on the plan' : ''}`}
-        {...{ 'aria-pressed': selected }}
+        aria-pressed={selected}
         feedback="dim"
         onPress={() => onTool(selected ? { name: 'select' } : tool)}
         style={[styles.chip, placed && styles.placed, selected && styles.selected, canvasStyles.inStrip]}

@@ -62,7 +62,7 @@ function Tool({
   return (
     <Touchable
       aria-label={label}
-      {...{ 'aria-pressed': selected }}
+      aria-pressed={selected}
       feedback={selected ? 'dim' : 'fill'}
       onPress={onPress}
       style={[styles.tool, phone && !short && styles.fifth, selected && styles.selected]}

@@ -22,7 +22,7 @@ export function WeekStrip({ week, selected, today, onPick }: WeekStripProps): Re
           <Touchable
             key={day}
             aria-label={`${formatDayAs(day, 'ccc d LLLL')}, ${jobs.length} booked`}
-            {...{ 'aria-pressed': chosen }}
+            aria-pressed={chosen}
             feedback={chosen ? 'dim' : 'fill'}
             onPress={() => onPick(day)}
             style={[styles.day, chosen && styles.chosen]}

@@ -23,7 +23,11 @@ function Panes({ testId, record }: { testId: string; record: TestRecord }): Reac
     revisions.find((each) => (reportId ? each.reportId === reportId : each.testId === testId)) ?? revisions[0];
 
   const details = (
-    <ScrollView style={beside && styles.side} contentContainerStyle={styles.details}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={beside && styles.side}
+      contentContainerStyle={styles.details}
+    >
       <RecordDetails
         {...{ testId, record, shown }}
         onShow={(revision) => {

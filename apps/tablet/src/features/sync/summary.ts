@@ -1,4 +1,4 @@
-import { counted, dayOf, formatDayAs, formatTime } from '@airtest/domain';
+import { counted, dayOf, formatShortDay, formatTime } from '@airtest/domain';
 import type { SyncStatus } from '@airtest/sync';
 import type { IconName, Tone } from '../../ui';
 
@@ -14,7 +14,7 @@ interface Summary {
 
 function lastSyncOf({ lastSyncAt }: SyncStatus, now: Date): string {
   if (!lastSyncAt) return 'Never synced';
-  const day = dayOf(lastSyncAt) === dayOf(now) ? '' : `${formatDayAs(lastSyncAt, 'd LLL')}, `;
+  const day = dayOf(lastSyncAt) === dayOf(now) ? '' : `${formatShortDay(lastSyncAt)}, `;
   return `Last sync ${day}${formatTime(lastSyncAt)}`;
 }
 

@@ -6,7 +6,8 @@ export const databases: Databases = {
   claim: async () => {},
   async open(name) {
     const connection = await openDatabaseAsync(`${name}.db`);
-    await connection.execAsync('PRAGMA journal_mode = WAL');
+    // On iOS a plain sync leaves the write in the drive's cache, where a loss of power takes it.
+    await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA fullfsync = ON');
     return driverFor(connection);
   },
 };

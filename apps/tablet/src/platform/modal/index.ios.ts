@@ -1,0 +1,1 @@
+export { StackableModal as Modal } from './stackable-modal';

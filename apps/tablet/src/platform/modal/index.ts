@@ -1,0 +1,1 @@
+export { SystemModal as Modal } from './system-modal';
