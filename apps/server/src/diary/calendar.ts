@@ -7,7 +7,7 @@ const REFRESH_S = 15 * 60;
 export function writeCalendar(personName: string, appointments: SyncRecord<Appointment>[]): string {
   const calendar = new ICalCalendar({
     name: `Air tests: ${personName}`,
-    prodId: '//Airtest//Diary//EN',
+    prodId: '//Air Test//Diary//EN',
     ttl: REFRESH_S,
   });
   for (const { id, editedAt, data } of appointments) {

@@ -21,7 +21,7 @@ export async function serve(): Promise<void> {
     const stopped = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
     const setUp = await setUpPath(deps);
     const listener = await listen(createApp({ ...deps, log, webDir, proxies }), host, port);
-    console.log(`Airtest is running at ${listener.url}`);
+    console.log(`Air Test is running at ${listener.url}`);
     if (setUp) console.log(`Set up your consultancy with this link, which works once:\n\n  ${listener.url}${setUp}\n`);
     await stopped;
     log.info('stopping');
