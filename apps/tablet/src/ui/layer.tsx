@@ -24,9 +24,5 @@ export function Layer({ label, transparent, onClose, children }: LayerProps): Re
       restack();
     };
   }, []);
-  return (
-    <Modal {...{ label, transparent, covered, onClose }}>
-      {children}
-    </Modal>
-  );
+  return <Modal {...{ label, transparent, covered, onClose }}>{children}</Modal>;
 }
