@@ -90,6 +90,9 @@ test('check 10: a test started on version 1 keeps its questions when version 2 i
     await expect(page.getByText('Version 2', { exact: true })).toBeVisible();
     await page.getByRole('radio', { name: 'Changes' }).click();
     await screenshots(page, 'editor-versions');
+    await button(page, /^Version 1/).click();
+    await button(page, 'See its questions').click();
+    await expect(dialog).toContainText(dropped);
   });
 
   await expect.poll(async () => (await analyst.office()).questionSets.some(({ version }) => version === 2)).toBe(true);

@@ -25,6 +25,7 @@ test("an admin finds a certificate from two years ago, reopens it, and reads the
   await page.getByRole('link', { name: 'Records' }).click();
   const row = (site: string) => page.getByRole('button', { name: new RegExp(`^${site}`) });
   await expect(row('Sample Depot')).toContainText('Fail');
+  await expect(page).toHaveTitle('Records · Air Test');
   await expectAccessible(page);
   await screenshots(page, 'records');
 
@@ -61,7 +62,7 @@ test("an admin finds a certificate from two years ago, reopens it, and reads the
   await page.getByRole('textbox', { name: 'Reason' }).fill('S1 was mistyped');
   await screenshots(page, 'reopen', ['tablet']);
   await page.getByRole('button', { name: 'Reopen test' }).click();
-  await page.waitForURL(/\/test\//);
+  await expect(page.getByRole('navigation', { name: 'Test' }).getByText('Amendment')).toBeVisible();
 
   // The amendment reaches the analyst, who corrects the count and issues it.
   const testId = /\/test\/([\w-]+)/.exec(page.url())![1];

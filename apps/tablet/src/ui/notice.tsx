@@ -35,7 +35,11 @@ export function Notice({ tone = 'accent', icon, title, message, children }: Noti
           </Text>
         ) : null}
         {message ? <Text style={styles.message}>{message}</Text> : null}
-        {children && <Inline wrap>{children}</Inline>}
+        {children && (
+          <Inline wrap style={styles.buttons}>
+            {children}
+          </Inline>
+        )}
       </View>
     </View>
   );
@@ -45,4 +49,5 @@ const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: 12, padding: 16, borderRadius: RADIUS.group },
   words: { flex: 1, gap: 4 },
   message: { lineHeight: 22 },
+  buttons: { marginTop: 4 },
 });

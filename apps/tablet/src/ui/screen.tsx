@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { createContext, use, useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePageTitle } from '../platform/page-title';
 import { IconButton } from './button';
 import { Inline } from './layout';
 import { Text } from './text';
@@ -99,6 +100,7 @@ export function Screen(props: ScreenProps): ReactElement {
 function TitleBar({ title, subtitle, back, actions }: ScreenProps): ReactElement {
   const styles = useStyles();
   const { phone, short } = useLayout();
+  usePageTitle(title);
   const caption = subtitle && (
     <Text variant={phone || short ? 'caption' : 'body'} color="muted" numberOfLines={short ? 1 : 2}>
       {subtitle}

@@ -2,7 +2,7 @@ import { TEST_TYPE_NAMES } from '@airtest/domain';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Column, goBack, IconButton, Inline, makeStyles, StatusChip, Text, useLayout } from '../../ui';
+import { Button, Chip, Column, goBack, IconButton, Inline, makeStyles, StatusChip, Text, useLayout } from '../../ui';
 import { RunningPumps } from '../sampling/running-pumps';
 import { SyncBadge } from '../sync/sync-badge';
 import { useHub } from './hub-context';
@@ -46,6 +46,7 @@ export function Sidebar(): ReactElement {
             <Column gap={4} style={styles.heading}>
               {names}
               {readOnly && <StatusChip status="finalised" />}
+              {!readOnly && content.test.amends && <Chip label="Amendment" tone="accent" icon="edit" />}
             </Column>
           </>
         )}

@@ -76,7 +76,9 @@ function Access({ person, send }: { person: Person; send: People['send'] }): Rea
         <Detail label="E-mail">{person.email}</Detail>
         <Detail label="Role">{ROLE_NAMES[person.role]}</Detail>
       </Group>
-      {!person.joined && <Notice title="Invited" message="They have not yet opened their link to choose a password." />}
+      {!person.joined && (
+        <Notice title="No password yet" message="They cannot sign in until they open their link and choose one." />
+      )}
       <DeviceGroup devices={person.devices} onRevoke={(id) => send('DELETE', `/api/devices/${id}`)} />
       <CalendarFeedGroup userId={person.id} />
       <Group

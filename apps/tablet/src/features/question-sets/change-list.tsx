@@ -1,7 +1,8 @@
 import { formatDay, type QuestionSet, type WithId } from '@airtest/domain';
 import { SET_CHANGE_NAMES, setChanges, type SetChange } from '@airtest/domain/question-editing';
 import { useState, type ReactElement } from 'react';
-import { Button, Chip, Column, Group, Inline, Row, Sheet, Text } from '../../ui';
+import { Button, Chip, Column, Columns, Group, Inline, Row, Sheet, Text } from '../../ui';
+import { PreviewSheet } from './preview-sheet';
 import type { EditDraft } from './use-draft';
 
 export function ChangeList({ changes }: { changes: SetChange[] }): ReactElement {
@@ -34,6 +35,7 @@ interface VersionHistoryProps {
 
 export function VersionHistory({ versions, changes, edit, onDiscard }: VersionHistoryProps): ReactElement {
   const [open, setOpen] = useState<WithId<QuestionSet>>();
+  const [previewing, setPreviewing] = useState(false);
   const previous = open && versions[versions.findIndex(({ id }) => id === open.id) + 1];
   const close = (): void => setOpen(undefined);
 
@@ -65,13 +67,23 @@ export function VersionHistory({ versions, changes, edit, onDiscard }: VersionHi
           />
         ))}
       </Group>
-      {open && (
+      {open && previewing && (
+        <PreviewSheet
+          draft={open}
+          stage={open.testType === 'fourStage' ? 1 : undefined}
+          onClose={() => setPreviewing(false)}
+        />
+      )}
+      {open && !previewing && (
         <Sheet
           title={`Version ${open.version}`}
           subtitle={`Published ${formatDay(open.publishedAt)}`}
           onClose={close}
           footer={
-            open.id !== versions[0]?.id && <Button label="Copy to the draft" large onPress={() => restore(open)} />
+            <Columns min={200} gap={8}>
+              <Button label="See its questions" large onPress={() => setPreviewing(true)} />
+              {open.id !== versions[0]?.id && <Button label="Copy to the draft" large onPress={() => restore(open)} />}
+            </Columns>
           }
         >
           {previous ? (

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useWorkspace } from '../../data';
 import { shareFile } from '../../platform/share';
 import { Button, Column, Detail, Group, Notice, Row, Text } from '../../ui';
+import { UnderReview } from '../sync/flags';
 import { CertificateChips } from './certificate-chips';
 import { ReopenSheet } from './reopen-sheet';
 
@@ -35,17 +36,13 @@ export function RecordDetails({ testId, record, shown, onShow }: RecordDetailsPr
         <Notice icon="edit" title={latest ? 'An amendment is under way' : 'Not finalised yet'} message={draft.reason}>
           <Button
             label={latest ? 'Open the amendment' : 'Open the test'}
+            variant="primary"
+            large={false}
             onPress={fetchAndOpen(`/test/${draft.testId}`)}
           />
         </Notice>
       )}
-      {shown?.standing === 'underReview' && (
-        <Notice
-          tone="warn"
-          title="Under review"
-          message="It should not be relied on until it is settled. The sync log says why, and what to do."
-        />
-      )}
+      {shown?.standing === 'underReview' && <UnderReview testIds={revisions.map((each) => each.testId)} />}
       {!!shown?.unsentFiles && (
         <Notice
           tone="warn"

@@ -22,7 +22,8 @@ export function ReopenSheet({ record, onClose }: { record: TestRecord; onClose()
     const { testId, writes } = reopenTest(reports, reason);
     await store.write(writes);
     onClose();
-    router.push(`/test/${testId}`);
+    // Left to itself, the hub would open at the first unticked step, which is seldom the one to correct.
+    router.push(`/test/${testId}?step=results`);
   });
 
   return (

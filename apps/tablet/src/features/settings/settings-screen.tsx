@@ -27,7 +27,6 @@ export function SettingsScreen(): ReactElement {
           title={user.name}
           subtitle={`${ROLE_NAMES[user.role]} · ${user.email}`}
           leading={<Avatar name={user.name} />}
-
           onPress={() => setSheet('name')}
         />
         <Row title="Change password" icon="key" onPress={() => setSheet('password')} />

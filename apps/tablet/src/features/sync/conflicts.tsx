@@ -16,7 +16,7 @@ function ConflictGroup({ wording, ...conflict }: OpenConflict & { wording: Wordi
 
   async function restore(): Promise<void> {
     await store.write(await restoreLost(store, conflict, actor));
-    showToast('Restored');
+    showToast('The other value is restored.');
   }
 
   return (

@@ -3,8 +3,9 @@ import type { FlagKind, RaisedFlag } from '@airtest/sync/api';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useWorkspace } from '../../data';
-import { Button, Columns, Group, Row, Sheet, Text } from '../../ui';
+import { Button, Columns, Group, Notice, Row, Sheet, Text } from '../../ui';
 import { LateEdits } from './late-edits';
+import { useReview } from './use-review';
 
 const FLAGS: Record<FlagKind, { title: string; advice: string }> = {
   lateEdits: {
@@ -22,6 +23,18 @@ const FLAGS: Record<FlagKind, { title: string; advice: string }> = {
       'The server worked this certificate out again and got other figures. It verifies as “under review” until you reopen the test and issue an amendment.',
   },
 };
+
+/** Why a certificate of one of these tests is under review. */
+export function UnderReview({ testIds }: { testIds: string[] }): ReactElement {
+  const flags = useReview().data?.flags.filter(({ testId }) => testIds.includes(testId)) ?? [];
+  const kinds = new Set(flags.map(({ kind }) => kind));
+  const reasons = [...kinds].map((kind) => `${FLAGS[kind].title}. `).join('');
+  return (
+    <Notice tone="warn" title="Under review" message={`${reasons}It should not be relied on until it is settled.`}>
+      <Button label="See what to do" onPress={() => router.push('/settings/sync')} />
+    </Notice>
+  );
+}
 
 /** Certificates that sync has raised with admins. */
 export function Flags({ flags, onChange }: { flags: RaisedFlag[]; onChange(): unknown }): ReactElement | null {

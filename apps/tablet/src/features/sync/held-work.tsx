@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useWorkspace } from '../../data';
 import { Button, Column, Columns, Group, Row, Sheet, Text } from '../../ui';
 import { useNames } from '../people/use-team';
+import { labelled } from './two-values';
 import { useWorded } from './use-worded';
 
 function HeldSheet(props: { work: HeldWork; title: string; onClose(): void; onChange(): unknown }): ReactElement {
@@ -34,7 +35,7 @@ function HeldSheet(props: { work: HeldWork; title: string; onClose(): void; onCh
     >
       <Text>
         Accept these if the server has been restored from a backup and you trust this person’s device. They go in under
-        their first authors.
+        their first authors. Declined work is not used, and leaves that device.
       </Text>
       {worded.map(({ version, wording }) => (
         <Column key={versionKeyOf(version)} gap={2}>
@@ -44,8 +45,8 @@ function HeldSheet(props: { work: HeldWork; title: string; onClose(): void; onCh
               ? 'Deleted'
               : wording
                   .compare(undefined, version)
-                  .map(({ field, after }) => (field ? `${field}: ${after}` : after))
-                  .join(' · ')}
+                  .map(({ field, after }) => labelled(field, after))
+                  .join('\n')}
           </Text>
           <Text variant="caption" color="muted">
             {wording.byline(version)}

@@ -11,7 +11,8 @@ interface Side {
   absent?: string;
 }
 
-const labelled = (field: string, value: string): string => `${field && `${capitalised(field)}: `}${value || 'none'}`;
+export const labelled = (field: string, value: string): string =>
+  `${field && `${capitalised(field)}: `}${value || 'none'}`;
 
 /** Two versions of a record side by side, showing only the values in which they differ. */
 export function TwoValues(props: { before: Side; after: Side; changes: ValueChange[] }): ReactElement {

@@ -108,10 +108,11 @@ export function Designer({ form, onChange, children }: DesignerProps): ReactElem
 
   const carrying: Carrying = {
     onPlace: (item, at) => void place(item, at).catch(showFailure),
+    // A drop is measured too, so that it cannot overtake the last move and leave the label behind.
     onCarry: (held) =>
-      held
-        ? void within(root.current, held).then((at) => setCarried({ ...at, label: held.item.label }))
-        : setCarried(undefined),
+      void within(root.current, held ?? { x: 0, y: 0 }).then((at) =>
+        setCarried(held && { ...at, label: held.item.label }),
+      ),
   };
 
   const pages = form.pages.map((_, value) => ({ value, label: `Page ${value + 1}` }));

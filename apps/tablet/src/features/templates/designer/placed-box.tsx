@@ -11,6 +11,7 @@ import { useDrag } from './use-drag';
 /** The form is white paper in any theme. */
 const { accent, onAccent } = PALETTES.light;
 const HANDLE_PX = 44;
+const LABEL_PX = 11;
 
 interface PlacedBoxProps {
   box: Placement;
@@ -65,6 +66,7 @@ export function PlacedBox({
     { length: isInResultsRow(box) ? rows.count - 1 : 0 },
     (_, i) => (box.y + (i + 1) * rows.pitchPt) * scale,
   );
+  const fontSize = Math.min(LABEL_PX, frame.height * 0.6);
   const corner = { left: frame.left + frame.width - 6, top: frame.top + frame.height - 6 };
   return (
     <>
@@ -82,7 +84,7 @@ export function PlacedBox({
         onKeyDown={onKeyDown}
         style={[styles.box, canvasStyles.surface, frame, selected && styles.selected]}
       >
-        <Text aria-hidden numberOfLines={1} style={[styles.label, tick !== undefined && styles.tick]}>
+        <Text aria-hidden numberOfLines={1} style={[styles.label, { fontSize }, tick !== undefined && styles.tick]}>
           {tick?.[0] ?? item.label}
         </Text>
       </View>
@@ -107,7 +109,7 @@ const styles = StyleSheet.create({
   },
   repeat: { borderStyle: 'dashed', backgroundColor: 'transparent', pointerEvents: 'none' },
   selected: { borderWidth: 2, zIndex: 1 },
-  label: { paddingHorizontal: 3, fontSize: 11, fontWeight: '600', color: accent },
+  label: { paddingHorizontal: 3, fontWeight: '600', color: accent },
   tick: { paddingHorizontal: 0, textAlign: 'center' },
   handle: { position: 'absolute', zIndex: 2, width: HANDLE_PX, height: HANDLE_PX },
   knob: { width: 14, height: 14, borderRadius: 7, borderWidth: 2, borderColor: onAccent, backgroundColor: accent },

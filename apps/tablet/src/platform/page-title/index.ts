@@ -1,0 +1,3 @@
+import type { UsePageTitle } from './types';
+
+export const usePageTitle: UsePageTitle = () => undefined;
