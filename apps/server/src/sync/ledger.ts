@@ -139,21 +139,9 @@ export class Ledger {
       tx,
       'records',
       [...changed.values()].map(({ version: { id, type, stamp, deleted }, recordNo, scope, testId, seq, body }) => {
-        return {
-          consultancyId,
-          id,
-          type,
-          recordNo,
-          scope,
-          testId,
-          seq,
-          stamp,
-          deleted: deleted ? 1 : 0,
-          size: body.length,
-          body,
-        };
+        return { consultancyId, id, type, recordNo, scope, testId, seq, stamp, deleted: deleted ? 1 : 0, body };
       }),
-      { key: ['id', 'type'], update: ['seq', 'stamp', 'deleted', 'size', 'body'] },
+      { key: ['id', 'type'], update: ['seq', 'stamp', 'deleted', 'body'] },
     );
     await insertRows(
       tx,

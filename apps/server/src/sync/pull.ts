@@ -2,7 +2,7 @@
  * A first pull walks the working set, job by job, as it stood at one counter value, and so never reads older years.
  * Every pull after that follows the counter.
  */
-import { horizonAt } from '@airtest/sync';
+import { horizonAt, withJsonList } from '@airtest/sync';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import type { Tables } from '../db/schema';
@@ -14,6 +14,7 @@ import { EVERYONE, PRIVATE, privateScope } from './records';
 
 /** Characters of JSON in one page. A single larger record goes alone. */
 const PAGE_LENGTH = 2_000_000;
+const ROWS_PER_READ = 50;
 
 export const CURSOR_PATTERN = /^(\d{0,15}|\d{1,15}_\d{1,15}_\d{1,15}_[0-9a-f-]{0,36})$/;
 
@@ -47,18 +48,16 @@ class Page {
 
   /** Takes what fits of the query's rows. Returns the last row that it took, and whether it left any. */
   async fill(query: Ordered): Promise<{ last?: { scope: string; seq: number }; more: boolean }> {
-    const rows = await query
-      .select(['scope', 'seq', 'size'])
-      .limit(this.room + 1)
-      .execute();
-    let count = 0;
-    for (const { size } of rows.slice(0, this.room)) {
-      if (this.length > 0 && this.length + size > PAGE_LENGTH) break;
-      this.length += size;
-      count += 1;
+    let last;
+    const rows = query.select(['scope', 'seq', 'body']).limit(this.room + 1);
+    for await (const row of rows.stream(ROWS_PER_READ)) {
+      if (this.room === 0 || (this.length > 0 && this.length + row.body.length > PAGE_LENGTH))
+        return { last, more: true };
+      this.bodies.push(row.body);
+      this.length += row.body.length;
+      last = row;
     }
-    if (count > 0) for (const { body } of await query.select('body').limit(count).execute()) this.bodies.push(body);
-    return { last: rows[count - 1], more: count < rows.length };
+    return { last, more: false };
   }
 }
 
@@ -72,7 +71,21 @@ async function jobsInWalk(db: Db, session: Session, walk: Walk, limit: number): 
     .selectFrom('jobs')
     .select('id')
     .where('consultancyId', '=', consultancyId)
-    .where(sql<string>`id || ''`, '>=', walk.jobId);
+    .where(sql<string>`id || ''`, '>=', walk.jobId)
+    // Not the `members` view, which would look each job up a second time.
+    .$if(role !== 'admin', (query) =>
+      query.where(({ eb, exists, selectFrom }) =>
+        eb('analystId', '=', userId).or(
+          exists(
+            selectFrom('formerMembers')
+              .select('jobId')
+              .where('formerMembers.consultancyId', '=', consultancyId)
+              .where('userId', '=', userId)
+              .whereRef('jobId', '=', 'jobs.id'),
+          ),
+        ),
+      ),
+    );
   // A job that leaves the set during the walk is finished all the same, because its last changes are still to come.
   const inSet = jobs.where('keepUntilMs', '>=', walk.horizonMs).unionAll(jobs.where('seq', '>', walk.upTo));
   const rows = await db
@@ -82,17 +95,6 @@ async function jobsInWalk(db: Db, session: Session, walk: Walk, limit: number): 
     )
     .selectFrom('inSet')
     .select('id')
-    .$if(role !== 'admin', (query) =>
-      query.where(({ exists, selectFrom }) =>
-        exists(
-          selectFrom('members')
-            .select('jobId')
-            .where('consultancyId', '=', consultancyId)
-            .where('userId', '=', userId)
-            .whereRef('jobId', '=', 'inSet.id'),
-        ),
-      ),
-    )
     .orderBy('id')
     .limit(limit)
     .execute();
@@ -192,5 +194,5 @@ export async function pull(
     return { head, cursor: walk ? cursorOf(walk) : String(start.upTo), more: walk !== undefined || start.upTo < seq };
   });
   if (since > 0 && !ahead) await noteReceipt(deps, session, since);
-  return `${JSON.stringify({ ...end, serverTime: now }).slice(0, -1)},"records":[${page.bodies.join()}]}`;
+  return withJsonList({ ...end, serverTime: now }, 'records', page.bodies);
 }

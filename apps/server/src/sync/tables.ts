@@ -32,7 +32,6 @@ export interface SyncTables {
     testId: string | null;
     seq: number;
     deleted: Flag;
-    size: number;
   };
   /** The audit trail: every version ever received. */
   history: Version & {

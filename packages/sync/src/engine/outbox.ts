@@ -9,7 +9,8 @@ import { FROM_THE_START, updatePosition } from './position';
 
 export interface Batch {
   resend: boolean;
-  entries: { seq: number; version: SyncRecord }[];
+  /** `record` is the version as JSON. */
+  entries: { seq: number; record: string }[];
 }
 
 export interface RejectedChange {
@@ -37,7 +38,7 @@ export async function nextBatch(sql: Sql, limit: number, afterSeq: number): Prom
   for (const row of rows) {
     length += row.record.length;
     if (row !== first && (length > BATCH_LENGTH || row.resend !== first.resend)) break;
-    entries.push({ seq: row.seq, version: JSON.parse(row.record) as SyncRecord });
+    entries.push(row);
   }
   return { resend: first.resend === 1, entries };
 }
@@ -46,8 +47,8 @@ export async function nextBatch(sql: Sql, limit: number, afterSeq: number): Prom
 export async function settleBatch(sql: Sql, { entries }: Batch, rejected: Rejection[]): Promise<void> {
   const reasons = new Map(rejected.map((rejection) => [versionKeyOf(rejection), rejection.message]));
   const accepted: number[] = [];
-  for (const { seq, version } of entries) {
-    const reason = reasons.get(versionKeyOf(version));
+  for (const { seq, record } of entries) {
+    const reason = reasons.size > 0 ? reasons.get(versionKeyOf(JSON.parse(record) as SyncRecord)) : undefined;
     if (reason === undefined) accepted.push(seq);
     else await sql.run('UPDATE outbox SET rejection = ? WHERE seq = ?', [reason, seq]);
   }

@@ -1,5 +1,12 @@
 import type { Instant, SyncRecord } from '@airtest/domain';
-import { PROTOCOL, SYNC_LIMITS, type PullReply, type PushReply, type PushRequest } from '../protocol/wire';
+import {
+  PROTOCOL,
+  SYNC_LIMITS,
+  withJsonList,
+  type PullReply,
+  type PushReply,
+  type PushRequest,
+} from '../protocol/wire';
 import type { Api } from '../session/api';
 import { checked, ServerError } from '../session/http';
 import type { Sql } from '../store/database';
@@ -90,9 +97,15 @@ export class RecordSync {
   }
 
   private send({ entries, resend }: Batch, seen: string | null): Promise<PushReply> {
-    const changes = entries.map(({ version }) => version);
-    const request: PushRequest = { protocol: PROTOCOL, seen, changes, ...(resend && { resend }) };
-    return early(this.api.post('/sync/push', request).then((body) => checked('push', body)));
+    const rest: Omit<PushRequest, 'changes'> = { protocol: PROTOCOL, seen, ...(resend && { resend }) };
+    const jsonText = withJsonList(
+      rest,
+      'changes',
+      entries.map(({ record }) => record),
+    );
+    return early(
+      this.api.call({ method: 'POST', path: '/sync/push', jsonText }).then(({ body }) => checked('push', body)),
+    );
   }
 
   /** While one page is being stored, the next is already on its way. Adds each appointment's id to `delivered`. */

@@ -21,6 +21,8 @@ export interface Call {
   method: string;
   path: string;
   json?: unknown;
+  /** In place of `json`, when it is text already. */
+  jsonText?: string;
   bytes?: Uint8Array;
   /** How to read a successful reply. JSON unless given. */
   expect?: 'bytes' | 'nothing';
@@ -73,9 +75,10 @@ async function exchange(fetch: Fetch, url: string, call: Call, init: RequestInit
 export async function request(fetch: Fetch, serverUrl: string, call: Call, accessToken?: string): Promise<Reply> {
   const headers: Record<string, string> = {};
   if (accessToken) headers.Authorization = `Bearer ${accessToken}`;
-  if (call.json !== undefined) headers['Content-Type'] = 'application/json';
+  const json = call.jsonText ?? JSON.stringify(call.json);
+  if (json !== undefined) headers['Content-Type'] = 'application/json';
   if (call.bytes) headers['Content-Type'] = 'application/octet-stream';
-  const body = (call.bytes as Uint8Array<ArrayBuffer> | undefined) ?? JSON.stringify(call.json);
+  const body = (call.bytes as Uint8Array<ArrayBuffer> | undefined) ?? json;
 
   const abort = new AbortController();
   const timer = setTimeout(() => abort.abort(), call.limitMs ?? SYNC_LIMITS.requestMs);

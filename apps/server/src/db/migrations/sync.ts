@@ -4,7 +4,7 @@ import { sql, type CreateTableBuilder, type Kysely } from 'kysely';
 const TABLES: Record<string, { key: string[]; columns: string[] }> = {
   counters: { key: [], columns: ['seq#', 'head'] },
   heads: { key: ['head'], columns: [] },
-  records: { key: ['id', 'type'], columns: 'recordNo# scope testId? seq# stamp deleted# size# body'.split(' ') },
+  records: { key: ['id', 'type'], columns: 'recordNo# scope testId? seq# stamp deleted# body'.split(' ') },
   history: { key: ['recordNo#', 'stamp'], columns: 'id type testId? seq# won# userId receivedAt body'.split(' ') },
   held: {
     key: ['id', 'type', 'stamp', 'userId'],
