@@ -1,4 +1,4 @@
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import type { ModalComponent } from './types';
 
 export const SystemModal: ModalComponent = ({ label, transparent, covered, onClose, children }) => (
@@ -7,7 +7,8 @@ export const SystemModal: ModalComponent = ({ label, transparent, covered, onClo
     statusBarTranslucent
     navigationBarTranslucent
     aria-label={label}
-    aria-hidden={covered}
+    // On a device the upper one is inside this one, and would be hidden with it.
+    aria-hidden={covered && Platform.OS === 'web'}
     supportedOrientations={['portrait', 'landscape']}
     onRequestClose={onClose}
   >
