@@ -1,3 +1,4 @@
+import { DAY_MS } from '@airtest/domain';
 import { unsentCount } from '@airtest/sync';
 import { expect, test } from 'vitest';
 import { scene } from './testing/scene';
@@ -124,4 +125,38 @@ test('a photo sent after the backup is sent again, though its record was in the 
   await world.restore();
   await sync(await ann.signIn(ann.person));
   expect(world.media.size).toBe(1);
+});
+
+async function demotedAfterWork() {
+  const set = await scene();
+  const { world, admin, testId } = set;
+  const deputy = await world.tabletOf(await world.addPerson(admin, 'admin'));
+  await answer(deputy, testId, 'q1', 'as an admin');
+  await photograph(deputy, testId);
+  await world.backUp();
+  await sync(deputy);
+  await world.changeRole(admin, deputy.person, 'analyst');
+  await sync(deputy);
+  expect(await deputy.store.list('test')).toEqual([]);
+  return { ...set, deputy };
+}
+
+test('a former admin’s work on a colleague’s job survives a restore, though the job has left their tablet', async () => {
+  const { world, office, deputy, testId } = await demotedAfterWork();
+  await world.restore();
+  await sync(await deputy.signIn(deputy.person), await office.signIn(office.person));
+  expect([(await contentOf(office, testId)).answers, world.media.size]).toEqual([{ q1: 'as an admin' }, 1]);
+});
+
+test('that work leaves their tablet after two prunings', async () => {
+  const { world, deputy } = await demotedAfterWork();
+  const held = () => [deputy.disk.database.prepare('SELECT count(*) FROM kept').pluck().get(), deputy.disk.files.size];
+  for (const expected of [
+    [2, 1],
+    [0, 0],
+  ]) {
+    world.pass(15 * DAY_MS);
+    await sync(deputy);
+    expect(held()).toEqual(expected);
+  }
 });

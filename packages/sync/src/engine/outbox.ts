@@ -5,6 +5,7 @@ import { versionKeyOf, type Rejection } from '../protocol/wire';
 import { LIST, type Sql } from '../store/database';
 import { selectRecords } from '../store/records';
 import { enqueue } from '../store/write';
+import { selectKeptWork } from './kept-work';
 import { FROM_THE_START, updatePosition } from './position';
 
 export interface Batch {
@@ -102,20 +103,19 @@ export async function withdrawRejected(sql: Sql, { type, id }: SyncRecord): Prom
 
 const RESEND_PAGE = 2000;
 
+function requeue(sql: Sql, records: SyncRecord[]): Promise<void> {
+  // The server makes a conflict again when it is sent the version that lost.
+  const versions = records.map(writtenVersion).filter(({ type }) => !isServerType(type));
+  return enqueue(sql, versions, true);
+}
+
 /** The server has been restored from a backup: queue all that this device holds, and pull again from the start. */
 export async function requeueEverything(sql: Sql): Promise<void> {
   await sql.run('UPDATE outbox SET resend = 1, rejection = NULL', []);
+  await requeue(sql, await selectKeptWork(sql));
   const [size] = await sql.all<{ last: number | null }>('SELECT max(rowid) AS last FROM records', []);
-  for (let from = 0; from < (size!.last ?? 0); from += RESEND_PAGE) {
-    const records = await selectRecords(sql, 'rowid > ? AND rowid <= ?', [from, from + RESEND_PAGE]);
-    // The server makes a conflict again when it is sent the version that lost.
-    const versions = records.map(writtenVersion);
-    await enqueue(
-      sql,
-      versions.filter(({ type }) => !isServerType(type)),
-      true,
-    );
-  }
+  for (let from = 0; from < (size!.last ?? 0); from += RESEND_PAGE)
+    await requeue(sql, await selectRecords(sql, 'rowid > ? AND rowid <= ?', [from, from + RESEND_PAGE]));
   await sql.run("UPDATE files SET state = 'check' WHERE state = 'stored'", []);
   await updatePosition(sql, { head: null, ...FROM_THE_START });
 }

@@ -3,6 +3,8 @@ import { DAY_MS, digest } from '@airtest/domain';
 import { horizonAt } from '../protocol/jobs';
 import { LIST, type Sql } from '../store/database';
 import { selectJobs } from '../store/jobs';
+import { selectRecords } from '../store/records';
+import { keepWork, pruneKeptWork } from './kept-work';
 import { readPosition, updatePosition } from './position';
 
 /** The records of a job, given the ids of its appointment and tests twice over. */
@@ -33,9 +35,11 @@ async function dropJob(sql: Sql, owners: string): Promise<void> {
   await sql.run(`DELETE FROM file_uses WHERE owner IN ${LIST}`, [owners]);
 }
 
-export async function dropIfSent(sql: Sql, appointmentId: string): Promise<boolean> {
+/** Removes a colleague's job, but for this user's own work on it. */
+export async function dropIfSent(sql: Sql, appointmentId: string, userId: string): Promise<boolean> {
   const owners = await ownersOf(sql, appointmentId);
   if (await hasUnsentWork(sql, owners)) return false;
+  await keepWork(sql, await selectRecords(sql, `${OF_JOB} AND author = ?`, [owners, owners, userId]));
   await dropJob(sql, owners);
   return true;
 }
@@ -47,7 +51,7 @@ export async function dropColleaguesJobs(sql: Sql, userId: string): Promise<void
     [userId],
   );
   const lingering: string[] = [];
-  for (const { id } of jobs) if (!(await dropIfSent(sql, id))) lingering.push(id);
+  for (const { id } of jobs) if (!(await dropIfSent(sql, id, userId))) lingering.push(id);
   await updatePosition(sql, { lingering });
 }
 
@@ -69,5 +73,6 @@ export async function pruneOldJobs(sql: Sql, serverTime: Date): Promise<void> {
     if (idleJobs[appointment.id] === mark) await dropJob(sql, owners);
     else nowIdle[appointment.id] = mark;
   }
+  await pruneKeptWork(sql);
   await updatePosition(sql, { prunedAt: serverTime.toISOString(), idleJobs: nowIdle });
 }

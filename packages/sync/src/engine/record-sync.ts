@@ -147,11 +147,11 @@ export class RecordSync {
   }
 
   private async dropLingeringJobs(): Promise<void> {
-    const { database } = this.store;
+    const { database, owner } = this.store;
     for (const id of (await database.read(readPosition)).lingering) {
       const readable = await this.fetchIfReadable(id);
       await database.transaction(async (sql) => {
-        if (!readable && !(await dropIfSent(sql, id))) return;
+        if (!readable && !(await dropIfSent(sql, id, owner.user.id))) return;
         await updatePosition(sql, { lingering: (await readPosition(sql)).lingering.filter((other) => other !== id) });
       });
     }

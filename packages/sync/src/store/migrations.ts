@@ -32,6 +32,10 @@ const MIGRATIONS = [
   CREATE TABLE log (seq INTEGER PRIMARY KEY AUTOINCREMENT, entry TEXT NOT NULL);
   CREATE TABLE device (key TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
   `,
+  `
+  -- idle: it was here at the last pruning.
+  CREATE TABLE kept (record TEXT NOT NULL, idle INTEGER NOT NULL DEFAULT 0);
+  `,
 ];
 
 export async function migrate(database: LocalDatabase): Promise<void> {
