@@ -98,15 +98,18 @@ async function step(state: State, { office, deputy, stranger, shared, sharers }:
     tablet.clockAheadMs = dice.pick(CLOCK_ERRORS_MS)!;
     log(`sets its clock ${tablet.clockAheadMs} ms ahead`);
   } else if (roll < 95) {
-    // A restore goes back a night or so, and never past a change of role.
     if (roll === 92) await world.changeRole(office.person, deputy, deputy.role === 'admin' ? 'analyst' : 'admin');
     else world.pass(dice.pick([1, 15, 40])! * DAY_MS);
     if (deputy.role === 'analyst') state.demoted.add(deputy);
-    if (restores) await world.backUp();
+    // A restore goes back a night or so.
+    if (restores && !(roll === 92 && state.undoesRoles)) await world.backUp();
     state.trace.push(`it is ${world.now().toISOString()}, and the deputy is an ${deputy.role}`);
   } else if (roll < 98 && restores) {
     state.trace.push('the server is restored');
     await world.restore();
+    const account = world.db.selectFrom('accounts').select('role').where('id', '=', deputy.id);
+    deputy.role = (await account.executeTakeFirstOrThrow()).role;
+    if (deputy.role === 'analyst') state.demoted.add(deputy);
     Object.assign(state, { restored: true, pushes: [] });
   } else if (state.restored) {
     state.trace.push('the office accepts what is held');
@@ -189,7 +192,8 @@ async function run(state: State) {
 export async function simulate(seed: number) {
   const world = new World(await memoryDatabase(), seed);
   const dice = new Dice(seed);
-  const state = new State(world, dice, dice.percent(40));
+  // Another throw of the dice would change what the kept seeds do.
+  const state = new State(world, dice, dice.percent(40), seed % 5 === 4);
   world.wiretap = (...exchange) => wiretap(state, ...exchange).catch((error) => void (state.violation ??= error));
   try {
     await run(state);

@@ -78,6 +78,8 @@ export class State {
     readonly world: World,
     readonly dice: Dice,
     readonly trueClocks: boolean,
+    /** A restore may go back to before a change of role. */
+    readonly undoesRoles: boolean,
   ) {}
 
   keyOf({ consultancyId }: Person, version: SyncRecord) {
