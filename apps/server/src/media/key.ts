@@ -1,11 +1,9 @@
 import { createHash } from 'node:crypto';
 import type { FileRef } from '@airtest/domain';
+import { FileRef as FileRefSchema, Uuid } from '@airtest/domain/schemas';
+import { hashOf } from '@airtest/sync';
 import { fail } from '../errors';
 import { LIMITS } from '../limits';
-
-const UUID = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
-/** The whole key is matched, since a check of its start alone lets `a/..%2Fb/…` through. */
-const KEY = new RegExp(`^(${UUID})/((?:${UUID}|branding|users)/([0-9a-f]{64})\\.(jpg|png|pdf))$`);
 
 export const MEDIA_KINDS = {
   jpg: { contentType: 'image/jpeg', maxBytes: LIMITS.imageBytes },
@@ -20,11 +18,21 @@ export interface MediaKey {
   extension: keyof typeof MEDIA_KINDS;
 }
 
-export const isMediaKey = (key: string): boolean => KEY.test(key);
+const partsOf = (key: string): [consultancyId: string, ref: FileRef] => [
+  key.slice(0, key.indexOf('/')),
+  key.slice(key.indexOf('/') + 1),
+];
+
+/** The whole key is matched, since a check of its start alone lets `a/..%2Fb/…` through. */
+export function isMediaKey(key: string): boolean {
+  const [consultancyId, ref] = partsOf(key);
+  return Uuid.allows(consultancyId) && FileRefSchema.allows(ref);
+}
 
 export function parseKey(key: string): MediaKey {
-  const [, consultancyId, ref, sha256, extension] = KEY.exec(key) ?? fail('bad_key');
-  return { consultancyId, ref, sha256, extension } as MediaKey;
+  if (!isMediaKey(key)) fail('bad_key');
+  const [consultancyId, ref] = partsOf(key);
+  return { consultancyId, ref, sha256: hashOf(ref), extension: ref.split('.')[1] as MediaKey['extension'] };
 }
 
 /** The same chunks, ending in an error if they are not the file that the hash names. */
