@@ -1,7 +1,6 @@
 import { isDeeperThan } from '@airtest/sync';
 import { type } from 'arktype';
 import type { Context } from 'hono';
-import { text } from 'node:stream/consumers';
 import { fail } from '../errors';
 import { LIMITS, MEGABYTE } from '../limits';
 import type { Schema } from './route';
@@ -26,7 +25,9 @@ export async function* bodyChunks(c: Context, maxBytes: number): AsyncGenerator<
 }
 
 export async function readJson(c: Context, maxBytes: number = LIMITS.bodyBytes): Promise<unknown> {
-  const json = await text(bodyChunks(c, maxBytes));
+  const chunks: Uint8Array[] = [];
+  for await (const chunk of bodyChunks(c, maxBytes)) chunks.push(chunk);
+  const json = new TextDecoder().decode(Buffer.concat(chunks));
   let value: unknown;
   try {
     value = JSON.parse(json || '{}');

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import type { Instant, Role, SyncRecord } from '@airtest/domain';
 import { SyncRecord as Envelope, firstProblem, validateRecord } from '@airtest/domain/schemas';
 import { limitProblem, millisecondsOf, versionKeyOf, type Rejection } from '@airtest/sync';
-import { type } from 'arktype';
+import type { ArkErrors } from 'arktype';
 import { v4 as uuidFromBytes } from 'uuid';
 
 /** A valid version on its way into the records. */
@@ -24,23 +24,23 @@ export interface Arrival {
 /** Leaves room for later edits to outrank any stamp that is accepted. */
 const LAST_STAMP_MS = 9e14;
 
+function invalid(change: unknown, message: string): Rejection {
+  const named = (field: string): string => {
+    const value = (change as Record<string, unknown> | null)?.[field];
+    return typeof value === 'string' ? value.slice(0, 300) : '';
+  };
+  return { type: named('type'), id: named('id'), stamp: named('stamp'), code: 'invalid', message };
+}
+
 /** A change as a device sent it: either a version fit to store, or the reason why not. */
 export function readChange(change: unknown): Pick<Arrival, 'version' | 'body'> | Rejection {
-  const reject = (message: string): Rejection => {
-    const named = (field: string): string => {
-      const value = (change as Record<string, unknown> | null)?.[field];
-      return typeof value === 'string' ? value.slice(0, 300) : '';
-    };
-    return { type: named('type'), id: named('id'), stamp: named('stamp'), code: 'invalid', message };
-  };
-  const checked = Envelope(change);
-  if (checked instanceof type.errors) return reject(firstProblem(checked));
-  const { id, stamp, base, author, editedAt, deleted, data } = checked;
-  const version = { type: checked.type, id, stamp, base, author, editedAt, deleted, data };
+  if (!Envelope.allows(change)) return invalid(change, firstProblem(Envelope(change) as ArkErrors));
+  const { type, id, stamp, base, author, editedAt, deleted, data } = change;
+  const version = { type, id, stamp, base, author, editedAt, deleted, data };
   const body = JSON.stringify(version);
-  if (millisecondsOf(stamp) > LAST_STAMP_MS) return reject('stamp is too far in the future');
+  if (millisecondsOf(stamp) > LAST_STAMP_MS) return invalid(change, 'stamp is too far in the future');
   const problem = limitProblem(data, body) ?? validateRecord(version);
-  return problem ? reject(problem) : { version, body };
+  return problem ? invalid(change, problem) : { version, body };
 }
 
 /** Derived from the version that lost, so that one loss is one conflict however often it is sent. */

@@ -67,7 +67,7 @@ export async function readKnown(tx: Tx, consultancyId: string, arrivals: Arrival
         .execute(),
   );
   const received = new Set(history.map(versionKeyOf));
-  const replays = versions.filter((version) => received.has(versionKeyOf(version)));
+  const replays = received.size === 0 ? [] : versions.filter((version) => received.has(versionKeyOf(version)));
   held.push(...(await among(replays.map(conflictIdOf), records)));
 
   const testIds = versions.filter(({ type }) => isTestChildType(type)).map(({ id }) => testIdOf(id));
@@ -89,7 +89,6 @@ export async function readKnown(tx: Tx, consultancyId: string, arrivals: Arrival
   const jobs = await among(jobIds, (ids) =>
     tx.selectFrom('jobs').selectAll().where('consultancyId', '=', consultancyId).where('id', 'in', ids).execute(),
   );
-  const people = new Set(arrivals.flatMap(({ userId, version }) => [userId, version.author]));
   const members = await among(
     jobs.map(({ id }) => id),
     (ids) =>
@@ -97,7 +96,7 @@ export async function readKnown(tx: Tx, consultancyId: string, arrivals: Arrival
         .selectFrom('members')
         .select(['userId', 'jobId'])
         .where('consultancyId', '=', consultancyId)
-        .where('userId', 'in', [...people])
+        .where('userId', 'in', [...new Set(arrivals.flatMap(({ userId, version }) => [userId, version.author]))])
         .where('jobId', 'in', ids)
         .execute(),
   );

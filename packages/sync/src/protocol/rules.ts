@@ -62,7 +62,8 @@ export function changeObjection(next: SyncRecord, held: SyncRecord | undefined, 
 export function isDeeperThan(value: unknown, levels: number): boolean {
   if (typeof value !== 'object' || value === null) return false;
   if (levels === 0) return true;
-  for (const part of Object.values(value)) if (typeof part === 'object' && isDeeperThan(part, levels - 1)) return true;
+  if (Array.isArray(value)) return value.some((part) => isDeeperThan(part, levels - 1));
+  for (const key in value) if (isDeeperThan((value as Record<string, unknown>)[key], levels - 1)) return true;
   return false;
 }
 

@@ -47,11 +47,12 @@ function parsed(text: string): unknown {
 }
 
 type Replies = typeof import('../protocol/replies').REPLIES;
+let replies: Replies | undefined;
 
 /** The body, if it has the shape of that kind of reply. */
 export async function checked<K extends keyof Replies>(kind: K, body: unknown): Promise<Replies[K]['infer']> {
-  const { REPLIES } = await import('../protocol/replies');
-  if (!REPLIES[kind].allows(body)) throw badReply();
+  replies ??= (await import('../protocol/replies')).REPLIES;
+  if (!replies[kind].allows(body)) throw badReply();
   return body as Replies[K]['infer'];
 }
 
