@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { childWrite, removeSlide, reopenTest } from '@airtest/domain';
@@ -37,6 +38,10 @@ beforeAll(async () => {
   draft = await office.start('leak');
   draft.setUp({ tempC: '7' }).answerRest().sample({ fibres: '5' });
   await office.send(draft.drawPlan().sign());
+
+  const history = [{ calibratedUntil: '2025-03-01', certificate: 'C-1' }];
+  const timer = { kind: 'timer', ref: 'T-1', calibratedUntil: '2026-03-01', retired: true, history };
+  await pushWrites(admin, [{ type: 'equipment', id: randomUUID(), data: timer }]);
 });
 afterAll(() => server.close());
 
@@ -105,7 +110,13 @@ test('airtest export writes every certificate, and the unfinished work too', asy
   expect(await text('certificates.csv')).toContain(`${first.number},1,Replaced,`);
   expect((await text('appointments.csv')).trim().split('\r\n')).toHaveLength(3);
   expect(await text('change-history.csv')).toContain('Slide S1,Recorded,fibres,,5,');
+  expect(await text('change-history.csv')).toMatch(
+    new RegExp(`,Appointment,Recorded,site,.*,${draft.content.test.appointmentId}\r`),
+  );
   expect(await text('equipment.csv')).toContain('P-08');
+  expect(await text('calibration-history.csv')).toContain(
+    'Timer,T-1,,,2025-03-01,C-1,,Yes\r\nTimer,T-1,,,2026-03-01,,,Yes',
+  );
   const { rows } = await sql`select stamp from history`.execute(server.deps.database.db);
   expect((await text('versions.jsonl')).trim().split('\n')).toHaveLength(rows.length);
 });
@@ -127,6 +138,6 @@ test("views show the specification's tables, with a finalised test as it was iss
   expect(await rows('Test', 'id', draft.content.id)).toMatchObject([{ status: 'draft', outcome: null, tempC: '7' }]);
   expect((await rows('Appointment')).map(({ status }) => status).sort()).toEqual(['completed', 'inProgress']);
   expect(await rows('Consultancy', 'id')).toMatchObject([{ name: 'Sample Consultancy' }]);
-  const sizes = { User: 2, QuestionSet: 7, Pump: 3, Photo: 0, Signature: 3, Diagram: 3, Equipment: 10, Template: 0 };
+  const sizes = { User: 2, QuestionSet: 7, Pump: 3, Photo: 0, Signature: 3, Diagram: 3, Equipment: 11, Template: 0 };
   for (const [view, size] of Object.entries(sizes)) expect(await rows(view), view).toHaveLength(size);
 });

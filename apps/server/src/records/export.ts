@@ -11,7 +11,17 @@ import { reportOf } from './certificates';
 import { readHistory, readNames } from './history';
 import { csvNameOf, fileNameOf } from './pack';
 import { eachCertificate } from './search';
-import { ANSWERS, APPOINTMENTS, CALIBRATION, CERTIFICATES, HISTORY, PEOPLE, SAMPLES, type Table } from './sheets';
+import {
+  ANSWERS,
+  APPOINTMENTS,
+  CALIBRATION,
+  CALIBRATION_HISTORY,
+  CERTIFICATES,
+  HISTORY,
+  PEOPLE,
+  SAMPLES,
+  type Table,
+} from './sheets';
 
 interface Exported {
   certificates: number;
@@ -76,16 +86,19 @@ class Export {
       await addAppointment({ ...appointment, analyst: names.get(appointment.data.analystId) });
       const records = await readJobRecords(db, consultancyId, appointmentId);
       const tests = records.filter(({ type }) => type === 'test') as SyncRecord<Test>[];
-      if (tests.length > 0)
-        await addHistory(...(await readHistory(db, consultancyId, { appointmentId, tests }, names)));
+      if (tests.length === 0) continue;
+      const history = await readHistory(db, consultancyId, { appointmentId, tests }, names);
+      await addHistory(...history.map((entry) => ({ ...entry, appointmentId })));
     }
   }
 
   async registers(): Promise<void> {
     const addPeople = await this.startCsv(PEOPLE);
     await addPeople(...(await listReference(this.db, this.consultancyId, 'user')));
-    const equipment = await listReference(this.db, this.consultancyId, 'equipment');
-    await writeFile(join(this.dir, 'equipment.csv'), writeCsv(equipmentSheet(equipment.map(({ data }) => data))));
+    const equipment = (await listReference(this.db, this.consultancyId, 'equipment')).map(({ data }) => data);
+    await writeFile(join(this.dir, 'equipment.csv'), writeCsv(equipmentSheet(equipment)));
+    const addCalibrations = await this.startCsv(CALIBRATION_HISTORY);
+    await addCalibrations(...equipment);
   }
 
   /** Every version of every record, and the files that they name. A signature on file stays private to its owner. */

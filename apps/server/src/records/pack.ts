@@ -17,7 +17,7 @@ export async function assessorsPack(
   consultancyId: string,
   testId: string,
 ): Promise<Uint8Array<ArrayBuffer>> {
-  const { issued, history } = await deps.database.read(async (tx) => {
+  const { issued, history, appointmentId } = await deps.database.read(async (tx) => {
     const lineage = await readLineage(tx, consultancyId, testId);
     return { ...lineage, history: await readHistory(tx, consultancyId, lineage, await readNames(tx, consultancyId)) };
   });
@@ -27,7 +27,10 @@ export async function assessorsPack(
       issued.map(({ certificate }) => certificate),
     ),
     ...[SAMPLES, ANSWERS, CALIBRATION].map((table) => sheetOf(table, issued)),
-    sheetOf(HISTORY, history),
+    sheetOf(
+      HISTORY,
+      history.map((entry) => ({ ...entry, appointmentId })),
+    ),
   ];
 
   const files: Zippable = { 'records.xlsx': await writeWorkbook(sheets) };

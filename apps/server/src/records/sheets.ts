@@ -1,6 +1,7 @@
 /** The tables of an export and of an assessor's pack. */
 import {
   answerTo,
+  calibrationsOf,
   dayOf,
   EQUIPMENT_KIND_NAMES,
   formatAnswer,
@@ -13,6 +14,8 @@ import {
   TEST_TYPE_NAMES,
   zoneName,
   type Appointment,
+  type Calibration,
+  type Equipment,
   type Instant,
   type Pump,
   type Slide,
@@ -127,19 +130,23 @@ export const ANSWERS = table(
   },
 );
 
-export const CALIBRATION = table('Calibration', ({ report }: Issued) => report.snapshot.equipment, {
-  Certificate: numberOf,
-  Kind: ({ kind }) => EQUIPMENT_KIND_NAMES[kind],
-  Reference: ({ ref }) => ref,
+const CALIBRATION_COLUMNS: Record<string, (calibration: Calibration) => ExportCell> = {
   'Diameter (µm)': ({ value }) => decimal(value),
   'Calibrated on': ({ calibratedOn }) => calibratedOn,
   'Calibrated until': ({ calibratedUntil }) => calibratedUntil,
   'Calibration certificate': ({ certificate }) => certificate,
+};
+
+export const CALIBRATION = table('Calibration', ({ report }: Issued) => report.snapshot.equipment, {
+  Certificate: numberOf,
+  Kind: ({ kind }) => EQUIPMENT_KIND_NAMES[kind],
+  Reference: ({ ref }) => ref,
+  ...CALIBRATION_COLUMNS,
   'In date on the day': ({ expired }) => yesNo(!expired),
 });
 
 /** Excel keeps the name "History" for itself. */
-export const HISTORY = table('Change history', (entry: HistoryEntry) => entry.changes, {
+export const HISTORY = table('Change history', (entry: HistoryEntry & { appointmentId: string }) => entry.changes, {
   When: (_, { editedAt }) => time(editedAt),
   Who: (_, { who }) => who,
   Revision: (_, { revision }) => revision,
@@ -151,6 +158,7 @@ export const HISTORY = table('Change history', (entry: HistoryEntry) => entry.ch
   Note: (_, { note }) => note,
   'Reached the server': (_, { receivedAt }) => time(receivedAt),
   'Test id': (_, { testId }) => testId,
+  'Appointment id': (_, { appointmentId }) => appointmentId,
 });
 
 export const APPOINTMENTS = table(
@@ -172,6 +180,15 @@ export const APPOINTMENTS = table(
     'Appointment id': (_, { id }) => id,
   },
 );
+
+/** Every calibration of every item, which the register's own sheet leaves out so that it can be imported again. */
+export const CALIBRATION_HISTORY = table('Calibration history', (item: Equipment) => calibrationsOf(item), {
+  Kind: (_, { kind }) => EQUIPMENT_KIND_NAMES[kind],
+  Reference: (_, { ref }) => ref,
+  ...CALIBRATION_COLUMNS,
+  Entered: ({ recordedOn }) => recordedOn,
+  Retired: (_, { retired }) => yesNo(retired),
+});
 
 export const PEOPLE = table('People', ({ data }: SyncRecord<User>) => [data], {
   Name: ({ name }) => name,
