@@ -4,7 +4,7 @@ import type { Locator, Page } from '@playwright/test';
 import { expect, expectAccessible, screenshots, test } from './testing';
 import { openReportOffline } from './testing/issuing';
 import { button, choose, openOfficePage, textbox } from './testing/office';
-import { issue } from './testing/site';
+import { issue, look } from './testing/site';
 
 const MM = 25.4 / 72;
 
@@ -44,6 +44,7 @@ test('an admin matches a paper form on the screens alone, and an analyst issues 
     await upload(page, 'Upload blank form', 'Form AT-7.pdf', bytes);
     await expect(page.getByRole('alert').filter({ hasText: reason })).toBeVisible();
   }
+  await expectAccessible(page);
   await upload(page, 'Upload blank form', 'Form AT-7.pdf', form);
 
   const sheet = page.getByRole('group', { name: 'Page 1 of the form' });
@@ -78,14 +79,24 @@ test('an admin matches a paper form on the screens alone, and an analyst issues 
   await expect.poll(async () => Number(await textbox(page, 'Width').inputValue())).toBeGreaterThan(145);
   await done();
 
-  // By tapping.
+  // By tapping, on an enlarged page that keeps the chosen box in sight.
   await place('Site');
+  const fitted = (await sheet.boundingBox())!;
+  await button(page, 'Zoom in').click();
+  await button(page, 'Zoom in').click();
+  await expect.poll(async () => (await sheet.boundingBox())!.width / fitted.width).toBeCloseTo(2);
+  await expect(button(page, 'Site box')).toBeInViewport({ ratio: 0.9 });
+  await look(page, 'designer-zoomed');
   const spot = await onScreen({ x: site.x - 6, y: site.y + 3 });
   await page.mouse.click(spot.x, spot.y);
   await expect
     .poll(async () => Number(await textbox(page, 'From the left').inputValue()))
     .toBeCloseTo((site.x - 6) * MM, 0);
-  // By keyboard.
+  await button(page, 'Zoom out').click();
+  await button(page, 'Zoom out').click();
+  // By keyboard, which can pass another box without choosing it.
+  await button(page, 'Site box').press('Shift+Tab');
+  await expect(button(page, 'Client box')).toHaveAttribute('aria-pressed', 'false');
   for (let step = 0; step < 7; step++) await button(page, 'Site box').press('ArrowRight');
   await done();
 
@@ -112,13 +123,12 @@ test('an admin matches a paper form on the screens alone, and an analyst issues 
   await place('Reported (f/ml)', reported);
   await textbox(page, 'Rows on the form').fill(String(FORM_ROWS.count));
   await textbox(page, 'Row height').fill((FORM_ROWS.pitchPt * MM).toFixed(1));
-  await expectAccessible(page);
-  await screenshots(page, 'designer');
+  await look(page, 'designer');
   await done();
   await find('');
   await page.getByRole('radio', { name: 'Preview' }).click();
   await expectOnFirstPage(page, /SAMPLE PAPER FORM.*Sample Borough Council/);
-  await screenshots(page, 'designer-preview');
+  await look(page, 'designer-preview');
   await button(page, 'Save template').click();
   await expect(page.getByRole('combobox', { name: 'Reassurance test' })).toContainText('Form AT-7');
   await expect.poll(async () => (await analyst.office()).templates.length).toBe(1);
@@ -160,13 +170,11 @@ test('an admin brands a layout and builds a house style, with a live preview', a
   await page.getByRole('radio', { name: 'Claret' }).click();
   await textbox(page, 'Footer text').fill('Registered in Wales');
   await expectOnFirstPage(page, /1\. Client and site.*Registered in Wales/);
-  await expectAccessible(page);
-  await screenshots(page, 'white-label');
+  await look(page, 'white-label');
   await button(page, 'Save template').click();
   await expect(page.getByRole('combobox', { name: 'Default' })).toContainText('White label');
   await expectOnFirstPage(page, /Registered in Wales/);
-  await expectAccessible(page);
-  await screenshots(page, 'templates');
+  await look(page, 'templates');
 
   await button(page, /^House style/).click();
   await upload(page, 'Upload first page', 'banner.png', drawLogo());
@@ -184,8 +192,8 @@ test('an admin brands a layout and builds a house style, with a live preview', a
   await button(page, 'Save template').click();
   await expect(page.getByText('Left must be from 5 to 40 mm.', { exact: true })).toBeVisible();
   await textbox(page, 'Left').fill('20,5');
-  await expectAccessible(page);
-  await screenshots(page, 'house-style');
+  await expect(page.getByText('Left must be from')).toHaveCount(0);
+  await look(page, 'house-style');
   await button(page, 'Save template').click();
   await expect(page.getByRole('combobox', { name: 'Default' })).toContainText('House style');
   await expect

@@ -1,17 +1,15 @@
 import { fromByteArray } from 'base64-js';
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import jbig2 from 'pdfjs-dist/wasm/jbig2.wasm';
 import openjpeg from 'pdfjs-dist/wasm/openjpeg.wasm';
 import { lazy, Suspense, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { readAsset } from '../../platform/assets';
 import type { BundledFile } from '../../platform/assets/types';
-import { FLOATING_SHADOW, IconButton, Loading, makeStyles, RADIUS, useColors } from '../../ui';
+import { Loading, makeStyles, RADIUS, useColors } from '../../ui';
+import { ZoomButtons } from './zoom';
 
 const PdfPages = lazy(() => import('./pdf-pages'));
 
-const ZOOMS = [1, 1.5, 2, 3];
 const DECODERS: Record<string, BundledFile> = { 'jbig2.wasm': jbig2, 'openjpeg.wasm': openjpeg };
 
 let versions = 0;
@@ -40,19 +38,11 @@ function Pages({ bytes, ...view }: { bytes: Uint8Array; label: string; zoom: num
 /** A PDF's pages, scrolling within whatever room it is given. It keeps its place when `bytes` changes. */
 export function PdfViewer({ bytes, label }: { bytes: Uint8Array; label: string }): ReactElement {
   const styles = useStyles();
-  const [step, setStep] = useState(0);
+  const [zoom, setZoom] = useState(1);
   return (
     <View style={styles.viewer}>
-      <Pages bytes={bytes} label={label} zoom={ZOOMS[step]!} />
-      <View style={styles.zoom}>
-        <IconButton icon={ZoomOut} label="Zoom out" disabled={step === 0} onPress={() => setStep(step - 1)} />
-        <IconButton
-          icon={ZoomIn}
-          label="Zoom in"
-          disabled={step === ZOOMS.length - 1}
-          onPress={() => setStep(step + 1)}
-        />
-      </View>
+      <Pages bytes={bytes} label={label} zoom={zoom} />
+      <ZoomButtons zoom={zoom} onChange={setZoom} />
     </View>
   );
 }
@@ -68,13 +58,4 @@ export function PdfPage({ bytes, page }: { bytes: Uint8Array; page: number }): R
 
 const useStyles = makeStyles((colors) => ({
   viewer: { flex: 1, minHeight: 240, borderRadius: RADIUS.group, overflow: 'hidden', backgroundColor: colors.line },
-  zoom: {
-    position: 'absolute',
-    right: 20,
-    bottom: 16,
-    flexDirection: 'row',
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.surface,
-    boxShadow: FLOATING_SHADOW,
-  },
 }));

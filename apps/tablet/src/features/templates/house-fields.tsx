@@ -1,7 +1,6 @@
 import {
   CERTIFICATE_TITLES,
   COLUMN_NAMES,
-  keysOf,
   MARGIN_RANGES,
   SECTION_NAMES,
   TEMPLATE_LIMITS,
@@ -24,6 +23,11 @@ const ACROSS = ([1, 2, 3] as const).map((value) => ({ value, label: String(value
 
 /** The least margins on new stationery, in millimetres. They clear the artwork of most letterheads. */
 const ON_LETTERHEAD = { firstTop: 45, top: 25, bottom: 22 };
+
+const MARGIN_ROWS: (keyof Margins)[][] = [
+  ['firstTop', 'top'],
+  ['left', 'right', 'bottom'],
+];
 
 interface HouseFieldsProps {
   house: HouseTemplate;
@@ -69,17 +73,19 @@ function Letterhead({ house: { firstPage, nextPages, marginsMm }, onChange }: Ho
         />
       </Group>
       <Group title="Margins" padded>
-        <Columns min={150}>
-          {keysOf(MARGIN_RANGES).map((side) => (
-            <MeasureField
-              key={side}
-              quantity={MARGIN_RANGES[side]}
-              value={marginsMm[side]}
-              onChange={(mm) => setMargin(side, mm)}
-              onInvalid={() => setMargin(side, NaN)}
-            />
-          ))}
-        </Columns>
+        {MARGIN_ROWS.map((sides) => (
+          <Columns key={sides[0]} min={sides.length > 2 ? 90 : 170} gap={12}>
+            {sides.map((side) => (
+              <MeasureField
+                key={side}
+                quantity={MARGIN_RANGES[side]}
+                value={marginsMm[side]}
+                onChange={(mm) => setMargin(side, mm)}
+                onInvalid={() => setMargin(side, NaN)}
+              />
+            ))}
+          </Columns>
+        ))}
       </Group>
     </>
   );

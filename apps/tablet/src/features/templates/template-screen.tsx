@@ -15,7 +15,7 @@ import {
   removeTemplate,
   saveTemplate,
 } from '@airtest/domain/templates';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useConsultancy, useRecord, useWorkspace } from '../../data';
 import {
   Button,
@@ -27,6 +27,7 @@ import {
   optionsOf,
   Screen,
   Select,
+  showFailure,
   showToast,
   Switch,
   TextField,
@@ -100,6 +101,8 @@ function Editor({ initial, saved }: { initial: Template; saved?: WithId<Template
   });
   const guard = useLeaveGuard(form.dirty);
   const template = form.values;
+  const withdrawRefusal = useRef<() => void>(undefined);
+  useEffect(() => void withdrawRefusal.current?.(), [template]);
 
   function leave(message: string, undo?: () => unknown): void {
     showToast(message, { undo });
@@ -108,8 +111,13 @@ function Editor({ initial, saved }: { initial: Template; saved?: WithId<Template
   }
 
   async function save(): Promise<void> {
-    // The field that is wrong may be on a tab that is not showing, so its refusal is thrown again for the button to show.
-    if (!(await form.submit())) checkedTemplate(template);
+    if (await form.submit()) return;
+    // The field that is wrong may be on a tab that is not showing, so its refusal floats until the next edit.
+    try {
+      checkedTemplate(template);
+    } catch (refusal) {
+      withdrawRefusal.current = showFailure(refusal);
+    }
   }
 
   async function remove(old: WithId<Template>): Promise<void> {

@@ -114,7 +114,6 @@ function Settings({
             key={kind}
             icon="add"
             title={name}
-
             subtitle={NEW_TEMPLATES[kind as Template['kind']]}
             onPress={() => open(kind)}
           />

@@ -23,10 +23,11 @@ import { Preview } from '../preview';
 import { UploadField } from '../upload-field';
 import { uploadForm } from '../uploads';
 import { Panel, useSideBySide } from '../with-preview';
-import { FormPage } from './form-page';
+import { FormPage, type Paper } from './form-page';
 import { Inspector } from './inspector';
 import { Palette, type Carrying } from './palette';
 import { PlacedBox } from './placed-box';
+import { within } from './use-drag';
 import { useFormItems } from './use-form-items';
 
 const VIEWS = optionsOf({ design: 'Design', preview: 'Preview' });
@@ -41,12 +42,6 @@ interface DesignerProps {
   children: ReactNode;
 }
 
-function within(view: ViewInstance | null, { x, y }: Point): Promise<Point & { w: number; h: number }> {
-  return new Promise((resolve) =>
-    view?.measureInWindow((left, top, w, h) => resolve({ x: x - left, y: y - top, w, h })),
-  );
-}
-
 /** A consultancy's blank form, and the boxes that fill it in. */
 export function Designer({ form, onChange, children }: DesignerProps): ReactElement {
   const styles = useStyles();
@@ -58,19 +53,12 @@ export function Designer({ form, onChange, children }: DesignerProps): ReactElem
   const [selected, select] = useState<number>();
   const [carried, setCarried] = useState<Point & { label: string }>();
   const root = useRef<ViewInstance>(null);
-  const sheet = useRef<ViewInstance>(null);
+  const sheet = useRef<Paper>(null);
   const page = Math.min(wantedPage, form.pages.length - 1);
   const chosen = form.placements[selected ?? -1];
 
   const itemOf = ({ item: id }: Placement): FormItem =>
     items?.find((item) => item.id === id) ?? { id, label: items ? 'No longer asked' : '', group: '' };
-
-  /** From the window's pixels to the page's points, if it is on the page. */
-  async function onPaper(at: Point): Promise<Point | undefined> {
-    const { x, y, w, h } = await within(sheet.current, at);
-    const scale = form.pages[page]!.w / w;
-    return x >= 0 && y >= 0 && x <= w && y <= h ? { x: x * scale, y: y * scale } : undefined;
-  }
 
   function add(box: Placement): void {
     onChange(addBox(form, box));
@@ -79,7 +67,7 @@ export function Designer({ form, onChange, children }: DesignerProps): ReactElem
   }
 
   async function place({ id, drawn }: FormItem, at?: Point): Promise<void> {
-    const corner = at ? await onPaper(at) : nextPlace(form, id, page);
+    const corner = at ? await sheet.current?.pointAt(at) : nextPlace(form, id, page);
     if (corner)
       add({ item: id, page, ...(drawn ?? (isInResultsRow({ item: id }) ? COLUMN_BOX : TEXT_BOX)), ...corner });
   }
@@ -101,9 +89,8 @@ export function Designer({ form, onChange, children }: DesignerProps): ReactElem
     showToast('Box removed.', { undo: () => onChange({ placements }) });
   }
 
-  async function moveChosenTo(at: Point): Promise<void> {
-    const corner = await onPaper(at);
-    if (corner && selected !== undefined) onChange(changeBox(form, selected, { ...corner, page }));
+  function moveChosenTo(corner: Point): void {
+    if (selected !== undefined) onChange(changeBox(form, selected, { ...corner, page }));
   }
 
   const carrying: Carrying = {
@@ -127,7 +114,7 @@ export function Designer({ form, onChange, children }: DesignerProps): ReactElem
       {view === 'preview' ? (
         <Preview template={form} testType={form.testType} />
       ) : (
-        <FormPage form={form} page={page} sheet={sheet} onTap={(at) => void moveChosenTo(at)}>
+        <FormPage ref={sheet} form={form} page={page} chosen={chosen} onTap={moveChosenTo}>
           {(scale) =>
             form.placements.map(
               (box, i) =>
@@ -140,6 +127,7 @@ export function Designer({ form, onChange, children }: DesignerProps): ReactElem
                     rows={form.rows}
                     selected={i === selected}
                     onSelect={() => select(i)}
+                    onDone={() => select(undefined)}
                     onChange={(change) => onChange(changeBox(form, i, change))}
                     onRemove={() => remove(i)}
                   />

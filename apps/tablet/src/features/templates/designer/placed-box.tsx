@@ -21,11 +21,15 @@ interface PlacedBoxProps {
   rows: FormTemplate['rows'];
   selected: boolean;
   onSelect(): void;
+  onDone(): void;
   onChange(change: Partial<Placement>): void;
   onRemove(): void;
 }
 
-/** One box on the form. Drag it or its corner; or with the keyboard, arrows move it and Shift with them resizes it. */
+/**
+ * One box on the form. Drag it or its corner; or with the keyboard, arrows move it and Shift with them resizes it. The
+ * focus alone does not choose it, since Tab passes other boxes on the way to the chosen one's settings.
+ */
 export function PlacedBox({
   box,
   item,
@@ -33,6 +37,7 @@ export function PlacedBox({
   rows,
   selected,
   onSelect,
+  onDone,
   onChange,
   onRemove,
 }: PlacedBoxProps): ReactElement {
@@ -57,6 +62,8 @@ export function PlacedBox({
     if (dx !== undefined && dy !== undefined)
       onChange(shiftKey ? { w: box.w + dx, h: box.h + dy } : { x: box.x + dx, y: box.y + dy });
     else if (key === 'Delete' || key === 'Backspace') onRemove();
+    else if (key === 'Enter' || key === ' ') onSelect();
+    else if (key === 'Escape') onDone();
     else return;
     event.preventDefault();
   }
@@ -80,7 +87,6 @@ export function PlacedBox({
         tabIndex={0}
         aria-label={`${item.label}${tick ? `: ${tick}` : ''} box`}
         aria-pressed={selected}
-        onFocus={onSelect}
         onKeyDown={onKeyDown}
         style={[styles.box, canvasStyles.surface, frame, selected && styles.selected]}
       >

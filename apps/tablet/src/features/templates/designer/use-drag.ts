@@ -1,5 +1,6 @@
+import type { Point } from '@airtest/domain';
 import { useRef } from 'react';
-import type { GestureResponderEvent, ViewProps } from 'react-native';
+import type { GestureResponderEvent, ViewInstance, ViewProps } from 'react-native';
 
 /** A finger that moves less than this has tapped. */
 const TAP_PX = 4;
@@ -19,6 +20,16 @@ interface DragListeners<Start> {
   /** `dragged` is false for a tap. */
   onEnd?: (drag: Drag<Start>, dragged: boolean) => void;
   onCancel?: () => void;
+}
+
+/** A point in the window, as measured from a view's corner. */
+export function within(view: ViewInstance | null, at: Point): Promise<Point & { inside: boolean }> {
+  return new Promise((resolve) =>
+    view?.measureInWindow((left, top, w, h) => {
+      const [x, y] = [at.x - left, at.y - top];
+      resolve({ x, y, inside: x >= 0 && y >= 0 && x <= w && y <= h });
+    }),
+  );
 }
 
 /** Props that give a view every drag that starts on it, by finger or mouse. */
