@@ -86,8 +86,9 @@ test("a consultancy moves in, runs a week's work, amends a certificate and shows
     await page.getByRole('radio', { name: 'Team' }).click();
     const place = (name: string, weekday: number) =>
       page.getByRole('group', { name: `${name}, ${formatDayAs(nextWeek(weekday), 'cccc d LLLL')}`, exact: true });
-    await button(place('First Analyst', 2), 'Move Sample Depot').click();
-    await button(place('Second Analyst', 2), /^Move here/).click();
+    await button(place('First Analyst', 2), 'Move Sample Depot').focus();
+    for (const key of ['Enter', 'ArrowDown', 'ArrowRight', 'ArrowUp', 'Enter']) await page.keyboard.press(key);
+    await expect(place('Second Analyst', 2)).toContainText('Sample Depot');
     await button(page, 'Move Sample Library').click();
     await button(page, 'Change the time').click();
     await textbox(page, 'Date').fill(formatDay(today));

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Icon, makeStyles, RADIUS, SIZE, Text, Touchable } from '../../ui';
 import type { DeliveryOf } from '../diary/delivery';
 import { JobCard } from './job-card';
+import type { Aiming } from './use-aiming';
 import type { Moving, Place } from './use-moving';
 
 interface BoardCellProps {
@@ -19,6 +20,7 @@ interface BoardCellProps {
   /** False for a leaver, who can be given nothing more. */
   open: boolean;
   moving: Moving;
+  aiming: Aiming;
   deliveryOf: DeliveryOf;
 }
 
@@ -30,6 +32,7 @@ export function BoardCell({
   theirs,
   open,
   moving,
+  aiming,
   deliveryOf,
 }: BoardCellProps): ReactElement {
   const styles = useStyles();
@@ -60,7 +63,8 @@ export function BoardCell({
       ))}
       {open && (
         <Touchable
-          aria-label={`${target ? 'Move here:' : 'Book'} ${name}`}
+          {...aiming.target(place)}
+          aria-label={`${target ? 'Move here:' : held && home ? 'Leave it with' : 'Book'} ${name}`}
           // With nothing lifted, Tab goes from job to job and not through every empty place.
           tabIndex={target ? 0 : -1}
           onPointerEnter={() => setPointed(true)}

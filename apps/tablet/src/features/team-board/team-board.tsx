@@ -8,6 +8,7 @@ import { dayHeading, type DiaryDay } from '../diary/days';
 import type { DeliveryOf } from '../diary/delivery';
 import { useTeam } from '../people/use-team';
 import { BoardCell } from './board-cell';
+import { useAiming } from './use-aiming';
 import { useMoving } from './use-moving';
 
 const LEAST_COLUMN_PX = 200;
@@ -34,6 +35,11 @@ export function TeamBoard({ week, today, deliveryOf }: TeamBoardProps): ReactEle
         .filter(({ appointment }) => appointment.analystId === person.id && !appointment.cancelled).length,
     }))
     .filter(({ person, theirs }) => person.active || theirs.length > 0);
+  const aiming = useAiming(
+    moving.held?.appointment,
+    week.map(({ day }) => day),
+    columns.flatMap(({ person }) => (person.active ? person.id : [])),
+  );
   const days = useRef<ComponentRef<typeof ScrollView>>(null);
   const openedAt = useRef<Day>(undefined);
   const firstShown = (week.find(({ day }) => day === today) ?? week[0]!).day;
@@ -49,7 +55,10 @@ export function TeamBoard({ week, today, deliveryOf }: TeamBoardProps): ReactEle
     <View
       style={styles.board}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      onKeyDown={({ nativeEvent }) => nativeEvent.key === 'Escape' && moving.held && moving.stop()}
+      onKeyDown={(event) => {
+        if (event.nativeEvent.key === 'Escape' && moving.held) moving.stop();
+        else if (aiming.step(event.nativeEvent.key)) event.preventDefault();
+      }}
       onPointerLeave={() => moving.release()}
     >
       <ScrollView
@@ -101,6 +110,7 @@ export function TeamBoard({ week, today, deliveryOf }: TeamBoardProps): ReactEle
                         theirs={theirs}
                         open={person.active}
                         moving={moving}
+                        aiming={aiming}
                         deliveryOf={deliveryOf}
                       />
                     ))}
