@@ -6,6 +6,7 @@ import { useWorkspace } from '../../data';
 import { Button, Detail, Empty, Group, Loaded, Notice, Row, Screen, Sheet, showToast, Text } from '../../ui';
 import { CalendarFeedGroup } from '../calendar-feed/calendar-feed-group';
 import { DeviceGroup } from './device-group';
+import { OpenJobs } from './open-jobs';
 import { PasswordLinkSheet } from './password-link-sheet';
 import { PersonSheet } from './person-sheet';
 import { usePeople, type People } from './use-people';
@@ -61,14 +62,17 @@ function Access({ person, send }: { person: Person; send: People['send'] }): Rea
 
   if (!person.active)
     return (
-      <Notice
-        tone="neutral"
-        icon="lock"
-        title="Deactivated"
-        message="They cannot sign in. Their tests and signatures stay in the records."
-      >
-        <Button label="Reactivate" onPress={() => setActive(true)} />
-      </Notice>
+      <>
+        <Notice
+          tone="neutral"
+          icon="lock"
+          title="Deactivated"
+          message="They cannot sign in. Their tests and signatures stay in the records."
+        >
+          <Button label="Reactivate" onPress={() => setActive(true)} />
+        </Notice>
+        <OpenJobs userId={person.id} />
+      </>
     );
   return (
     <>
@@ -81,10 +85,7 @@ function Access({ person, send }: { person: Person; send: People['send'] }): Rea
       )}
       <DeviceGroup devices={person.devices} onRevoke={(id) => send('DELETE', `/api/devices/${id}`)} />
       <CalendarFeedGroup userId={person.id} />
-      <Group
-        title="Access"
-        note="Deactivating a leaver signs out all their devices. Let their tablet sync first, and reassign their appointments."
-      >
+      <Group title="Access" note="Deactivating a leaver signs out all their devices. Let their tablet sync first.">
         {!own && (
           <Row
             title={person.joined ? 'Reset password' : 'Make a new link'}
