@@ -67,11 +67,13 @@ test('a late edit and a second certificate are listed, the more serious first', 
   expect((await listed()).map((line) => line.split(' ')[0])).toEqual(['twoCertificates', 'lateEdits']);
 });
 
-test('a pass that its counts do not bear out is listed', async () => {
+test("a pass that its counts do not bear out is listed, and is under review among its pump's tests", async () => {
   const scenario = await office.start('reassurance');
   scenario.setUp().answerRest().sample({ fibres: '40' });
   const report = await scenario.sign().finalise();
   report.outcome = report.snapshot.results.outcome = 'pass';
   await office.send(scenario);
   expect((await listed())[0]).toBe(`resultsDiffer ${report.number}: Its results do not follow from its counts.`);
+  const { tests } = (await admin.get(`/api/equipment/${scenario.content.pumps[0].equipmentId}/tests`)).body;
+  expect(tests).toMatchObject([{ number: report.number, standing: 'underReview' }]);
 });

@@ -41,7 +41,8 @@ export async function testsUsing(
         .execute(),
     );
     const { siteName } = certificate ?? (await readRecord(db, consultancyId, 'appointment', appointmentId))!.data;
-    tests.push({ ...test, siteName, number: certificate?.number, outcome: certificate?.outcome });
+    const { number, outcome, standing } = certificate ?? {};
+    tests.push({ ...test, siteName, number, outcome, standing });
   }
   const last = tests.at(-1);
   return { tests, next: last && found.length > PAGE_SIZE ? `${last.startedAt}_${last.testId}` : undefined };

@@ -65,6 +65,8 @@ export interface TestStart {
   after?: TestContent;
   /** The certificate that did not pass, when this is the next attempt. Its test is then the one carried over. */
   previousAttempt?: Report;
+  /** The same, when it was issued on another visit, which this device may not hold. Nothing carries over from it. */
+  follows?: ReportLink;
 }
 
 export function startTest(start: TestStart, actor: Actor): { testId: string; writes: Write[] } {
@@ -80,7 +82,7 @@ export function startTest(start: TestStart, actor: Actor): { testId: string; wri
     eightyPercentRule: consultancy.eightyPercentRule,
     startedAt: actor.now().toISOString(),
     startedBy: actor.userId,
-    previousAttempt: previousAttempt && reportLink(previousAttempt),
+    previousAttempt: previousAttempt ? reportLink(previousAttempt) : start.follows,
   });
   const source = previousAttempt?.snapshot.content ?? start.after;
   const setup = Object.entries({ filterDiamMm: FIGURES.defaultFilterDiamMm, ...source?.setup });

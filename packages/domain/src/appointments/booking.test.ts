@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { addDays, formatTime, instantAt } from '../time';
 import {
+  attemptBooked,
   blankAppointment,
   clashesWith,
   copyAppointment,
@@ -30,6 +31,16 @@ const book = (change = {}) => {
 };
 
 describe('booking', () => {
+  test('a next attempt keeps its link through an edit, and gives it to one test and to no copy', () => {
+    const previousAttempt = { testId: 'test', reportId: 'report', number: '270324-AAAA-AAAA' };
+    const visit = book({ previousAttempt });
+    expect(saveAppointment(typedAppointment(visit), actor, visit).data.previousAttempt).toEqual(previousAttempt);
+    expect(attemptBooked(visit, 'background', [{ testType: 'leak' }])).toEqual(previousAttempt);
+    expect(attemptBooked(visit, 'background', [{ testType: 'background' }])).toBeUndefined();
+    expect(attemptBooked(visit, 'leak', [])).toBeUndefined();
+    expect(copyAppointment(visit, '2027-03-27', actor).data).not.toHaveProperty('previousAttempt');
+  });
+
   test('stores tidy text and leaves out what was left empty', () => {
     expect(saveAppointment(typed, actor).data).toStrictEqual({
       siteName: 'Boiler house',

@@ -1,6 +1,7 @@
+import { reportLink } from '../actions/starting';
 import { defined, optionalText, requiredText } from '../actions/typed-text';
 import type { TestType } from '../records/kinds';
-import type { Appointment, Day, WithId } from '../records/types';
+import type { Appointment, Day, Report, ReportLink, Test, WithId } from '../records/types';
 import { Refusal, type Actor, type Write } from '../records/writes';
 import { dayOf, formatDay, formatTime, instantAt, parseDay, typedTime } from '../time';
 
@@ -23,6 +24,7 @@ export interface TypedAppointment extends TypedSlot {
   notes: string;
   testType?: TestType;
   durationMin?: number;
+  previousAttempt?: ReportLink;
 }
 
 export const typedSlot = ({ startsAt, analystId }: Appointment): TypedSlot => ({
@@ -32,7 +34,7 @@ export const typedSlot = ({ startsAt, analystId }: Appointment): TypedSlot => ({
 });
 
 export function typedAppointment(appointment: Appointment): TypedAppointment {
-  const { siteName, siteAddress, client, testType, durationMin } = appointment;
+  const { siteName, siteAddress, client, testType, durationMin, previousAttempt } = appointment;
   const { notes = '', jobNumber = '', siteContact = '' } = appointment;
   return {
     siteName,
@@ -40,6 +42,7 @@ export function typedAppointment(appointment: Appointment): TypedAppointment {
     client,
     testType,
     durationMin,
+    previousAttempt,
     notes,
     jobNumber,
     siteContact,
@@ -50,6 +53,18 @@ export function typedAppointment(appointment: Appointment): TypedAppointment {
 export function blankAppointment(day: Day, analystId?: string): TypedAppointment {
   const words = { siteName: '', siteAddress: '', client: '', notes: '', jobNumber: '', siteContact: '' };
   return { ...words, date: formatDay(day), time: '09:00', analystId };
+}
+
+/** A return to the site of `visit`, to repeat the test whose certificate did not pass. */
+export function nextAttemptAt(visit: Appointment, unpassed: Report, day: Day): TypedAppointment {
+  const { testType } = unpassed.snapshot.content.test;
+  return { ...typedAppointment(visit), date: formatDay(day), testType, previousAttempt: reportLink(unpassed) };
+}
+
+/** The certificate that a new test follows. Only the first test of the booked type is that attempt. */
+export function attemptBooked(visit: Appointment, testType: TestType, started: Test[]): ReportLink | undefined {
+  const first = testType === visit.testType && !started.some((test) => test.testType === testType);
+  return first ? visit.previousAttempt : undefined;
 }
 
 function needed<T>(value: T | undefined, message: string, field: keyof TypedAppointment): T {
@@ -80,6 +95,7 @@ export function saveAppointment(
     siteContact: optionalText(typed.siteContact, 'siteContact'),
     testType: needed(typed.testType, 'Choose the type of test.', 'testType'),
     durationMin: typed.durationMin,
+    previousAttempt: typed.previousAttempt,
     ...readSlot(typed, actor.now()),
     jobNumber: optionalText(typed.jobNumber, 'jobNumber'),
     notes: optionalText(typed.notes, 'notes', 'long'),
@@ -110,7 +126,11 @@ export function setCancelled(
 }
 
 /** The same visit on another day, at the same time on the clock. */
-export function copyAppointment(original: WithId<Appointment>, day: Day, actor: Actor): Write<'appointment'> {
+export function copyAppointment(
+  { previousAttempt: _, ...original }: WithId<Appointment>,
+  day: Day,
+  actor: Actor,
+): Write<'appointment'> {
   const startsAt = instantAt(day, formatTime(original.startsAt));
   return setCancelled({ ...original, id: actor.newId(), startsAt }, false);
 }

@@ -1,3 +1,4 @@
+import { setupQuantity } from '../method/quantities';
 import { formatAnswer } from '../questions/answers';
 import type { TestContent } from '../records/content';
 import {
@@ -56,6 +57,7 @@ const DESCRIBE: { [T in RecordType]?: Describe<T> } = {
       minutes: visit.durationMin,
       'site contact': visit.siteContact,
       notes: visit.notes,
+      follows: visit.previousAttempt?.number,
       cancelled: visit.cancelled ? 'Yes' : undefined,
     },
   }),
@@ -74,10 +76,13 @@ const DESCRIBE: { [T in RecordType]?: Describe<T> } = {
             follows: previousAttempt?.number,
           },
         },
-  setup: ({ value }, { nameOf }, field) => ({
-    subject: SETUP_NAMES[field as SetupField] ?? field,
-    fields: { '': (field in SETUP_EQUIPMENT && nameOf(value)) || value },
-  }),
+  setup({ value }, { nameOf }, field) {
+    const unit = value && setupQuantity(field)?.unit;
+    return {
+      subject: SETUP_NAMES[field as SetupField] ?? field,
+      fields: { '': (field in SETUP_EQUIPMENT && nameOf(value)) || (unit ? `${value} ${unit}` : value) },
+    };
+  },
   answer({ value }, { content }, id) {
     const question = content.questionSet.questions.find((each) => each.id === id);
     return { subject: question?.text ?? id, fields: { '': value && question ? formatAnswer(question, value) : value } };

@@ -70,6 +70,8 @@ export const Equipment = Calibration.merge({
   'history?': Calibration.array().atMostLength(2000),
 });
 
+export const ReportLink = type({ testId: Uuid, reportId: Uuid, number: Line });
+
 export const Appointment = type({
   siteName: Name,
   siteAddress: Paragraph,
@@ -81,5 +83,6 @@ export const Appointment = type({
   'jobNumber?': Line,
   'durationMin?': wholeQuantity(QUANTITIES.minutes),
   'siteContact?': Line,
+  'previousAttempt?': ReportLink,
   'cancelled?': 'boolean',
 });

@@ -1,20 +1,8 @@
 import { type } from 'arktype';
 import type { TestResults } from '../outcome/results';
 import { OUTCOMES, SIGNERS } from '../records/kinds';
-import { Appointment, Calibration, Consultancy, EquipmentKind, QuestionSet } from './office';
-import {
-  Acceptance,
-  Correction,
-  Diagram,
-  Photo,
-  Pump,
-  ReportLink,
-  Shape,
-  Signature,
-  Slide,
-  Test,
-  Wearer,
-} from './site';
+import { Appointment, Calibration, Consultancy, EquipmentKind, QuestionSet, ReportLink } from './office';
+import { Acceptance, Correction, Diagram, Photo, Pump, Shape, Signature, Slide, Test, Wearer } from './site';
 import { Template } from './template';
 import { FileRef, Instant, Key, Line, Name, oneOf, Paragraph, Uuid } from './values';
 

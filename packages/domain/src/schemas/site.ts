@@ -2,10 +2,8 @@
 import { type } from 'arktype';
 import { QUANTITIES } from '../method/quantities';
 import { PLAN_STAMPS, PURPOSES, SLIDE_KINDS, UNSAMPLED } from '../records/kinds';
-import { Method, Stage, TestType } from './office';
+import { Method, ReportLink, Stage, TestType } from './office';
 import { FileRef, Ink, Instant, Key, Line, oneOf, Paragraph, quantity, Sha256, Uuid, wholeQuantity } from './values';
-
-export const ReportLink = type({ testId: Uuid, reportId: Uuid, number: Line });
 
 export const Test = type({
   appointmentId: Uuid,

@@ -114,6 +114,7 @@ export const EquipmentTests = type({
     startedAt: 'string',
     'number?': 'string',
     'outcome?': outcome,
+    'standing?': standing,
   }).array(),
   'next?': 'string',
 });

@@ -26,7 +26,7 @@ function AppointmentDetail({ job }: { job: Job }): ReactElement {
   const admin = useWorkspace().user.role === 'admin';
   const nameOf = useNames();
   const { appointment } = job;
-  const { id, startsAt, siteName, siteAddress, client, siteContact, jobNumber, notes } = appointment;
+  const { id, startsAt, siteName, siteAddress, client, siteContact, jobNumber, notes, previousAttempt } = appointment;
   const near = useAppointmentsRound([dayOf(startsAt)]);
   const delivery = useDeliveries()(job);
   const editable = admin && !job.hidden;
@@ -61,6 +61,7 @@ function AppointmentDetail({ job }: { job: Job }): ReactElement {
               </Text>
               <JobChips job={job} />
             </Inline>
+            {previousAttempt && <Text color="muted">Next attempt after certificate {previousAttempt.number}</Text>}
           </Group>
           <VisitTests appointmentId={id} />
           {notes && (

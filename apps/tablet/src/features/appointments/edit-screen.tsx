@@ -2,16 +2,18 @@ import {
   blankAppointment,
   dayOf,
   formatDuration,
+  nextAttemptAt,
   saveAppointment,
+  shownReport,
   TEST_TYPE_NAMES,
   typedAppointment,
   type Appointment,
   type TypedAppointment,
   type WithId,
 } from '@airtest/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useUsers, useWorkspace } from '../../data';
+import { useStoreQuery, useUsers, useWorkspace } from '../../data';
 import {
   Button,
   Columns,
@@ -33,6 +35,25 @@ import { SlotFields } from './slot-fields';
 const DURATIONS_MIN = [30, 60, 90, 120, 180, 240, 300, 360, 480, 600, 720];
 
 export function AppointmentEditScreen(): ReactElement {
+  const { after } = useLocalSearchParams<{ after?: string }>();
+  return after ? <NextAttempt testId={after} /> : <NewOrExisting />;
+}
+
+function NextAttempt({ testId }: { testId: string }): ReactElement {
+  const initial = useStoreQuery(
+    ['nextAttempt', testId],
+    async (store) => {
+      const report = shownReport((await store.test(testId))?.reports ?? []);
+      const visit = report && (await store.record('appointment', report.snapshot.content.test.appointmentId));
+      return report && visit ? nextAttemptAt(visit.data, report, dayOf(new Date())) : null;
+    },
+    ['appointment', 'report'],
+  );
+  if (initial === null) return <Redirect href={`/records/${testId}`} />;
+  return initial ? <AppointmentForm initial={initial} /> : <NoAppointment />;
+}
+
+function NewOrExisting(): ReactElement {
   const { id, day = '', analystId } = useLocalSearchParams<{ id?: string; day?: string; analystId?: string }>();
   const job = useJob(id ?? '');
   const existing = job && job.appointment;
@@ -68,6 +89,7 @@ function AppointmentForm({
   return (
     <Screen
       title={existing ? 'Edit appointment' : 'New appointment'}
+      subtitle={initial.previousAttempt && `Next attempt after certificate ${initial.previousAttempt.number}`}
       back="/"
       footer={
         <Button
@@ -79,11 +101,16 @@ function AppointmentForm({
       }
     >
       <Group title="Site and client" padded>
-        <SiteFields form={form} autoFocus={!existing} />
+        <SiteFields form={form} autoFocus={!initial.siteName} />
       </Group>
       <Group title="Visit" padded>
         <Columns>
-          <Select label="Test type" options={optionsOf(TEST_TYPE_NAMES)} {...form.choice('testType')} />
+          <Select
+            label="Test type"
+            options={optionsOf(TEST_TYPE_NAMES)}
+            disabled={!!initial.previousAttempt}
+            {...form.choice('testType')}
+          />
           <Select label="Duration" options={durations} {...form.choice('durationMin')} />
         </Columns>
         <SlotFields form={form} />

@@ -3,7 +3,8 @@ import type { EquipmentTests } from '@airtest/sync/api';
 import { router } from 'expo-router';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useApiQuery } from '../../data';
-import { Divider, Loaded, OutcomeChip, Row, StatusChip } from '../../ui';
+import { Divider, Loaded, Row, StatusChip } from '../../ui';
+import { CertificateChips } from '../records/certificate-chips';
 
 /** One page of rows, and the next on request. They come from the server, since a device holds only recent work. */
 export function TestsUsing({ equipmentId, after }: { equipmentId: string; after?: string }): ReactElement {
@@ -15,13 +16,15 @@ export function TestsUsing({ equipmentId, after }: { equipmentId: string; after?
       {({ tests, next }) => (
         <>
           {tests.length === 0 && <Row title="None yet" subtitle="A test appears here once its tablet has synced." />}
-          {tests.map(({ testId, siteName, testType, startedAt, number, outcome }, index) => (
+          {tests.map(({ testId, siteName, testType, startedAt, number, outcome, standing }, index) => (
             <Fragment key={testId}>
               {(index > 0 || !!after) && <Divider />}
               <Row
                 title={siteName}
                 subtitle={joined([formatDay(startedAt), TEST_TYPE_NAMES[testType], number])}
-                trailing={outcome ? <OutcomeChip outcome={outcome} /> : <StatusChip status="draft" />}
+                trailing={
+                  outcome && standing ? <CertificateChips {...{ outcome, standing }} /> : <StatusChip status="draft" />
+                }
                 onPress={() => router.push(`/records/${testId}`)}
               />
             </Fragment>

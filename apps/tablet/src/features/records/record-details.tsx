@@ -7,6 +7,7 @@ import { shareFile } from '../../platform/share';
 import { Button, Column, Detail, Group, Notice, Row, Text } from '../../ui';
 import { UnderReview } from '../sync/flags';
 import { CertificateChips } from './certificate-chips';
+import { NextAttemptNotice } from './next-attempt-notice';
 import { ReopenSheet } from './reopen-sheet';
 
 interface RecordDetailsProps {
@@ -43,6 +44,7 @@ export function RecordDetails({ testId, record, shown, onShow }: RecordDetailsPr
         </Notice>
       )}
       {shown?.standing === 'underReview' && <UnderReview testIds={revisions.map((each) => each.testId)} />}
+      {(latest?.outcome === 'fail' || latest?.outcome === 'inconclusive') && <NextAttemptNotice unpassed={latest} />}
       {!!shown?.unsentFiles && (
         <Notice
           tone="warn"

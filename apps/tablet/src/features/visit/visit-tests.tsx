@@ -1,4 +1,4 @@
-import { carriedOver, formatDay, type TestType } from '@airtest/domain';
+import { attemptBooked, carriedOver, formatDay, type TestType } from '@airtest/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useStoreQuery } from '../../data';
@@ -31,7 +31,17 @@ function Tests({ visit }: { visit: Visit }): ReactElement {
   const after = carriedOver(standing.map(shownContent));
   const plan = after && (after.shapes.length > 0 || after.diagram.background) ? undefined : lastPlan;
   const start = (testType: TestType): Promise<void> =>
-    startTest({ appointmentId: appointment.id, testType, after, plan: reusePlan && plan ? plan : undefined });
+    startTest({
+      appointmentId: appointment.id,
+      testType,
+      after,
+      follows: attemptBooked(
+        appointment,
+        testType,
+        tests.map(({ content }) => content.test),
+      ),
+      plan: reusePlan && plan ? plan : undefined,
+    });
   const planOffer = plan && (
     <Switch
       label="Start from the last visit's plan"

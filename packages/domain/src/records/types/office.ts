@@ -1,5 +1,6 @@
 /** What the office keeps: its people, question sets, equipment and diary. */
 import type { EquipmentKind, Method, QuestionKind, Role, Stage, TestType } from '../kinds';
+import type { ReportLink } from './site';
 import type { Day, Decimal, FileRef, Ink, Instant } from './values';
 
 export interface Consultancy {
@@ -104,5 +105,7 @@ export interface Appointment {
   jobNumber?: string;
   durationMin?: number;
   siteContact?: string;
+  /** The certificate that did not pass, when this visit was booked as the next attempt. */
+  previousAttempt?: ReportLink;
   cancelled?: boolean;
 }
