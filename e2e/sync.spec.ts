@@ -1,6 +1,7 @@
 import { completeTest } from '@airtest/domain/samples';
 import type { Page } from '@playwright/test';
-import { downloaded, expect, screenshots, test } from './testing';
+import { airtest } from '../apps/server/src/testing/command';
+import { downloaded, expect, signInPerson, test } from './testing';
 import { button } from './testing/office';
 import { issue, look, openStep, shown, signAsAnalyst } from './testing/site';
 
@@ -49,10 +50,19 @@ test('check 12: of edits made offline on two tablets the newer is kept, and a fi
     await expect(temperature(first)).toHaveValue('21');
   });
 
+  await test.step('the office finds the conflict under Needs attention', async () => {
+    await second.goto('/records');
+    await second.getByRole('radio', { name: 'Needs attention (1)' }).click();
+    await button(second, /^Sample Primary School Temperature.*In conflict/).click();
+    await expect(button(second, 'Restore the other: Temperature')).toBeVisible();
+  });
+
   await test.step('the conflict shows both values, and the older can be restored', async () => {
     await badge(first, '1 conflict').click();
-    await expect(first.getByRole('group', { name: 'Kept', exact: true })).toContainText(/21Sample Admin, .*\d\d:\d\d/);
-    await expect(first.getByRole('group', { name: 'Not kept' })).toContainText(/19Sample Analyst, /);
+    await expect(first.getByRole('group', { name: 'Kept', exact: true })).toContainText(
+      /21 °CSample Admin, .*\d\d:\d\d/,
+    );
+    await expect(first.getByRole('group', { name: 'Not kept' })).toContainText(/19 °CSample Analyst, /);
     await look(first, 'sync-conflict');
     await button(first, 'Restore the other: Temperature').click();
     await expect(first.getByRole('status').filter({ hasText: /^Synced$/ })).toBeVisible();
@@ -84,11 +94,12 @@ test('check 12: of edits made offline on two tablets the newer is kept, and a fi
   });
 });
 
-test('a tablet says what is wrong, and work that it cannot send reaches the office in a file', async ({
+test('a tablet says what is wrong, and work that it cannot send reaches the office in a file and outlives a restore', async ({
+  server,
   consultancy,
   analyst,
   openTablet,
-}) => {
+}, testInfo) => {
   const { admin } = consultancy;
   const scenario = completeTest('reassurance', await consultancy.visit(analyst, 'reassurance'));
   await analyst.save(scenario.writes);
@@ -124,18 +135,45 @@ test('a tablet says what is wrong, and work that it cannot send reaches the offi
     return downloaded(page, () => button(page, 'Save unsent work to a file').click());
   });
 
+  const desk = await openTablet(admin, { size: 'desktop' });
+  const office = desk.page;
+  const backup = testInfo.outputPath('backup.tar');
+  expect(await airtest(['backup', backup], server.env)).toMatchObject({ code: 0 });
+
   await test.step('an admin loads it', async () => {
-    const office = (await openTablet(admin, { size: 'desktop' })).page;
     await badge(office, 'Synced').click();
     const chooser = office.waitForEvent('filechooser');
     await button(office, 'Load unsent work from a file').click();
     await (await chooser).setFiles({ name: 'work.zip', mimeType: 'application/zip', buffer: Buffer.from(file.bytes) });
     await expect(office.getByRole('dialog')).toContainText('1 change and 0 files by Sample Analyst');
-    await screenshots(office, 'sync-load', ['tablet']);
+    await look(office, 'sync-load');
     await button(office, 'Load').click();
     await expect(office.getByRole('dialog')).toBeHidden();
     await admin.sync();
     const saved = await admin.store.record('setup', `${testId}/setup/tempC`);
     expect(saved).toMatchObject({ author: analyst.id, data: { value: '23' } });
+  });
+
+  await test.step('after a restore it is held, and declining it asks first', async () => {
+    expect(await airtest(['restore', backup], server.env)).toMatchObject({ code: 0 });
+    await button(office, 'Sync now').click();
+    await button(office, 'Sign in').click();
+    await office.waitForURL('/sign-in');
+    await desk.signIn(admin);
+    await button(office, 'Review').click();
+    await button(office, '1 change resent by Sample Admin').click();
+    await button(office, 'Sample Primary School 1 change by Sample Analyst').click();
+    await expect(office.getByRole('dialog')).toContainText('23 °C');
+    await look(office, 'sync-held');
+    await button(office, 'Decline all').click();
+    await expect(button(office, 'Decline 1 change')).toBeVisible();
+    await office.keyboard.press('Escape');
+    await button(office, 'Accept all').click();
+    await expect(office.getByRole('dialog')).toBeHidden();
+    const { store } = await signInPerson(server.url, admin.email);
+    expect(await store.record('setup', `${testId}/setup/tempC`)).toMatchObject({
+      author: analyst.id,
+      data: { value: '23' },
+    });
   });
 });

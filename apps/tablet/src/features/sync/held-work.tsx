@@ -1,17 +1,65 @@
-import { counted, joined } from '@airtest/domain';
+import { counted, joined, type SyncRecord } from '@airtest/domain';
 import { versionKeyOf } from '@airtest/sync';
 import type { HeldWork, Review } from '@airtest/sync/api';
 import { useState, type ReactElement } from 'react';
 import { useWorkspace } from '../../data';
-import { Button, Column, Columns, Group, Row, Sheet, Text } from '../../ui';
+import { Button, Column, Columns, Group, Icon, makeStyles, RADIUS, Row, Sheet, SIZE, Text, Touchable } from '../../ui';
 import { useNames } from '../people/use-team';
 import { labelled } from './two-values';
 import { useWorded } from './use-worded';
+import type { Wording } from './wording';
+
+interface Change {
+  version: SyncRecord;
+  wording: Wording;
+}
+
+const placeOf = ({ wording }: Change): string => wording.site ?? 'Office records';
+
+function valuesOf({ version, wording }: Change): string {
+  if (version.deleted) return 'Deleted';
+  return wording
+    .compare(undefined, version)
+    .map(({ field, after }) => labelled(field, after))
+    .join('\n');
+}
+
+/** Who did how much at one site. It opens to show each value. */
+function SiteChanges({ place, changes }: { place: string; changes: Change[] }): ReactElement {
+  const styles = useStyles();
+  const nameOf = useNames();
+  const [open, setOpen] = useState(false);
+  const authors = [...new Set(changes.map(({ version }) => nameOf(version.author)))];
+  return (
+    <Column gap={12}>
+      <Touchable aria-expanded={open} feedback="dim" onPress={() => setOpen(!open)} style={styles.site}>
+        <Column grow gap={0}>
+          <Text variant="headline">{place}</Text>
+          <Text variant="caption" color="muted">
+            {joined([counted(changes.length, 'change'), joined(authors, ', ')], ' by ')}
+          </Text>
+        </Column>
+        <Icon name={open ? 'down' : 'forward'} color="muted" size={18} />
+      </Touchable>
+      {open &&
+        changes.map((change) => (
+          <Column key={versionKeyOf(change.version)} gap={2} style={styles.change}>
+            <Text variant="label">{change.wording.subject}</Text>
+            <Text>{valuesOf(change)}</Text>
+            <Text variant="caption" color="muted">
+              {change.wording.byline(change.version)}
+            </Text>
+          </Column>
+        ))}
+    </Column>
+  );
+}
 
 function HeldSheet(props: { work: HeldWork; title: string; onClose(): void; onChange(): unknown }): ReactElement {
   const { api, sync } = useWorkspace();
   const { sentBy, upToSeq, count, first } = props.work;
-  const worded = useWorded(
+  const [declining, setDeclining] = useState(false);
+  const changes = useWorded(
     first.map((version) => ({ version })),
     ({ version }) => version,
   );
@@ -28,32 +76,39 @@ function HeldSheet(props: { work: HeldWork; title: string; onClose(): void; onCh
       onClose={props.onClose}
       footer={
         <Columns min={160} gap={8}>
-          <Button label="Decline all" variant="destructive" large onPress={() => decide(false)} />
+          <Button label="Decline all" variant="destructive" large onPress={() => setDeclining(true)} />
           <Button label="Accept all" variant="primary" onPress={() => decide(true)} />
         </Columns>
       }
     >
       <Text>
-        Accept these if the server has been restored from a backup and you trust this person’s device. They go in under
-        their first authors. Declined work is not used, and leaves that device.
+        The server was restored from a backup that lacks this work. Accept it if you trust the device that sent it. It
+        goes in under its first authors.
       </Text>
-      {worded.map(({ version, wording }) => (
-        <Column key={versionKeyOf(version)} gap={2}>
-          <Text variant="headline">{joined([wording.subject, wording.site], ' at ')}</Text>
-          <Text>
-            {version.deleted
-              ? 'Deleted'
-              : wording
-                  .compare(undefined, version)
-                  .map(({ field, after }) => labelled(field, after))
-                  .join('\n')}
-          </Text>
-          <Text variant="caption" color="muted">
-            {wording.byline(version)}
-          </Text>
-        </Column>
+      {[...new Set(changes.map(placeOf))].map((place) => (
+        <SiteChanges key={place} place={place} changes={changes.filter((change) => placeOf(change) === place)} />
       ))}
       {count > first.length && <Text color="muted">And {count - first.length} more.</Text>}
+      {declining && (
+        <Sheet
+          title="Decline this work?"
+          width="narrow"
+          onClose={() => setDeclining(false)}
+          footer={
+            <Button
+              label={`Decline ${counted(count, 'change')}`}
+              variant="destructive"
+              large
+              onPress={() => decide(false)}
+            />
+          }
+        >
+          <Text>
+            This cannot be undone. The work is left out of the records and removed from the device that sent it, which
+            may hold the only other copy.
+          </Text>
+        </Sheet>
+      )}
     </Sheet>
   );
 }
@@ -83,3 +138,16 @@ export function Held({ review, onChange }: { review: Review; onChange(): unknown
     </>
   );
 }
+
+const useStyles = makeStyles((colors) => ({
+  site: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: SIZE.row,
+    padding: 12,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.ground,
+  },
+  change: { paddingHorizontal: 12 },
+}));
