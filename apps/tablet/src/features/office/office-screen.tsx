@@ -21,12 +21,7 @@ export function OfficeScreen(): ReactElement {
       {Object.entries(PAGES).map(([heading, pages]) => (
         <Group key={heading} title={heading}>
           {pages.map(([title, subtitle, icon, path]) => (
-            <Row
-              key={path}
-
-              {...{ title, subtitle, icon }}
-              onPress={() => router.push(`/office/${path}`)}
-            />
+            <Row key={path} {...{ title, subtitle, icon }} onPress={() => router.push(`/office/${path}`)} />
           ))}
         </Group>
       ))}
