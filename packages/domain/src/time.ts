@@ -2,27 +2,25 @@
 import { DateTime } from 'luxon';
 import type { Day, Instant } from './records/types';
 import { Refusal } from './records/writes';
+import { UK_ZONE } from './uk-zone';
 
-export const UK = { zone: 'Europe/London', locale: 'en-GB' };
 export const MINUTE_MS = 60_000;
 export const DAY_MIN = 24 * 60;
 export const DAY_MS = DAY_MIN * MINUTE_MS;
 
+/** For `en-US` Luxon has the names itself. For `en-GB` it asks the platform, and they disagree on "Sep" and "Sept". */
+const UK = { zone: UK_ZONE, locale: 'en-US' };
+
 const ukTime = (at: Instant | Day | Date): DateTime =>
   typeof at === 'string' ? DateTime.fromISO(at, UK) : DateTime.fromJSDate(at, UK);
 
-const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
-
-/** `6 Jan 2027`. Month names are our own because platforms disagree on "Sep" and "Sept". */
-export function formatDay(at: Instant | Day | Date): string {
-  const { day, month, year } = ukTime(at);
-  return `${day} ${MONTHS[month - 1]} ${year}`;
-}
+/** `6 Jan 2027`. */
+export const formatDay = (at: Instant | Day | Date): string => formatDayAs(at, 'd LLL y');
 
 /** `09:30`. */
 export const formatTime = (at: Instant | Date): string => ukTime(at).toFormat('HH:mm');
 
-export const zoneName = (at: Instant | Date): string => (ukTime(at).offset === 0 ? 'GMT' : 'BST');
+export const zoneName = (at: Instant | Date): string => UK_ZONE.offsetName(new Date(at).getTime());
 
 /** `6 Jan 2027, 09:30`. */
 export const formatDayAndTime = (at: Instant | Date): string => `${formatDay(at)}, ${formatTime(at)}`;
@@ -30,24 +28,21 @@ export const formatDayAndTime = (at: Instant | Date): string => `${formatDay(at)
 /** `6 Jan 2027, 09:30 GMT`. */
 export const formatInstant = (at: Instant | Date): string => `${formatDayAndTime(at)} ${zoneName(at)}`;
 
-/**
- * A day in a Luxon format, such as `cccc d LLLL`. For `en-US` Luxon has the names itself. For `en-GB` it asks the
- * platform, and on iOS Hermes answers null.
- */
-export const formatDayAs = (at: Instant | Day | Date, format: string): string =>
-  ukTime(at).toFormat(format, { locale: 'en-US' });
+/** A day in a Luxon format, such as `cccc d LLLL`. */
+export const formatDayAs = (at: Instant | Day | Date, format: string): string => ukTime(at).toFormat(format);
 
-/** `6 Jan`, as the platform abbreviates it. */
-export const formatShortDay = (at: Instant | Date): string =>
-  ukTime(at).toLocaleString({ day: 'numeric', month: 'short' });
+/** `6 Jan`. */
+export const formatShortDay = (at: Instant | Date): string => formatDayAs(at, 'd LLL');
 
-export const dayOf = (at: Instant | Date): Day => ukTime(at).toFormat('yyyy-MM-dd');
+export const dayOf = (at: Instant | Date): Day => formatDayAs(at, 'yyyy-MM-dd');
 
-export const addDays = (day: Day, days: number): Day => ukTime(day).plus({ days }).toFormat('yyyy-MM-dd');
+// `Date` reads a day as its midnight in UTC, where every day is of one length.
+export const addDays = (day: Day, days: number): Day =>
+  new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 
-export const mondayOf = (day: Day): Day => addDays(day, 1 - ukTime(day).weekday);
+export const mondayOf = (day: Day): Day => addDays(day, -((new Date(day).getUTCDay() + 6) % 7));
 
-export const startOfDay = (day: Day): Instant => ukTime(day).toJSDate().toISOString();
+export const startOfDay = (day: Day): Instant => addMinutes(day, -UK_ZONE.offset(Date.parse(day)));
 
 export const minuteOf = (at: Instant | Date): number => Math.floor(new Date(at).getTime() / MINUTE_MS);
 
@@ -80,7 +75,7 @@ export function parseDay(text: string, field?: string): Day {
     .replace(/\bsept\b/i, 'Sep')
     .replace(/[\s/.,-]+/g, ' ');
   for (const format of DAY_FORMATS) {
-    const date = DateTime.fromFormat(words, format, { zone: UK.zone, locale: 'en-US' });
+    const date = DateTime.fromFormat(words, format, UK);
     if (date.isValid && date.year > 1900) return date.toFormat('yyyy-MM-dd');
   }
   throw new Refusal(`"${text.trim()}" is not a date. Write the day first, such as 03/04/2027.`, field);

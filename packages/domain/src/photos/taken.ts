@@ -1,10 +1,11 @@
 import { DateTime } from 'luxon';
 import type { Instant, Photo } from '../records/types';
-import { formatInstant, UK } from '../time';
+import { formatInstant } from '../time';
+import { UK_ZONE } from '../uk-zone';
 
 /** Reads EXIF's DateTimeOriginal and OffsetTimeOriginal. A camera that records no offset is taken to be on UK time. */
 export function exifInstant(dateTime: unknown, offset?: unknown): Instant | undefined {
-  const zone = /^[+-]\d\d:\d\d$/.test(String(offset)) ? `UTC${String(offset)}` : UK.zone;
+  const zone = /^[+-]\d\d:\d\d$/.test(String(offset)) ? `UTC${String(offset)}` : UK_ZONE;
   const taken = DateTime.fromFormat(String(dateTime).trim(), 'yyyy:MM:dd HH:mm:ss', { zone });
   return taken.isValid ? taken.toJSDate().toISOString() : undefined;
 }

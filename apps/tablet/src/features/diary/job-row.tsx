@@ -1,4 +1,4 @@
-import { endOfVisit, formatDay, formatTime, joined, TEST_TYPE_NAMES } from '@airtest/domain';
+import { endOfVisit, formatShortDay, formatTime, joined, TEST_TYPE_NAMES } from '@airtest/domain';
 import type { Job } from '@airtest/sync';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
@@ -33,7 +33,7 @@ export const JobRow = memo(function JobRow({ job, analyst, dated, delivery }: Jo
         </Text>
         {(dated || durationMin) && (
           <Text variant="caption" color="muted" tabular>
-            {dated ? formatDay(startsAt).replace(/ \d+$/, '') : formatTime(endOfVisit(job.appointment))}
+            {dated ? formatShortDay(startsAt) : formatTime(endOfVisit(job.appointment))}
           </Text>
         )}
       </View>
