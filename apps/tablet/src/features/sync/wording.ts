@@ -1,9 +1,9 @@
 /** Records in people's words, for the sync log. */
 import {
   assembleTest,
-  digest,
   formatInstant,
   testIdOf,
+  type QuestionDraft,
   type QuestionSet,
   type StoredRecord,
   type SyncRecord,
@@ -11,35 +11,9 @@ import {
 } from '@airtest/domain';
 import { changedValues, describeRecord, type Description, type ValueChange } from '@airtest/domain/audit';
 import type { LocalStore, StoredTest } from '@airtest/sync';
-
-const OFFICE_SUBJECTS: Record<string, string> = {
-  consultancy: 'Consultancy details',
-  profile: 'Your profile',
-  questionSet: 'Question set',
-  questionDraft: 'Draft question set',
-  equipment: 'Equipment',
-  template: 'Template',
-  resolution: 'Decision on a conflict',
-};
+import { describeOffice, draftDifferences } from './office-wording';
 
 const NO_TEST = assembleTest('', {} as Test, { questions: [] } as unknown as QuestionSet, []);
-
-/** Lists and drawings are too large to show, so they get a mark that tells two of them apart. */
-function plainly(value: unknown): string {
-  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
-  if (typeof value !== 'object' || value === null) return String(value);
-  return `${Array.isArray(value) ? `${value.length} listed` : 'Set'} (${digest(value).slice(0, 4)})`;
-}
-
-function describeOffice({ type, data }: StoredRecord): Description {
-  const { ref, name } = data as { ref?: string; name?: string };
-  const fields = Object.entries(data).map(([field, value]) => [
-    field.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`),
-    plainly(value),
-  ]);
-  const subject = [OFFICE_SUBJECTS[type] ?? type, type === 'consultancy' ? '' : (ref ?? name)].filter(Boolean);
-  return { subject: subject.join(': '), fields: Object.fromEntries(fields) as Description['fields'] };
-}
 
 export interface Wording {
   subject: string;
@@ -57,7 +31,9 @@ export async function readWording(store: LocalStore): Promise<(record: StoredRec
   const names = new Map([
     ...(await store.list('user')).map(({ id, name }) => [id, name] as const),
     ...(await store.list('equipment')).map(({ id, ref }) => [id, ref] as const),
+    ...(await store.list('template')).map(({ id, name }) => [id, name] as const),
   ]);
+  const nameOf = (id: string): string | undefined => names.get(id);
   const tests = new Map<string, StoredTest | undefined>();
 
   return async (record) => {
@@ -66,8 +42,7 @@ export async function readWording(store: LocalStore): Promise<(record: StoredRec
     const test = tests.get(testId);
     const appointment = await store.record('appointment', test?.content.test.appointmentId ?? record.id);
     const describe = (version: StoredRecord): Description =>
-      describeRecord(version, { content: test?.content ?? NO_TEST, nameOf: (id) => names.get(id) }) ??
-      describeOffice(version);
+      describeRecord(version, { content: test?.content ?? NO_TEST, nameOf }) ?? describeOffice(version, nameOf);
     const shown = (version: StoredRecord | undefined): Description | undefined =>
       version && !version.deleted ? describe(version) : undefined;
     return {
@@ -75,7 +50,10 @@ export async function readWording(store: LocalStore): Promise<(record: StoredRec
       site: appointment?.data.siteName,
       test,
       byline: ({ author, editedAt }) => `${names.get(author) ?? 'Someone unknown'}, ${formatInstant(editedAt)}`,
-      compare: (before, after) => changedValues(shown(before), shown(after)),
+      compare: (before, after) =>
+        record.type === 'questionDraft' && before && !before.deleted && after && !after.deleted
+          ? draftDifferences(before.data as QuestionDraft, after.data as QuestionDraft)
+          : changedValues(shown(before), shown(after)),
     };
   };
 }
