@@ -1,4 +1,5 @@
 import {
+  addDays,
   blankAppointment,
   dayOf,
   formatDuration,
@@ -45,7 +46,7 @@ function NextAttempt({ testId }: { testId: string }): ReactElement {
     async (store) => {
       const report = shownReport((await store.test(testId))?.reports ?? []);
       const visit = report && (await store.record('appointment', report.snapshot.content.test.appointmentId));
-      return report && visit ? nextAttemptAt(visit.data, report, dayOf(new Date())) : null;
+      return report && visit ? nextAttemptAt(visit.data, report, addDays(dayOf(new Date()), 1)) : null;
     },
     ['appointment', 'report'],
   );

@@ -5,6 +5,7 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { useApiQuery } from '../../data';
 import { Divider, Loaded, Row, StatusChip } from '../../ui';
 import { CertificateChips } from '../records/certificate-chips';
+import { StatusRow } from '../records/status-row';
 
 /** One page of rows, and the next on request. They come from the server, since a device holds only recent work. */
 export function TestsUsing({ equipmentId, after }: { equipmentId: string; after?: string }): ReactElement {
@@ -19,10 +20,10 @@ export function TestsUsing({ equipmentId, after }: { equipmentId: string; after?
           {tests.map(({ testId, siteName, testType, startedAt, number, outcome, standing }, index) => (
             <Fragment key={testId}>
               {(index > 0 || !!after) && <Divider />}
-              <Row
+              <StatusRow
                 title={siteName}
                 subtitle={joined([formatDay(startedAt), TEST_TYPE_NAMES[testType], number])}
-                trailing={
+                chips={
                   outcome && standing ? <CertificateChips {...{ outcome, standing }} /> : <StatusChip status="draft" />
                 }
                 onPress={() => router.push(`/records/${testId}`)}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Chip, Empty, Group, Loaded, Row, Text, useLayout } from '../../ui';
+import { Chip, Empty, Group, Loaded, Text } from '../../ui';
+import { StatusRow } from './status-row';
 import { KINDS, type Matters } from './use-attention';
 
 export function AttentionList({ attention }: { attention: Matters }): ReactElement {
-  const { phone } = useLayout();
   return (
     <Loaded query={{ data: undefined, ...attention }}>
       {({ matters, more }) =>
@@ -16,18 +16,9 @@ export function AttentionList({ attention }: { attention: Matters }): ReactEleme
         ) : (
           <Group note={more ? 'Only the latest 100 of each kind are listed.' : undefined}>
             {matters.map(({ kind, title, subtitle, detail, open }, index) => (
-              <Row
-                key={index}
-                title={title}
-                subtitle={subtitle}
-                trailing={!phone && <Chip {...KINDS[kind]} />}
-                onPress={open}
-              >
-                <Text variant="caption" style={phone && { marginBottom: 6 }}>
-                  {detail}
-                </Text>
-                {phone && <Chip {...KINDS[kind]} />}
-              </Row>
+              <StatusRow key={index} title={title} subtitle={subtitle} chips={<Chip {...KINDS[kind]} />} onPress={open}>
+                <Text variant="caption">{detail}</Text>
+              </StatusRow>
             ))}
           </Group>
         )

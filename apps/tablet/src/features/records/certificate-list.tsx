@@ -2,8 +2,9 @@ import { formatDay, joined, TEST_TYPE_NAMES } from '@airtest/domain';
 import type { Certificate, CertificateFilter } from '@airtest/sync/api';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { Button, Empty, Group, Loaded, Row, Table, Text, useLayout, type TableColumn } from '../../ui';
+import { Button, Empty, Group, Loaded, Table, Text, useLayout, type TableColumn } from '../../ui';
 import { CertificateChips } from './certificate-chips';
+import { StatusRow } from './status-row';
 import { useCertificates } from './use-certificates';
 
 const TABLE_FROM_PX = 960;
@@ -40,19 +41,17 @@ const COLUMNS: TableColumn<Certificate>[] = [
 function CertificateRow({ certificate }: { certificate: Certificate }): ReactElement {
   const { phone } = useLayout();
   const { siteName, client, testType, number, analyst } = certificate;
-  const chips = <CertificateChips {...certificate} />;
   return (
-    <Row
+    <StatusRow
       title={siteName}
       subtitle={`${TEST_TYPE_NAMES[testType]} · ${client}`}
-      trailing={!phone && chips}
+      chips={<CertificateChips {...certificate} />}
       onPress={() => open(certificate)}
     >
-      <Text variant="caption" color="muted" style={phone && { marginBottom: 6 }}>
+      <Text variant="caption" color="muted">
         {joined([number, dateLine(certificate), !phone && analyst])}
       </Text>
-      {phone && chips}
-    </Row>
+    </StatusRow>
   );
 }
 

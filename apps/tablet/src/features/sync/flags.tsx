@@ -29,9 +29,11 @@ export function UnderReview({ testIds }: { testIds: string[] }): ReactElement {
   const flags = useReview().data?.flags.filter(({ testId }) => testIds.includes(testId)) ?? [];
   const kinds = new Set(flags.map(({ kind }) => kind));
   const reasons = [...kinds].map((kind) => `${FLAGS[kind].title}. `).join('');
+  const onlyLate = kinds.size === 1 && kinds.has('lateEdits');
+  const until = onlyLate ? 'the edits have been reviewed' : 'you reopen it and issue an amendment';
   return (
-    <Notice tone="warn" title="Under review" message={`${reasons}It should not be relied on until it is settled.`}>
-      <Button label="See what to do" onPress={() => router.push('/settings/sync')} />
+    <Notice tone="warn" title="Under review" message={`${reasons}It should not be relied on until ${until}.`}>
+      {kinds.has('lateEdits') && <Button label="Review the edits" onPress={() => router.push('/settings/sync')} />}
     </Notice>
   );
 }
