@@ -1,6 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { Scenario } from './samples';
-import { endAfter, formatInstant, instantAt, typedTime } from './time';
+import { endAfter, formatInstant, instantAt, minutesBetween, repeatedTime, typedTime } from './time';
 
 afterEach(() => {
   vi.useRealTimers();
@@ -10,6 +10,7 @@ afterEach(() => {
 test.each([
   ['2027-03-28', '00:30', '02:30'],
   ['2027-01-06', '23:30', '00:30'],
+  ['2027-10-31', '01:45 BST', '01:45 GMT'],
 ])('F9: on %s, %s to %s is 60 minutes and 480 l', (day, start, end) => {
   const test = new Scenario('reassurance').setUp();
   const startAt = instantAt(day, start);
@@ -36,4 +37,22 @@ test('an end mistyped as earlier than the start is not taken for a run of nearly
   expect(() => new Scenario('leak').pump({ startAt, endAt: endAfter(startAt, '09:50') })).toThrow(
     'must be after the start',
   );
+});
+
+test.each([
+  ['2027-10-30', '01:30 GMT', 180],
+  ['2027-10-30', '01:30 BST', 120],
+  ['2027-10-31', '01:30', 120],
+  ['2027-03-27', '02:30 BST', 120],
+  ['2027-03-28', '01:30', 120],
+])("a night's run from 23:30 on %s to %s is read on the day that it ends", (day, end, minutes) => {
+  const startAt = instantAt(day, '23:30');
+  expect(minutesBetween(startAt, endAfter(startAt, end))).toBe(minutes);
+});
+
+test('only a time in the hour that repeats is offered a choice of zone', () => {
+  expect(repeatedTime('2027-10-31', '130')).toEqual({ clock: '01:30' });
+  expect(repeatedTime('2027-10-31', '01:30 gmt')).toEqual({ clock: '01:30', zone: 'GMT' });
+  for (const time of ['00:59', '02:00', '', 'noon']) expect(repeatedTime('2027-10-31', time)).toBeUndefined();
+  expect(repeatedTime('2027-10-30', '01:30')).toBeUndefined();
 });

@@ -1,7 +1,7 @@
 /** Times are shown and typed as on a UK clock wherever the device is, so that a record reads the same everywhere. */
 import { DateTime } from 'luxon';
 import type { Day, Instant } from './records/types';
-import { Refusal } from './records/writes';
+import { Refusal, unlessRefused } from './records/writes';
 import { UK_ZONE } from './uk-zone';
 
 export const MINUTE_MS = 60_000;
@@ -81,19 +81,33 @@ export function parseDay(text: string, field?: string): Day {
   throw new Refusal(`"${text.trim()}" is not a date. Write the day first, such as 03/04/2027.`, field);
 }
 
+export const ZONES = ['BST', 'GMT'] as const;
+
+function readTime(time: string, field?: string): { hour: number; minute: number; zone?: string } {
+  const match = /^(\d{1,2})[:.\s]?(\d{2})?\s*(GMT|BST)?$/i.exec(time.trim());
+  const hour = Number(match?.[1]);
+  const minute = Number(match?.[2] ?? 0);
+  if (!match || hour > 23 || minute > 59) throw new Refusal('Type a 24-hour time, such as 09:30.', field);
+  return { hour, minute, zone: match[3]?.toUpperCase() };
+}
+
+/** For a typed time in the hour that happens twice on that day: the time alone, and its zone if it has one yet. */
+export function repeatedTime(day: Day, time: string): { clock: string; zone?: string } | undefined {
+  const typed = unlessRefused(() => readTime(time));
+  if (!typed) return undefined;
+  const local = ukTime(day).set({ hour: typed.hour, minute: typed.minute });
+  return local.getPossibleOffsets().length > 1 ? { clock: local.toFormat('HH:mm'), zone: typed.zone } : undefined;
+}
+
 /**
  * The instant of a typed time (`9:30`, `0930`, `9.30`) on a UK day. The hour that happens twice in October needs
  * "BST" or "GMT" after it, and the hour that March skips is refused.
  */
 export function instantAt(day: Day, time: string, field?: string): Instant {
-  const match = /^(\d{1,2})[:.\s]?(\d{2})?\s*(GMT|BST)?$/i.exec(time.trim());
-  const hour = Number(match?.[1]);
-  const minute = Number(match?.[2] ?? 0);
-  if (!match || hour > 23 || minute > 59) throw new Refusal('Type a 24-hour time, such as 09:30.', field);
+  const { hour, minute, zone } = readTime(time, field);
   const local = ukTime(day).set({ hour, minute });
   if (local.hour !== hour)
     throw new Refusal(`There is no ${time.trim()} on ${formatDay(day)}: the clocks go forward.`, field);
-  const zone = match[3]?.toUpperCase();
   const candidates = local.getPossibleOffsets().map((option) => option.toJSDate().toISOString());
   const [instant, other] = candidates.filter((option) => !zone || zoneName(option) === zone);
   if (!instant) throw new Refusal(`UK clocks are not on ${zone} at that time.`, field);
@@ -124,10 +138,12 @@ export function typedTime(at: Instant | Date): string {
 /** A run longer than this past midnight is more likely a slip of the finger than a night shift. */
 const OVERNIGHT_MAX_MIN = 12 * 60;
 
-/** The end of a run typed as a time alone: the same day, or the next when the run passes midnight. */
-export function endAfter(start: Instant, time: string, field?: string): Instant {
-  const sameDay = instantAt(dayOf(start), time, field);
-  if (minutesBetween(start, sameDay) >= 0) return sameDay;
-  const nextDay = instantAt(addDays(dayOf(start), 1), time, field);
-  return minutesBetween(start, nextDay) <= OVERNIGHT_MAX_MIN ? nextDay : sameDay;
+/** The day of a run's end, typed as a time alone: the start's, or the next when the run passes midnight. */
+export function endDayAfter(start: Instant, time: string, field?: string): Day {
+  const [from, to] = [ukTime(start), readTime(time, field)];
+  const minutesIfNextDay = DAY_MIN + (to.hour - from.hour) * 60 + to.minute - from.minute;
+  return addDays(dayOf(start), minutesIfNextDay <= OVERNIGHT_MAX_MIN ? 1 : 0);
 }
+
+export const endAfter = (start: Instant, time: string, field?: string): Instant =>
+  instantAt(endDayAfter(start, time, field), time, field);

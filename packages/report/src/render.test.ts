@@ -41,7 +41,7 @@ describe('what every certificate carries', () => {
       ...['Sample Consultancy Ltd', '1 Sample Street', 'Accreditation no. 0000', 'Sample Borough Council'],
       ...['Sample Primary School', '12 Sample Road', 'HSG248', 'Rule for the verdict', 'Date of issue 6 Jan 2027'],
       ...['Authorised by Sample Analyst', 'Deviations', 'apply only to', 'does not tell asbestos from other fibres'],
-      'no correction is made',
+      testType === 'cleanliness' ? 'No air test forms part' : 'no correction is made',
     ])
       expect(text).toContain(words);
     expect(text).toMatch(/Sample Client Client representative Signed 6 Jan 2027, \d\d:\d\d GMT/);

@@ -1,7 +1,7 @@
 import { FIGURES } from '../method/figures';
 import { parseQuantity, QUANTITIES, requireQuantity } from '../method/quantities';
 import { driftPercent } from '../method/sample';
-import { canPool, isCounted, runOf } from '../outcome/slides';
+import { isCounted } from '../outcome/slides';
 import type { TestContent } from '../records/content';
 import type { Equipment, Instant, Pump, WithId } from '../records/types';
 import { Refusal, type Actor, type Write } from '../records/writes';
@@ -60,12 +60,6 @@ export function savePump(content: TestContent, form: PumpForm, register: WithId<
     throw new Refusal(
       `The flow drifted by ${drift}%, which is more than ${Number(FIGURES.driftFraction) * 100}%. Add a comment to save.`,
       'driftComment',
-    );
-  }
-  const pooled = content.slides.find(({ pumpId, pool }) => pumpId === pump.id && pool);
-  if (pooled && !canPool(runOf(pump))) {
-    throw new Refusal(
-      `${pooled.label} is pooled, so it must stay under ${FIGURES.standardVolumeL} l. Take it out of the pool first.`,
     );
   }
   return guardFailingCounts(content, [itemWrite(content.id, 'pump', pump)], form, actor);

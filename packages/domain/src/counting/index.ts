@@ -1,3 +1,4 @@
 export * from './daily-fields';
+export * from './kept-count';
 export * from './stopping-rule';
 export * from './tally';

@@ -1,8 +1,8 @@
 import { FIGURES } from '../method/figures';
 import { fieldsNeeded, sum, volumeL } from '../method/sample';
-import { runOf } from '../outcome/slides';
+import { poolOf, runOf } from '../outcome/slides';
 import type { TestContent } from '../records/content';
-import type { Slide } from '../records/types';
+import type { Slide, WithId } from '../records/types';
 import type { Tally } from './tally';
 
 export interface StoppingRule {
@@ -12,11 +12,10 @@ export interface StoppingRule {
 }
 
 /** Where the count of a slide may stop. Fields past those that the limit credits settle nothing, so none is asked for. */
-export function stoppingRule({ test, pumps, slides }: TestContent, slide: Partial<Slide>): StoppingRule {
+export function stoppingRule({ test, pumps, slides }: TestContent, slide: Partial<WithId<Slide>>): StoppingRule {
   if (test.testType === 'personal') return { fields: FIGURES.personalStopFields, fibres: FIGURES.personalStopFibres };
-  const filters = slide.pool
-    ? slides.filter(({ pool, kind, voidReason }) => pool === slide.pool && kind === 'sample' && !voidReason)
-    : [slide];
+  const pool = poolOf({ pumps, slides }, slide.id);
+  const filters = pool.length > 0 ? pool : [slide];
   const runs = pumps
     .filter(({ id }) => filters.some(({ pumpId }) => pumpId === id))
     .flatMap((pump) => runOf(pump) ?? []);

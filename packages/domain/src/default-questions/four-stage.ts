@@ -1,3 +1,4 @@
+import { FIGURES } from '../method/figures';
 import { FIT_TO_REOCCUPY, ruleQuestion, type RuleQuestionId } from '../questions/rule-questions';
 import type { PhotoPreset, Question } from '../records/types';
 import { samplingAndCounting } from './every-test';
@@ -103,7 +104,7 @@ const stage3 = [
       must('noSpray', 'Was the air free of sealant spray?'),
       choice('disturbanceTool', 'How was dust disturbed?', ['Brush', 'Broom', 'Brush and broom']),
       amount('disturbanceMin', 'Time spent disturbing dust', 'minutes', {
-        hint: 'At least 1.5 minutes for each sampling point.',
+        hint: `At least ${FIGURES.disturbanceMinPerPoint} minutes for each sampling point.`,
       }),
       yesNo('positionsMarked', 'Are the sampling positions marked on the plan?'),
     ],

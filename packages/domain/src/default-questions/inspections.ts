@@ -1,3 +1,4 @@
+import { FIGURES } from '../method/figures';
 import { FIT_TO_REOCCUPY, ruleQuestion } from '../questions/rule-questions';
 import type { PhotoPreset, Question } from '../records/types';
 import { samplingAndCounting, theJob } from './every-test';
@@ -28,7 +29,7 @@ export const DCU_QUESTIONS: Question[] = [
       must('extractionCapped', 'Was the extraction switched off and capped?'),
       yesNo('doorPropped', 'Was the door between the shower and the dirty end propped open?'),
       amount('disturbanceMin', 'Time spent brushing', 'minutes', {
-        hint: 'At least 1.5 minutes for each sampling point.',
+        hint: `At least ${FIGURES.disturbanceMinPerPoint} minutes for each sampling point.`,
       }),
     ],
     { air: true },

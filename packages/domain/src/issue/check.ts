@@ -24,6 +24,8 @@ export interface DeviceFacts {
   missingFiles: FileRef[];
   /** The `draftHash` of the last draft PDF that was generated here. */
   draftHash?: string;
+  /** The ids of slides whose count was left unfinished in the counter here. It may hold fibres that the slide lacks. */
+  unfinishedCounts?: string[];
 }
 
 export interface IssueCheck {
@@ -62,6 +64,12 @@ export function checkBeforeIssue(context: IssueContext, device: DeviceFacts): Is
       text: `${pumpName(pump)} drifted and needs a comment.`,
       place: { step: 'sampling', id: pump.id },
     })),
+    ...content.slides
+      .filter(({ id }) => results.samplesPrinted && device.unfinishedCounts?.includes(id))
+      .map(({ id, label }): Blocker => ({
+        text: `A count of ${label} is unfinished. Finish it in the counter, or clear it there with Start again.`,
+        place: { step: 'sampling', id },
+      })),
     ...warnings
       .filter(({ key, needsReason }) => needsReason && !content.acceptances[key]?.comment)
       .map(({ place }) => ({

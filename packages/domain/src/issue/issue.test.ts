@@ -77,6 +77,21 @@ describe('what blocks finalising', () => {
       expect(buildSnapshot(context).deviations[0]).toMatch(/S1 is calculated at 0.030 f\/ml.*Reason: Wrong slide/);
     });
 
+    test('and every amendment of that certificate repeats it', async () => {
+      const test = completeTest('reassurance');
+      const { context } = checked(test, recount(test, '60'));
+      const snapshot = buildSnapshot(context);
+      let report = { ...(await test.finalise()), snapshot };
+      test.reports.splice(0, 1, report);
+      for (const reason of ['Wrong client', 'Wrong address']) {
+        test.open(reopenTest([report], reason));
+        report = await test.sign().finalise();
+        expect(report.snapshot.deviations.filter((text) => text.includes('overwritten'))).toEqual([
+          snapshot.deviations[0],
+        ]);
+      }
+    });
+
     test('also a failing answer, and a count whose pump run was deleted, but not a count that passed', () => {
       const test = completeTest('reassurance');
       expect(checked(test, saveAnswer(test.content, 'noDebris', 'no', test.actor)[0]).blockers).toHaveLength(1);
@@ -90,6 +105,12 @@ describe('what blocks finalising', () => {
       test.apply(removePump(test.content, pumpId)).sign();
       expect(checked(test, counted).warnings[0].text).toContain('S3 had 60 fibres in 200 fields');
     });
+  });
+
+  test('a count that was left unfinished in the counter', () => {
+    const test = completeTest('reassurance');
+    const device = { ...ready(test), unfinishedCounts: [test.content.slides[0].id] };
+    expect(texts(check(test, device).blockers)).toContain('A count of S1 is unfinished');
   });
 
   test('a missing file, by name', () => {

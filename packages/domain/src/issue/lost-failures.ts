@@ -3,10 +3,12 @@ import { evaluateTest } from '../outcome/evaluate';
 import type { Finding } from '../outcome/results';
 import { isCounted } from '../outcome/slides';
 import { applyRecords, type TestContent } from '../records/content';
-import type { Slide, SyncRecord } from '../records/types';
+import type { Report, Slide, SyncRecord } from '../records/types';
 import type { IssueContext } from './context';
 import { digest } from './hashes';
 import type { Warning } from './warnings';
+
+const OVERWRITTEN = 'An entry on one device was overwritten from another.';
 
 const failures = (content: TestContent): Finding[] =>
   evaluateTest(content).findings.filter(({ verdict }) => verdict === 'fail');
@@ -34,7 +36,7 @@ export function lostFailureWarnings({ content, lostEdits }: IssueContext): Warni
   return lostEdits.flatMap((lost): Warning | [] => {
     const failure = lostFailure(content, lost);
     if (!failure) return [];
-    const text = `An entry on one device was overwritten from another. It showed: ${failure.text.replace(/\.?$/, '.')}`;
+    const text = `${OVERWRITTEN} It showed: ${failure.text.replace(/\.?$/, '.')}`;
     return {
       key: `overwritten-${digest([lost.id, lost.stamp]).slice(0, 16)}`,
       text,
@@ -43,3 +45,8 @@ export function lostFailureWarnings({ content, lostEdits }: IssueContext): Warni
     };
   });
 }
+
+/** Lost edits belong to the test that was replaced, so its amendment can only repeat what was printed of them. */
+export const lostFailuresPrinted = (reports: Report[]): string[] => [
+  ...new Set(reports.flatMap(({ snapshot }) => snapshot.deviations.filter((text) => text.startsWith(OVERWRITTEN)))),
+];

@@ -10,6 +10,7 @@ import { describeChanges } from './changes';
 import { templateFor, type IssueContext } from './context';
 import { equipmentUsed } from './equipment-used';
 import { digest, signedBy } from './hashes';
+import { lostFailuresPrinted } from './lost-failures';
 import type { Snapshot } from './snapshot-types';
 import { warningsFor } from './warnings';
 
@@ -53,6 +54,9 @@ export function buildSnapshot(context: IssueContext): Snapshot {
   const warnings = warningsFor(context).map(({ key, text }) =>
     joined([text, content.acceptances[key]?.comment], ' Reason: '),
   );
+  const replaced = (amends?.replaces ?? []).flatMap(
+    (link) => context.reports.find(({ reportId }) => reportId === link.reportId) ?? [],
+  );
   const snapshot: Snapshot = {
     format: 1,
     revision: amends?.revision ?? 1,
@@ -65,13 +69,10 @@ export function buildSnapshot(context: IssueContext): Snapshot {
     people: peopleOf(context),
     equipment: equipmentUsed(content, context.equipment),
     results,
-    deviations: [...explainedDeviations(content, results), ...warnings],
+    deviations: [...explainedDeviations(content, results), ...lostFailuresPrinted(replaced), ...warnings],
   };
   if (!amends) return snapshot;
 
-  const replaced = amends.replaces.flatMap(
-    (link) => context.reports.find(({ reportId }) => reportId === link.reportId) ?? [],
-  );
   const changes = replaced.flatMap((report) =>
     describeChanges(report.snapshot, snapshot).map((change) =>
       replaced.length > 1 ? `From ${report.number}: ${change}` : change,

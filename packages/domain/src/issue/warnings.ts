@@ -3,12 +3,16 @@ import { lackingDetails } from '../consultancy/settings';
 import { FIGURES } from '../method/figures';
 import { assessTest, tooFewSamples } from '../outcome/evaluate';
 import type { Place } from '../outcome/results';
+import { pumpName } from '../outcome/sample-gaps';
 import { isCounted } from '../outcome/slides';
 import { missingPhotos } from '../photos/presets';
+import { answerTo, ruleAnswer } from '../questions/answers';
+import { NOT_APPLICABLE } from '../questions/rule-questions';
 import type { TestContent } from '../records/content';
 import { EQUIPMENT_KIND_NAMES, SETUP_NAMES, SIGNER_NAMES, type SetupField } from '../records/kinds';
 import type { Pump } from '../records/types';
-import { formatDay, minuteOf } from '../time';
+import { formatDay, formatInstant, minuteOf } from '../time';
+import { counted } from '../words';
 import type { IssueContext } from './context';
 import { equipmentUsed } from './equipment-used';
 import { signatureState } from './hashes';
@@ -58,6 +62,15 @@ const endMinute = ({ endAt }: Pump): number => (endAt ? minuteOf(endAt) : Infini
 const runsClash = (a: Pump, b: Pump): boolean =>
   a.equipmentId === b.equipmentId && minuteOf(a.startAt) < endMinute(b) && minuteOf(b.startAt) < endMinute(a);
 
+/** Air that was sampled before the enclosure had been found clean says nothing of the enclosure as it was passed. */
+function beforeInspection(content: TestContent): Warning[] {
+  const inspected = content.test.testType === 'fourStage' && ruleAnswer(content, 'inspectionEnd');
+  const early = inspected ? content.pumps.filter(({ startAt }) => minuteOf(startAt) < minuteOf(inspected)) : [];
+  if (!inspected || early.length === 0) return [];
+  const text = `Sampling began before the visual inspection finished on ${formatInstant(inspected)}: ${early.map(pumpName).join('; ')}.`;
+  return [{ key: 'before-inspection', text, place: sampling(content, early[0]?.id) }];
+}
+
 function timingWarnings({ content, otherTests }: IssueContext): Warning[] {
   const elsewhere = otherTests.flatMap(({ pumps }) => pumps);
   const clashes = content.pumps.flatMap((pump, index) => {
@@ -72,7 +85,7 @@ function timingWarnings({ content, otherTests }: IssueContext): Warning[] {
       ? { key: `counted-early-${id}`, text, place: sampling(content, id) }
       : [];
   });
-  return [...clashes, ...early];
+  return [...clashes, ...early, ...beforeInspection(content)];
 }
 
 /** Shortfalls that leave the verdict as it is, and that a reader must still be told of. */
@@ -88,6 +101,17 @@ function shortfallWarnings(content: TestContent): Warning[] {
   const fewSamples = content.test.method === 'fixedLimit' && samplesTaken > 0 && samplesTaken < samplesNeeded;
   const text = tooFewSamples(samplesTaken, samplesNeeded);
   return [...fewFields, ...(fewSamples ? [{ key: 'few-samples', text, place: sampling(content) }] : [])];
+}
+
+/** Dust that is not raised is not sampled, so too little brushing makes a result read low. */
+function disturbanceWarnings(content: TestContent): Warning[] {
+  const { asked, samplesNeeded = 0 } = assessTest(content).results;
+  const question = content.questionSet.questions.find(({ id, kind }) => id === 'disturbanceMin' && kind === 'number');
+  const minutes = question && asked.includes(question.id) && answerTo(question, content.answers);
+  const least = new Big(FIGURES.disturbanceMinPerPoint).times(samplesNeeded);
+  if (!minutes || minutes === NOT_APPLICABLE || least.lte(minutes)) return [];
+  const text = `Dust was disturbed for ${minutes} min, against ${least.toFixed()} min for ${counted(samplesNeeded, 'sampling point')}.`;
+  return [{ key: 'short-disturbance', text, place: { step: 'questions', id: question.id, stage: question.stage } }];
 }
 
 function wearerWarnings(content: TestContent): Warning[] {
@@ -121,7 +145,14 @@ function airWarnings(context: IssueContext): Warning[] {
         place: run ? sampling(content, run.id) : { step: 'setup' },
       };
     });
-  return [...unset, ...blankWarnings(content), ...shortfallWarnings(content), ...expired, ...timingWarnings(context)];
+  return [
+    ...unset,
+    ...blankWarnings(content),
+    ...shortfallWarnings(content),
+    ...disturbanceWarnings(content),
+    ...expired,
+    ...timingWarnings(context),
+  ];
 }
 
 function signatureWarnings({ content, appointment }: IssueContext): Warning[] {

@@ -20,6 +20,7 @@ export const FIGURES = {
   looseRuleMinSamples: 5,
   looseRulePercent: 80,
   looseRuleCeilingFml: '0.015',
+  disturbanceMinPerPoint: '1.5',
   maxExtraCleaningMin: 10,
   inspectionTimeFraction: '0.2',
   fourHourLimitFml: '0.1',
@@ -60,6 +61,10 @@ export const FIGURES_TO_CONFIRM: readonly { topic: string; rule: string }[] = [
   {
     topic: 'The 80% rule (when switched on)',
     rule: `With ${F.looseRuleMinSamples} or more samples, ${F.looseRulePercent}% below ${F.clearanceIndicatorFml} f/ml and all below ${F.looseRuleCeilingFml} f/ml is a pass.`,
+  },
+  {
+    topic: 'Disturbing dust',
+    rule: `Less than ${F.disturbanceMinPerPoint} minutes for each sampling point prints as a deviation.`,
   },
   { topic: 'Samples in a DCU', rule: `One when the shower and dirty end are under ${F.smallDcuM2} m², otherwise two.` },
   {

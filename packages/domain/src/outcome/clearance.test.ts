@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { checkBeforeIssue, draftHash, saveAnswer } from '..';
+import { addMinutes, checkBeforeIssue, draftHash, saveAnswer } from '..';
 import { completeTest, sampleOffice, Scenario, scriptedActor } from '../samples';
 
 const verdicts = (test) => test.results.stages.map(({ verdict, locked }) => (locked ? 'locked' : verdict));
@@ -131,4 +131,17 @@ describe('the 80% rule', () => {
   ])('%s', (_name, on, counts, run, verdict) => {
     expect(evidence(on, counts, run)).toBe(verdict);
   });
+});
+
+test('air that was sampled before the inspection finished, or after too little brushing, prints as a deviation', () => {
+  const deviations = (test) => test.snapshot().deviations.join('\n');
+  const test = atStage3().answerRest(3);
+  test.sample();
+  expect(deviations(test)).not.toMatch(/Sampling began|Dust was disturbed/);
+  test.answer({ disturbanceMin: '2' }).sample({}, { startAt: addMinutes(test.content.answers.inspectionEnd, -1) });
+  expect(deviations(test)).toContain('Dust was disturbed for 2 min, against 3 min for 2 sampling points.');
+  expect(deviations(test)).toMatch(
+    /Sampling began before the visual inspection finished on .*: Pump P-02 \(Beside the boiler\)\./,
+  );
+  expect(() => test.answer({ disturbanceMin: '-3' })).toThrow('from 0');
 });

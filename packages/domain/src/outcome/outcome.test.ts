@@ -1,10 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
+  addMinutes,
   applyRecords,
   evaluateTest,
   itemWrite,
   poolSlides,
+  previewPump,
+  pumpEntry,
   removeSlide,
   saveSetup,
   saveSlide,
@@ -250,6 +253,23 @@ describe('pooled filters', () => {
     expect(() => unpoolSlides(test.content, 'P1')).toThrow('has been counted');
   });
 
+  test('one whose pump runs on to 480 l is saved and stands alone, and the rest cannot pass on its air', () => {
+    const [test, first, second] = pooled();
+    const [pump] = test.content.pumps;
+    const endAfterMinutes = (minutes) =>
+      test.apply(savePump(test.content, { ...pump, endAt: addMinutes(pump.startAt, minutes) }, [], test.actor));
+    endAfterMinutes(60);
+    for (const id of [first, second]) edit(test, id, { fibres: '2' });
+    expect(test.results.slides.map(({ pool, verdict }) => [pool, verdict])).toEqual([
+      [undefined, 'pass'],
+      [undefined, 'inconclusive'],
+    ]);
+    expect(previewPump(test.content, pumpEntry(test.content.pumps[0]), test.actor.now()).leavesPool).toMatch(
+      /S1.*leaves pool P1/,
+    );
+    expect(endAfterMinutes(30).results).toMatchObject({ outcome: 'pass', samplesTaken: 1 });
+  });
+
   test('are declared before counting, and only of filters under 480 l', () => {
     const test = started('reassurance');
     const [counted, short, full] = [
@@ -276,6 +296,12 @@ describe('personal monitoring', () => {
       outcome: 'pass',
       wearers: [{ fourHour: { lower: '0.000', upper: '0.040' } }],
     });
+  });
+
+  test('a wearer does not pass while one of their pump runs has no slide', () => {
+    const test = worn({}, ['0', 240]);
+    test.pump({ wearerId: test.content.wearers[0].id });
+    expect(test.results.wearers).toMatchObject([{ outcome: 'inconclusive', reason: 'A sample has no result.' }]);
   });
 
   test('exactly at the limit is not a breach', () => {

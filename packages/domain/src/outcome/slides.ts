@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { cached } from '../cached';
 import { FIGURES } from '../method/figures';
 import { driftPercent, measure, volumeL, type CountedRun, type Optics, type Run } from '../method/sample';
-import type { Setup } from '../records/content';
+import type { Setup, TestContent } from '../records/content';
 import type { Method } from '../records/kinds';
 import type { Pump, Slide, WithId } from '../records/types';
 import { minutesBetween } from '../time';
@@ -41,6 +41,18 @@ const filterOf = cached((slide: WithId<Slide>, pump: Pump | undefined, setup: Se
 });
 
 const isLive = (slide: Slide): boolean => slide.kind === 'sample' && !slide.voidReason;
+
+/** The filters that are measured with this one, itself included. One that is void, dirty or has 480 l stands alone. */
+export function poolOf({ slides, pumps }: Pick<TestContent, 'slides' | 'pumps'>, slideId?: string): WithId<Slide>[] {
+  const name = slides.find(({ id }) => id === slideId)?.pool;
+  if (!name) return [];
+  const members = slides.filter((slide) => {
+    if (slide.pool !== name || !isLive(slide)) return false;
+    const pump = pumps.find(({ id }) => id === slide.pumpId);
+    return canPool(pump && runOf(pump));
+  });
+  return members.length > 1 && members.some(({ id }) => id === slideId) ? members : [];
+}
 
 /** The slide that now stands in for this one: the end of its chain of replacements, if that is a live sample. */
 function standIn(id: string, replacers: Map<string, WithId<Slide>>): WithId<Slide> | undefined {
@@ -92,16 +104,14 @@ export const evaluateSlides = cached(
   (slides: WithId<Slide>[], pumps: WithId<Pump>[], setup: Setup, method: Method, judged: boolean): SlideResult[] => {
     const pumpsById = new Map(pumps.map((pump) => [pump.id, pump]));
     const filters = slides.map((slide) => filterOf(slide, pumpsById.get(slide.pumpId ?? ''), setup, method));
-    const poolable = filters.filter(({ slide, run }) => judged && slide.pool && isLive(slide) && canPool(run));
     const replacers = new Map(slides.flatMap((slide) => (slide.replaces ? [[slide.replaces, slide] as const] : [])));
     const optics = opticsOf(setup);
 
     return filters.map((filter) => {
       if (filter.slide.kind === 'fieldBlank') return blankResult(filter.slide);
-      const members = poolable.includes(filter)
-        ? poolable.filter(({ slide }) => slide.pool === filter.slide.pool)
-        : [filter];
-      const pooled = members.length > 1;
+      const pool = judged && filter.slide.pool ? poolOf({ slides, pumps }, filter.slide.id) : [];
+      const pooled = pool.length > 0;
+      const members = pooled ? filters.filter(({ slide }) => pool.includes(slide)) : [filter];
       const runs = members.flatMap(({ counted }) => counted ?? []);
       const together = pooled && optics && runs.length === members.length ? measure(runs, optics, method) : undefined;
       const result = resultOf(filter, pooled ? together : filter.own, judged);

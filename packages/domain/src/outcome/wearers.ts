@@ -24,7 +24,7 @@ function exposures(samples: WornSample[], bound: 'lower' | 'upper'): Exposure[] 
   });
 }
 
-function wearerResult(wearer: WithId<Wearer>, samples: WornSample[], method: Method): WearerResult {
+function wearerResult(wearer: WithId<Wearer>, samples: WornSample[], unmounted: boolean, method: Method): WearerResult {
   const live = samples.filter(({ result }) => counts(result));
   const litres = sum(live.map(({ result }) => result.volumeL ?? 0));
   const base = {
@@ -56,7 +56,9 @@ function wearerResult(wearer: WithId<Wearer>, samples: WornSample[], method: Met
   const strict = method === 'hsg248' && live.length > 0;
   const reason = [
     live.length === 0 && 'No sample has been counted.',
-    samples.some(({ result }) => !counts(result) && !result.replacedBy) && live.length > 0 && 'A sample has no result.',
+    (unmounted || samples.some(({ result }) => !counts(result) && !result.replacedBy)) &&
+      live.length > 0 &&
+      'A sample has no result.',
     new Big(upper).gt(limit) &&
       `The ${name} average could be as high as ${upper} f/ml, against a limit of ${limit} f/ml.`,
     strict && live.some(({ result }) => result.driftPercent) && 'A flow drifted: needs a replacement sample.',
@@ -85,7 +87,10 @@ export const evaluateWearers = cached(
         const pump = pumps.find(({ id }) => id === slides[index]?.pumpId);
         return pump?.wearerId === wearer.id ? { result, start: minuteOf(pump.startAt) } : [];
       });
-      const judged = wearerResult(wearer, samples, method);
+      const unmounted = pumps.some(
+        ({ id, wearerId }) => wearerId === wearer.id && !slides.some(({ pumpId }) => pumpId === id),
+      );
+      const judged = wearerResult(wearer, samples, unmounted, method);
       for (const { result } of judged.outcome === 'fail' ? samples : []) {
         if (result.measurement && isQuantified(result.measurement)) failing.add(result);
       }

@@ -46,6 +46,12 @@ export function describePhoto(content: TestContent, id: string, subject: PhotoSu
   return [itemWrite(content.id, 'photo', defined({ ...itemOf(content, 'photo', id), ...captionOf(subject) }))];
 }
 
+/** The same subject in other words: typed after the shot, they were probably meant for it. */
+export const rewords = (subject: PhotoSubject, photo: Photo): boolean =>
+  subject.preset?.id === photo.presetId &&
+  subject.description.trim() !== '' &&
+  (subject.description.trim() !== photo.description || (subject.area?.trim() ?? '') !== (photo.area ?? ''));
+
 export const subjectOf = (preset: PhotoPreset | undefined, stage?: Stage): PhotoSubject => ({
   preset,
   description: preset?.description ?? '',

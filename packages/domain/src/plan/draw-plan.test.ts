@@ -1,5 +1,7 @@
 import { expect, it } from 'vitest';
 import { drawPlan } from './draw-plan';
+import { overlapArea } from './geometry';
+import { textBox } from './pens';
 import { Drafter } from './testing/drafter';
 
 const marked = (...refIds: string[]) =>
@@ -34,4 +36,18 @@ it('keeps the proportions of a traced picture, and prints all of it', () => {
   const plan = drawPlan({ ...new Drafter().content, diagram: { background } })!;
   expect(plan.background?.box).toEqual({ x: 0, y: 0, w: 750, h: 1000 });
   expect(plan.bounds).toEqual({ x: -12, y: -12, w: 774, h: 1024 });
+});
+
+it.each([
+  [30, 0],
+  [20, 25],
+  [0, 35],
+  [-20, -25],
+])('keeps the labels of two markers %i across and %i down clear of both and of each other', (x, y) => {
+  const drafter = marked('pump1').take({ name: 'marker', refId: 'pump2' }).tap(x, y);
+  const labels = drawPlan(drafter.content)!.marks.flatMap((mark) => (mark.kind === 'text' ? [textBox(mark)] : []));
+  const hidden = labels.flatMap((label) =>
+    [...labels.filter((other) => other !== label), ...drafter.shapes].map((other) => overlapArea(label, other)),
+  );
+  expect(hidden).toEqual(Array(6).fill(0));
 });

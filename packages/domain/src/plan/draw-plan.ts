@@ -4,6 +4,7 @@ import type { Picture, Shape, WithId } from '../records/types';
 import { drawShape, extentOf } from './draw-shape';
 import type { Box, Drawing } from './drawing';
 import { padded, unionOf } from './geometry';
+import { withLabelSides, type LabelSide } from './marker-labels';
 import { markerSources, markerSourcesByRef, type MarkerSource } from './markers';
 
 export interface TracedPicture {
@@ -29,6 +30,7 @@ export type PlanContent = Pick<TestContent, 'shapes' | 'diagram' | 'pumps' | 'sl
 export interface PlanItem {
   shape: WithId<Shape>;
   label?: string;
+  side?: LabelSide;
 }
 
 const BACKGROUND_SPAN = 1000;
@@ -48,7 +50,7 @@ export function planItems(shapes: readonly WithId<Shape>[], sources: ReadonlyMap
     const source = shape.type === 'marker' && sources.get(shape.refId ?? '');
     return source ? [{ shape, label: source.label }] : [];
   });
-  return [...shapes.filter((shape) => shape.type !== 'marker').map((shape) => ({ shape })), ...markers];
+  return [...shapes.filter((shape) => shape.type !== 'marker').map((shape) => ({ shape })), ...withLabelSides(markers)];
 }
 
 function symbolOf(shape: Pick<Shape, 'type' | 'stamp' | 'points'>): Drawing {
@@ -84,9 +86,9 @@ function sheetAround(extent: Box): Box {
 /** The whole plan, whatever part of it was on screen. Undefined when there is nothing to show. */
 export function drawPlan(content: PlanContent): PlanDrawing | undefined {
   const sources = markerSourcesByRef(content);
-  const drawn = planItems(content.shapes, sources).map(({ shape, label }) => ({
+  const drawn = planItems(content.shapes, sources).map(({ shape, label, side }) => ({
     shape,
-    marks: drawShape(shape, label),
+    marks: drawShape(shape, label, side),
   }));
   const background = content.diagram.background && tracedPicture(content.diagram.background);
   const extents = [...drawn.map(({ shape, marks }) => extentOf(shape, marks)), ...(background ? [background.box] : [])];

@@ -2,11 +2,11 @@ import { STAMP_NAMES } from '../records/kinds';
 import type { Shape } from '../records/types';
 import type { Box, Mark } from './drawing';
 import { centreOf, distance, padded, toPoints, unionOf, type Point } from './geometry';
+import { MARKER_SIZE, markerLabelBox, type LabelSide } from './marker-labels';
 import { arrowheadPath, boxPath, circlePath, ellipsePath, linePath, smoothPath } from './paths';
 import { centredText, filled, LABEL_SIZE, LINE_SPACING, PLAN_COLOURS, stroked, textBox, textWidth } from './pens';
 import { STAMP_SYMBOLS } from './stamps';
 
-export const MARKER_SIZE = 28;
 const ARROWHEAD = 16;
 
 export const pointsOf = (shape: Shape): Point[] => toPoints(shape.points ?? [], shape);
@@ -24,7 +24,7 @@ function writing({ x, y, h, text = '' }: Shape): Mark[] {
   return [{ kind: 'text', text, x, y: y + size * 0.95, size, colour: PLAN_COLOURS.ink, anchor: 'start' }];
 }
 
-function marker(shape: Shape, label: string): Mark[] {
+function marker(shape: Shape, label: string, side?: LabelSide): Mark[] {
   const { marker: colour, paper } = PLAN_COLOURS;
   const { x, y } = centreOf(shape);
   const radius = MARKER_SIZE / 2;
@@ -44,8 +44,7 @@ function marker(shape: Shape, label: string): Mark[] {
     filled(circlePath({ x, y }, 4), colour),
   ];
   if (!label) return symbol;
-  const w = textWidth(label, LABEL_SIZE) + 12;
-  const tag = { x: x - w / 2, y: y + radius + 2, w, h: LABEL_SIZE + 7 };
+  const tag = markerLabelBox(shape, label, side);
   return [...symbol, filled(boxPath(tag), colour), centredText(label, centreOf(tag), LABEL_SIZE, paper)];
 }
 
@@ -65,7 +64,7 @@ function stamp(shape: Shape, label: string): Mark[] {
 const ownLabel = (shape: Shape): string => shape.text || (shape.stamp ? STAMP_NAMES[shape.stamp] : '');
 
 /** A marker's `label` comes from its pump or slide; every other shape carries its own. */
-export function drawShape(shape: Shape, label: string = ownLabel(shape)): Mark[] {
+export function drawShape(shape: Shape, label: string = ownLabel(shape), side?: LabelSide): Mark[] {
   const name = label ? [centredText(label, centreOf(shape))] : [];
   const points = pointsOf(shape);
   switch (shape.type) {
@@ -85,7 +84,7 @@ export function drawShape(shape: Shape, label: string = ownLabel(shape)): Mark[]
     case 'text':
       return writing(shape);
     case 'marker':
-      return marker(shape, label);
+      return marker(shape, label, side);
     case 'stamp':
       return stamp(shape, label);
   }

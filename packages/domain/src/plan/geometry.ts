@@ -56,6 +56,10 @@ export const padded = ({ x, y, w, h }: Box, by: number): Box => ({
 export const contains = ({ x, y, w, h }: Box, point: Point): boolean =>
   point.x >= x && point.x <= x + w && point.y >= y && point.y <= y + h;
 
+export const overlapArea = (a: Box, b: Box): number =>
+  Math.max(0, Math.min(a.x + a.w, b.x + b.w) - Math.max(a.x, b.x)) *
+  Math.max(0, Math.min(a.y + a.h, b.y + b.h) - Math.max(a.y, b.y));
+
 function distanceToSegment(point: Point, a: Point, b: Point): number {
   const [dx, dy] = [b.x - a.x, b.y - a.y];
   const along = ((point.x - a.x) * dx + (point.y - a.y) * dy) / (dx * dx + dy * dy || 1);

@@ -58,6 +58,7 @@ export function ruleQuestion(
 
 /** The range of a number question's answer. */
 export function quantityOf(question: Question): Quantity {
-  const quantity: Quantity = ruleOf(question.id)?.quantity ?? QUANTITIES.number;
+  const open = question.unit === 'minutes' ? QUANTITIES.duration : QUANTITIES.number;
+  const quantity: Quantity = ruleOf(question.id)?.quantity ?? open;
   return { ...quantity, unit: question.unit ?? '' };
 }

@@ -1,4 +1,4 @@
-import { MARKER_SIZE } from '../plan/draw-shape';
+import { MARKER_SIZE } from '../plan/marker-labels';
 import type { Ink, Shape } from '../records/types';
 
 /** A looping scribble that is nobody's signature. Each seed gives a different one. */

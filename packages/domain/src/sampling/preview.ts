@@ -1,11 +1,12 @@
 /** The figures of a form that is half typed. Whatever cannot be read yet is left out rather than refused. */
 import { itemWrite } from '../actions/items';
 import type { SlideForm } from '../actions/slides';
+import { FIGURES } from '../method/figures';
 import { parseQuantity, QUANTITIES, type Quantity } from '../method/quantities';
 import { driftPercent, volumeL, type Run } from '../method/sample';
 import { evaluateTest } from '../outcome/evaluate';
 import type { SlideResult } from '../outcome/results';
-import { runOf } from '../outcome/slides';
+import { canPool, runOf } from '../outcome/slides';
 import { applyRecords, type TestContent } from '../records/content';
 import type { Decimal, Pump, Slide, WithId } from '../records/types';
 import { unlessRefused } from '../records/writes';
@@ -18,6 +19,8 @@ export interface Preview {
   driftPercent?: Decimal;
   slide?: WithId<Slide>;
   result?: SlideResult;
+  /** Said of a pooled filter whose pump has run on. */
+  leavesPool?: string;
 }
 
 const UNSAVED_ID = 'unsaved';
@@ -28,7 +31,11 @@ const typed = (quantity: Quantity, text = ''): Decimal | undefined =>
 function previewOf(content: TestContent, pump: WithId<Pump> | undefined, slide: WithId<Slide> | undefined): Preview {
   const run = pump && runOf(pump);
   const result = slide && evaluateTest(content).slides.find(({ slideId }) => slideId === slide.id);
-  return { pump, run, volumeL: run && volumeL(run), driftPercent: run && driftPercent(run), slide, result };
+  const leavesPool =
+    slide?.pool && !canPool(run)
+      ? `${slide.label} has ${FIGURES.standardVolumeL} l or more, so it leaves pool ${slide.pool} and is judged on its own. The rest of the pool must have enough air without it.`
+      : undefined;
+  return { pump, run, volumeL: run && volumeL(run), driftPercent: run && driftPercent(run), slide, result, leavesPool };
 }
 
 export function previewPump(content: TestContent, entry: PumpEntry, now: Date): Preview {

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { FIGURES } from '../method/figures';
 import { bestLimit, quotient, sum, volumeL } from '../method/sample';
-import { runOf } from '../outcome/slides';
+import { poolOf, runOf } from '../outcome/slides';
 import type { TestContent } from '../records/content';
 import type { Decimal, Instant, Pump, WithId } from '../records/types';
 import { addMinutes, formatTime, minutesBetween } from '../time';
@@ -10,7 +10,7 @@ import { addMinutes, formatTime, minutesBetween } from '../time';
 export interface RunProgress {
   minutes: number;
   litres: Decimal;
-  /** Absent for a sample that is taken for information, which has no least volume. */
+  /** Absent for a sample that is taken for information, or whose partners already have the air, and so has no least volume. */
   need?: { litres: Decimal; at: Instant; minutesLeft: number };
   /** What stopping at this point costs, when it is short. */
   cost?: string;
@@ -22,11 +22,11 @@ const roundedUp = (top: Big, bottom: Big.BigSource): Big => quotient(top, bottom
 
 /** The other runs whose air counts towards the same measurement: the wearer's, or the pool's. */
 function partners({ pumps, slides }: TestContent, pump: WithId<Pump>): Pump[] {
-  const pool = slides.find(({ pumpId }) => pumpId === pump.id)?.pool;
+  const pool = poolOf({ pumps, slides }, slides.find(({ pumpId }) => pumpId === pump.id)?.id);
   return pumps.filter((other) => {
     const slide = slides.find(({ pumpId }) => pumpId === other.id);
     if (other.id === pump.id || slide?.voidReason || slide?.kind === 'dirty') return false;
-    return pump.wearerId ? other.wearerId === pump.wearerId : pool !== undefined && slide?.pool === pool;
+    return pump.wearerId ? other.wearerId === pump.wearerId : pool.some((member) => member === slide);
   });
 }
 
@@ -66,7 +66,7 @@ export function runProgress(content: TestContent, pump: WithId<Pump>, now: Date)
   const flowLpm = new Big(pump.flowStartLpm).plus(pump.flowEndLpm ?? pump.flowStartLpm).times('0.5');
   const litres = flowLpm.times(minutes);
   const needed = neededL(content, pump, flowLpm);
-  if (!needed) return { minutes, litres: litres.toFixed() };
+  if (!needed || needed.eq(0)) return { minutes, litres: litres.toFixed() };
 
   const neededMin = roundedUp(needed, flowLpm).toNumber();
   const minutesLeft = Math.max(0, neededMin - minutes);

@@ -1,9 +1,9 @@
 import type { Correctable } from '../actions/failing-counts';
 import { savePump, type PumpForm } from '../actions/pumps';
 import type { TestContent } from '../records/content';
-import type { Equipment, Instant, Pump, WithId } from '../records/types';
-import { Refusal, type Actor, type Write } from '../records/writes';
-import { dayOf, endAfter, formatDay, instantAt, minutesBetween, parseDay, typedTime, wholeMinute } from '../time';
+import type { Day, Equipment, Instant, Pump, WithId } from '../records/types';
+import { Refusal, unlessRefused, type Actor, type Write } from '../records/writes';
+import { dayOf, endDayAfter, formatDay, instantAt, minutesBetween, parseDay, typedTime, wholeMinute } from '../time';
 
 /** A pump run as it stands in its form. An empty start is now, an empty end is still running. */
 export interface PumpEntry extends Required<Omit<PumpForm, 'id' | 'correctionReason'>> {
@@ -42,20 +42,31 @@ export const stoppingEntry = (pump: WithId<Pump>, now: Date): PumpEntry => ({
   ...typedEnd(pump.startAt, now),
 });
 
+const startDayOf = ({ startDay }: PumpEntry, now: Date): Day =>
+  startDay.trim() ? parseDay(startDay, 'startDay') : dayOf(now);
+
+const startOf = (entry: PumpEntry, now: Date): Instant =>
+  entry.startAt.trim() ? instantAt(startDayOf(entry, now), entry.startAt, 'startAt') : wholeMinute(now);
+
+const endDayOf = (entry: PumpEntry, now: Date): Day =>
+  entry.endDay.trim() ? parseDay(entry.endDay, 'endDay') : endDayAfter(startOf(entry, now), entry.endAt, 'endAt');
+
+/** The days on which the two times will be read, as far as they can be told yet. */
+export const entryDays = (entry: PumpEntry, now: Date): { start?: Day; end?: Day } => ({
+  start: unlessRefused(() => startDayOf(entry, now)),
+  end: unlessRefused(() => endDayOf(entry, now)),
+});
+
 export function entryTimes(entry: PumpEntry, now: Date): Pick<Pump, 'startAt' | 'endAt'> {
   const [start, end] = [entry.startAt.trim(), entry.endAt.trim()];
   if (!start && (end || entry.startDay.trim()))
     throw new Refusal('Give the time at which the pump started.', 'startAt');
-  const day = entry.startDay.trim() ? parseDay(entry.startDay, 'startDay') : dayOf(now);
-  const startAt = start ? instantAt(day, start, 'startAt') : wholeMinute(now);
+  const startAt = startOf(entry, now);
   if (!end) {
     if (entry.flowEndLpm.trim()) throw new Refusal('Give the time at which the pump stopped.', 'endAt');
     return { startAt };
   }
-  const endAt = entry.endDay.trim()
-    ? instantAt(parseDay(entry.endDay, 'endDay'), end, 'endAt')
-    : endAfter(startAt, end, 'endAt');
-  return { startAt, endAt };
+  return { startAt, endAt: instantAt(endDayOf(entry, now), end, 'endAt') };
 }
 
 export function savePumpEntry(

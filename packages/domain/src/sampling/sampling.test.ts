@@ -76,6 +76,13 @@ describe('a running pump', () => {
     expect(after(test, running(test).id, 30).cost).toMatch(/does not change the verdict/);
   });
 
+  test('is not told to stop at once because the wearer already has the air', () => {
+    const test = new Scenario('personal').setUp();
+    const wearerId = test.wearer();
+    test.sample({}, { wearerId, minutes: 130, flowLpm: '2' });
+    expect(after(test, running(test, { wearerId }).id, 1)).toEqual({ minutes: 1, litres: '8' });
+  });
+
   test('needs only its share of a pool', () => {
     const test = new Scenario('reassurance');
     const pumps = [running(test), running(test)];

@@ -9,6 +9,8 @@ const TECHNIQUE =
   'air, a filter of D mm and a graticule of d µm, rounded to three decimal places. Field blanks are not subtracted. ' +
   'Temperature and pressure are recorded, and no correction is made to the flow for them.';
 
+const NO_AIR = 'No air test forms part of this certificate.';
+
 const INSPECTED: TestType[] = ['fourStage', 'dcu', 'cleanliness'];
 const INSPECTION =
   'The area is inspected by eye for dust, debris and waste, against the questions answered on this certificate.';
@@ -64,10 +66,11 @@ function eightyPercentRule(): string {
   );
 }
 
-export function methodBlocks({ content: { test }, results }: Snapshot): Block[] {
+export function methodBlocks({ content: { test, pumps }, results }: Snapshot): Block[] {
   const pooled = results.samplesPrinted && results.slides.some(({ pool }) => pool);
+  const sampled = results.samplesPrinted && pumps.length > 0;
   const rule = [
-    test.testType !== 'personal' && sampleRule(test),
+    sampled && test.testType !== 'personal' && sampleRule(test),
     TEST_RULES[test.testType],
     SIZED.includes(test.testType) && SAMPLE_COUNT_RULES[test.method],
     test.testType === 'personal' &&
@@ -75,8 +78,9 @@ export function methodBlocks({ content: { test }, results }: Snapshot): Block[] 
       `It also needs no drift and, for 4 hours, at least ${FIGURES.fourHourMinVolumeL} l of air.`,
     test.testType === 'personal' &&
       'Sampling of a specific activity or for respirator suitability is for information unless it fails.',
-    test.testType === 'fourStage' && test.eightyPercentRule && eightyPercentRule(),
-    'A filter too dirty to count fails the test until it is replaced. A sample that was replaced is listed, and does not count.',
+    sampled && test.testType === 'fourStage' && test.eightyPercentRule && eightyPercentRule(),
+    sampled &&
+      'A filter too dirty to count fails the test until it is replaced. A sample that was replaced is listed, and does not count.',
   ];
   const limitations = [
     'The results apply only to the places and times sampled or inspected.',
@@ -90,9 +94,16 @@ export function methodBlocks({ content: { test }, results }: Snapshot): Block[] 
         fact(
           'method',
           'Method',
-          joined([INSPECTED.includes(test.testType) && INSPECTION, TECHNIQUE, pooled && POOLING], ' '),
+          joined(
+            [INSPECTED.includes(test.testType) && INSPECTION, sampled ? TECHNIQUE : NO_AIR, pooled && POOLING],
+            ' ',
+          ),
         ),
-        fact('limitRule', 'Reporting limit', limitRule(test)),
+        fact(
+          'limitRule',
+          'Reporting limit',
+          sampled ? limitRule(test) : `${METHOD_NAMES[test.method]}. It is not used here.`,
+        ),
         fact('verdictRule', 'Rule for the verdict', joined(rule, ' ')),
         fact('limitations', 'Limitations', limitations.join(' ')),
       ],

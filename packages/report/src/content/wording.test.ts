@@ -61,3 +61,10 @@ it('names in a pool only the filters that are in its sum, and says how they are 
   expect(samplesOf(compose(test.snapshot()))[1]!.note).toBe('Pooled: S2, S3 are one measurement of 480 l.');
   expect(said(test, 'method').value).toContain('sum of their N');
 });
+
+it('describes no air sampling on a certificate that has none', () => {
+  const inspection = completeTest('cleanliness');
+  expect(JSON.stringify(factsOf(compose(inspection.snapshot())))).not.toMatch(/membrane filter|A sample fails/);
+  inspection.setUp().sample();
+  expect(JSON.stringify(factsOf(compose(inspection.snapshot())))).toMatch(/membrane filter.*A sample fails/);
+});

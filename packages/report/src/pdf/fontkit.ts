@@ -1,8 +1,8 @@
 import type { Font } from '@cantoo/fontkit';
 
 /**
- * fontkit asks for an ASCII `TextDecoder` as it loads and as it opens a font. Hermes has only UTF-8, of which ASCII is
- * a part.
+ * fontkit asks for an ASCII `TextDecoder` as it loads and as it opens a font. React Native 0.88's Hermes is meant
+ * to have one, but only UTF-8, of which ASCII is a part, is sure to be there, and without it no certificate can be made.
  */
 async function withAsciiDecoder<T>(work: () => Promise<T>): Promise<T> {
   const own = globalThis.TextDecoder;

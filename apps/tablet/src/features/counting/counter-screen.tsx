@@ -19,7 +19,7 @@ import {
 } from '@airtest/domain';
 import { useKeepAwake } from 'expo-keep-awake';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useWorkspace } from '../../data';
 import { playCue } from '../../platform/cues';
@@ -29,6 +29,7 @@ import { NotHeld } from '../hub/not-held';
 import { useAct } from '../hub/use-act';
 import { CountReadout } from './count-readout';
 import { CounterKeys } from './counter-keys';
+import { FinishEarlySheet } from './finish-early-sheet';
 import { useCount, type Count } from './use-count';
 import { useDailyFieldsWarning } from './use-daily-fields';
 
@@ -54,6 +55,7 @@ function Counter({ content, slide, count }: Subject & { count: Count }): ReactEl
   const { actor } = useWorkspace();
   const { phone, short, gutter } = useLayout();
   const { act, correctionSheet } = useAct(content.id);
+  const [finishingEarly, setFinishingEarly] = useState(false);
   // Not simply back: after a kill the counter is opened straight from the diary.
   const close = (): void => router.dismissTo(`/test/${content.id}?step=sampling`);
   const { pump, rule } = useMemo(
@@ -125,7 +127,7 @@ function Counter({ content, slide, count }: Subject & { count: Count }): ReactEl
             variant={reached ? 'primary' : 'secondary'}
             large={!phone && !short}
             disabled={fields === 0}
-            onPress={finish}
+            onPress={() => (mayStop(rule, tallyOf(count.latest())) ? finish() : setFinishingEarly(true))}
           />
         </>
       }
@@ -148,9 +150,15 @@ function Counter({ content, slide, count }: Subject & { count: Count }): ReactEl
             />
           )}
         </ScrollView>
-        <CounterKeys listening={!correctionSheet} onKey={onKey} />
+        <CounterKeys listening={!correctionSheet && !finishingEarly} onKey={onKey} />
       </View>
-      {correctionSheet}
+      {finishingEarly ? (
+        <FinishEarlySheet {...{ fields, rule }} onFinish={finish} onClose={() => setFinishingEarly(false)}>
+          {correctionSheet}
+        </FinishEarlySheet>
+      ) : (
+        correctionSheet
+      )}
     </Screen>
   );
 }

@@ -1,14 +1,9 @@
-import { pressesOf, type Instant, type Presses, type Slide, type WithId } from '@airtest/domain';
+import { resumedPresses, type KeptCount, type Presses, type Slide, type WithId } from '@airtest/domain';
 import { useEffect, useRef, useState } from 'react';
 import { useWorkspace } from '../../data';
 import { playCue } from '../../platform/cues';
 import { saveFailure } from '../../ui';
-
-interface KeptCount {
-  presses: Presses;
-  /** When the slide had last been counted. A count saved since, by typing or on another tablet, supersedes this one. */
-  after?: Instant;
-}
+import { countKey } from './kept-counts';
 
 export interface Count {
   presses: Presses;
@@ -24,14 +19,14 @@ export interface Count {
 export function useCount(testId: string, slide: WithId<Slide>): Count | undefined {
   const { device } = useWorkspace().store;
   const [opened] = useState(slide);
-  const key = `count/${testId}/${opened.id}`;
+  const key = countKey(testId, opened.id);
   const [presses, setPresses] = useState<Presses>();
   const [failure, setFailure] = useState<string>();
   const latest = useRef('');
 
   useEffect(() => {
     void device.get<KeptCount>(key).then((kept) => {
-      latest.current = kept && kept.after === opened.countedAt ? kept.presses : pressesOf(opened.tally);
+      latest.current = resumedPresses(opened, kept);
       setPresses(latest.current);
     });
   }, [device, key, opened]);

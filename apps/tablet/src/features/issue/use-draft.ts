@@ -14,6 +14,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useWorkspace } from '../../data';
 import { showFailure } from '../../ui';
 import { missingGlyphs, renderSnapshot } from '../certificate';
+import { unfinishedCounts, useUnfinishedCounts } from '../counting/kept-counts';
 
 /** The last draft PDF that was generated on this device. */
 interface KeptDraft {
@@ -48,6 +49,7 @@ export function useDraft(context: IssueContext): Draft | undefined {
   const [missingFiles, setMissingFiles] = useState<FileRef[]>();
   const [unprintable, setUnprintable] = useState<string[]>([]);
   const [progress, setProgress] = useState<number>();
+  const unfinished = useUnfinishedCounts(context.content);
   const snapshot = useMemo(() => buildSnapshot(context), [context]);
   const hash = useMemo(() => draftHash(snapshot), [snapshot]);
 
@@ -77,8 +79,11 @@ export function useDraft(context: IssueContext): Draft | undefined {
   }, [files, snapshot]);
 
   const check = useMemo(
-    () => missingFiles && checkBeforeIssue(context, { missingFiles, draftHash: kept?.hash }),
-    [context, missingFiles, kept],
+    () =>
+      missingFiles &&
+      unfinished &&
+      checkBeforeIssue(context, { missingFiles, draftHash: kept?.hash, unfinishedCounts: [...unfinished.keys()] }),
+    [context, missingFiles, unfinished, kept],
   );
   if (!check || kept === undefined) return undefined;
 
@@ -103,7 +108,11 @@ export function useDraft(context: IssueContext): Draft | undefined {
       if (kept && kept.file !== draft.file) await files.discard(kept.file);
     },
     async finalise() {
-      const device = { missingFiles: await notHeld(files, snapshot), draftHash: kept?.hash };
+      const device = {
+        missingFiles: await notHeld(files, snapshot),
+        draftHash: kept?.hash,
+        unfinishedCounts: [...(await unfinishedCounts(store, context.content)).keys()],
+      };
       await store.write((await finaliseTest(context, device, storePdf, actor)).writes);
       await store.device.set(key, undefined);
       if (kept) await files.discard(kept.file);

@@ -11,10 +11,16 @@ export function LiveFigures({ preview: { volumeL, result } }: { preview: Preview
   const narrow = phone || short;
   const measurement = result?.state === 'counted' ? result.measurement : undefined;
   const color = result?.verdict && TONES[OUTCOME_LOOKS[result.verdict].tone].ink;
+  const pooledL = result?.pool ? measurement?.volumeL : undefined;
   const unit = measurement && 'f/ml';
   return (
     <Inline wrap={short} gap={narrow ? 16 : 32} style={styles.figures}>
-      <Figure small={narrow} label="Volume" value={volumeL ?? NONE} unit={volumeL && 'litres'} />
+      <Figure
+        small={narrow}
+        label={pooledL ? 'Pooled volume' : 'Volume'}
+        value={pooledL ?? volumeL ?? NONE}
+        unit={volumeL && 'litres'}
+      />
       {!narrow && <Figure label="Calculated" value={measurement?.calculated ?? NONE} />}
       <Figure
         small={narrow}
@@ -34,19 +40,23 @@ export function LiveWorking({ content, preview }: { content: TestContent; previe
   const optics = opticsOf(content.setup);
   const measurement = result?.measurement;
   const concentration = (): string => {
+    if (slide?.kind === 'dirty') return 'A dirty slide has no concentration.';
     if (!optics) return 'The concentration needs the graticule and filter diameters, from Site setup.';
     if (!slide || !isCounted(slide) || !measurement) return 'The concentration needs the volume, fibres and fields.';
     if (result.pool)
       return `Pool ${result.pool} is one measurement of ${measurement.volumeL} l: ${measurement.calculated} f/ml`;
     return `Calculated = 1000 × ${slide.fibres} × ${optics.filterDiamMm}² ÷ (${volumeL} × ${slide.fields} × ${optics.graticuleDiamUm}²) = ${measurement.calculated} f/ml`;
   };
-  const lines = [
-    run
-      ? `Volume = (${run.flowStartLpm} + ${run.flowEndLpm}) ÷ 2 × ${run.minutes} min = ${volumeL} l`
-      : 'The volume needs both times and both flows.',
-    concentration(),
-    measurement && `Limit of quantification = ${measurement.limit} f/ml`,
-  ];
+  const lines =
+    slide?.kind === 'fieldBlank'
+      ? ['A field blank has no volume or concentration, and is never subtracted.']
+      : [
+          run
+            ? `Volume = (${run.flowStartLpm} + ${run.flowEndLpm}) ÷ 2 × ${run.minutes} min = ${volumeL} l`
+            : 'The volume needs both times and both flows.',
+          concentration(),
+          measurement && `Limit of quantification = ${measurement.limit} f/ml`,
+        ];
   return (
     <Column gap={8} style={styles.working}>
       {lines.map((line) =>

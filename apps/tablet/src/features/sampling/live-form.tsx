@@ -1,7 +1,8 @@
 import type { Preview, TestContent } from '@airtest/domain';
-import { lazy, Suspense, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Column, Group, Layer, LeaveSheet, Loading, Screen, Toaster, useLayout } from '../../ui';
+import { lazy, Suspense, useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type ViewInstance } from 'react-native';
+import { useEntryFocus } from '../../platform/focus';
+import { Column, Group, Layer, LeaveSheet, Loading, Screen, Toaster, useClosing, useLayout } from '../../ui';
 import { LiveFigures, LiveWorking } from './live-figures';
 
 /** The sheet brings a megabyte of gesture and animation code, which no other step of the hub should wait for. */
@@ -30,8 +31,8 @@ export function LiveForm({
   footer,
   children,
 }: LiveFormProps): ReactElement {
-  const [asking, setAsking] = useState(false);
-  const close = (): void => (dirty ? setAsking(true) : onClose());
+  const { asking, close, keep, discard } = useClosing(dirty, onClose);
+  const fields = <Fields>{children}</Fields>;
   const { short } = useLayout();
   const figures = <LiveFigures preview={preview} />;
   const working = <LiveWorking {...{ content, preview }} />;
@@ -47,8 +48,8 @@ export function LiveForm({
       >
         {short ? (
           <View style={styles.abreast}>
-            <ScrollView keyboardShouldPersistTaps="handled" style={styles.form} contentContainerStyle={styles.fields}>
-              {children}
+            <ScrollView keyboardShouldPersistTaps="handled" style={styles.form} contentContainerStyle={styles.end}>
+              {fields}
             </ScrollView>
             <Column gap={8} style={styles.beside}>
               <ScrollView tabIndex={0} role="region" aria-label="Live result">
@@ -64,19 +65,30 @@ export function LiveForm({
           </View>
         ) : (
           <Suspense fallback={<Loading />}>
-            <LiveSheet {...{ figures, working }}>{children}</LiveSheet>
+            <LiveSheet {...{ figures, working }}>{fields}</LiveSheet>
           </Suspense>
         )}
       </Screen>
-      {asking && <LeaveSheet onKeep={() => setAsking(false)} onDiscard={onClose} />}
+      {asking && <LeaveSheet onKeep={keep} onDiscard={discard} />}
       <Toaster />
     </Layer>
+  );
+}
+
+function Fields({ children }: { children: ReactNode }): ReactElement {
+  const form = useRef<ViewInstance>(null);
+  useEntryFocus(form);
+  return (
+    <View ref={form} style={styles.fields}>
+      {children}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   abreast: { flex: 1, flexDirection: 'row', gap: 12 },
   form: { flex: 1 },
-  fields: { gap: 20, paddingBottom: 24 },
+  fields: { gap: 20 },
+  end: { paddingBottom: 24 },
   beside: { width: '38%', paddingBottom: 8 },
 });

@@ -85,7 +85,7 @@ export default function LiveSheet({ figures, working, children }: LiveSheetProps
 const useStyles = makeStyles((colors) => ({
   fill: { flex: 1 },
   clip: { overflow: 'hidden' },
-  form: { gap: 20, paddingBottom: 40 },
+  form: { paddingBottom: 40 },
   background: {
     borderTopLeftRadius: RADIUS.group,
     borderTopRightRadius: RADIUS.group,

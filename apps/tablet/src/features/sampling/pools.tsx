@@ -6,7 +6,7 @@ import { runSummary } from './pump-row';
 
 /** The pools that have been declared, and the way to declare one while there are filters that could join it. */
 export function Pools(): ReactElement | null {
-  const { content, readOnly, act } = useHub();
+  const { content, results, readOnly, act } = useHub();
   const [declaring, setDeclaring] = useState(false);
   const names = [...new Set(content.slides.flatMap(({ pool }) => pool ?? []))];
   const possible = !readOnly && poolableSlides(content).length > 1;
@@ -16,12 +16,13 @@ export function Pools(): ReactElement | null {
       <Group title="Pooled filters">
         {names.map((name) => {
           const slides = content.slides.filter(({ pool }) => pool === name);
+          const together = content.slides.filter((_, index) => results.slides[index]?.pool === name);
           const unpool = (): Promise<unknown> => act((latest) => unpoolSlides(latest, name));
           return (
             <Row
               key={name}
               title={`Pool ${name}`}
-              subtitle={slides.map(({ label }) => label).join(' + ')}
+              subtitle={together.map(({ label }) => label).join(' + ') || 'Each of its filters now stands alone.'}
               actions={
                 !readOnly &&
                 !slides.some(isCounted) && (

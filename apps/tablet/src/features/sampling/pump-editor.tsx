@@ -1,5 +1,6 @@
 import {
   dayOf,
+  entryDays,
   formatTime,
   isAhead,
   previewPump,
@@ -58,6 +59,7 @@ export function PumpEditor({ entry, recovered, keep, onClose }: EditorProps<Pump
   const personal = content.test.testType === 'personal';
   const preview = previewPump(content, values, now);
   const { pump } = preview;
+  const days = entryDays(values, now);
   const progress = pump && runProgress(content, pump, now);
   const others = (visit ? runningPumps(visit) : []).filter((running) => running.pump.id !== entry.id);
   const enough = !pump?.endAt && progress?.need;
@@ -121,6 +123,7 @@ export function PumpEditor({ entry, recovered, keep, onClose }: EditorProps<Pump
           />
           <TimeField
             label="Start time"
+            day={days.start}
             hint={values.startAt ? undefined : 'Leave empty to start now.'}
             warning={isAhead(pump?.startAt, now) ? AHEAD : undefined}
             {...early('startAt')}
@@ -133,6 +136,7 @@ export function PumpEditor({ entry, recovered, keep, onClose }: EditorProps<Pump
           <NumberField label="End flow" quantity={QUANTITIES.flowLpm} {...form.field('flowEndLpm')} />
           <TimeField
             label="End time"
+            day={days.end}
             hint={values.endAt ? undefined : 'Leave empty while it runs.'}
             warning={!isAhead(pump?.startAt, now) && isAhead(pump?.endAt, now) ? AHEAD : undefined}
             {...form.field('endAt')}
@@ -142,6 +146,7 @@ export function PumpEditor({ entry, recovered, keep, onClose }: EditorProps<Pump
         <DriftComment form={form} preview={preview} />
       </Group>
       {pump?.endAt && preview.run && progress?.cost && <Notice tone="warn" message={progress.cost} />}
+      {preview.leavesPool && <Notice tone="warn" message={preview.leavesPool} />}
       {correctionSheet}
     </LiveForm>
   );

@@ -1,4 +1,14 @@
-import { driftPercent, formatTime, joined, runOf, runProgress, volumeL, type Pump, type WithId } from '@airtest/domain';
+import {
+  driftPercent,
+  formatTime,
+  joined,
+  runOf,
+  runProgress,
+  typedTime,
+  volumeL,
+  type Pump,
+  type WithId,
+} from '@airtest/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Chip, Row } from '../../ui';
@@ -11,7 +21,7 @@ export function runSummary(pump: Pump): string {
   const { startAt, endAt, flowStartLpm, flowEndLpm } = pump;
   const run = runOf(pump);
   return [
-    endAt ? `${formatTime(startAt)} to ${formatTime(endAt)}` : `From ${formatTime(startAt)}`,
+    endAt ? `${typedTime(startAt)} to ${typedTime(endAt)}` : `From ${typedTime(startAt)}`,
     `${flowEndLpm && flowEndLpm !== flowStartLpm ? `${flowStartLpm} to ${flowEndLpm}` : flowStartLpm} l/min`,
     ...(run ? [`${volumeL(run)} l`] : []),
   ].join(' · ');

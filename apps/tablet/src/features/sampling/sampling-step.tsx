@@ -4,7 +4,7 @@ import {
   nextSlideLabel,
   NOT_APPLICABLE,
   pumpEntry,
-  slideForm,
+  slideEntry,
   type Slide,
   type TestResults,
   type WearerForm,
@@ -13,6 +13,7 @@ import {
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useWorkspace } from '../../data';
 import { Button, Chip, Empty, Group } from '../../ui';
+import { useUnfinishedCounts } from '../counting/kept-counts';
 import { ButtonPair } from '../hub/button-pair';
 import { useHub } from '../hub/hub-context';
 import { NextStep, StepScreen } from '../hub/step-screen';
@@ -44,13 +45,13 @@ export function SamplingStep(): ReactElement {
   const [wearer, setWearer] = useState<WearerForm>();
   const [stoppingId, setStoppingId] = useState<string>();
   const { pumps, slides, wearers, answers } = content;
+  const unfinished = useUnfinishedCounts(content);
   const personal = content.test.testType === 'personal';
   const stopping = pumps.find(({ id, endAt }) => id === stoppingId && !endAt);
   const free = freePumps(content);
   const unmounted = free.find(({ endAt }) => endAt);
 
-  const editSlide = (slide: WithId<Slide>): void =>
-    open({ type: 'slide', entry: { ...slideForm(slide), voided: !!slide.voidReason } });
+  const editSlide = (slide: WithId<Slide>): void => open({ type: 'slide', entry: slideEntry(slide) });
   const addWearer = (): void =>
     setWearer(newWearer(wearers.at(-1), answers.contractor === NOT_APPLICABLE ? '' : answers.contractor));
   function addPump(): void {
@@ -142,6 +143,7 @@ export function SamplingStep(): ReactElement {
                   key={slide.id}
                   slide={slide}
                   result={result}
+                  unfinished={unfinished?.get(slide.id)}
                   next={slide === toCount}
                   onEdit={() => editSlide(slide)}
                 />

@@ -1,16 +1,17 @@
 import {
   describeStoppingRule,
   freePumps,
+  mustSayIfReplacement,
   nextSlideLabel,
   previewSlide,
   QUANTITIES,
   removeSlide,
-  replaceableSlides,
-  requiredText,
+  replacementChoices,
   restored,
-  saveSlide,
+  saveSlideEntry,
   SLIDE_KIND_NAMES,
   stoppingRule,
+  type SlideEntry,
   type SlideKind,
 } from '@airtest/domain';
 import { useEffect, type ReactElement } from 'react';
@@ -37,18 +38,14 @@ import { useHub } from '../hub/hub-context';
 import { useAct } from '../hub/use-act';
 import { LiveForm } from './live-form';
 import { runSummary } from './pump-row';
-import type { EditorProps, SlideEntry } from './use-editing';
+import type { EditorProps } from './use-editing';
 
 export function SlideEditor({ entry, recovered, keep, onClose }: EditorProps<SlideEntry>): ReactElement {
   const { actor } = useWorkspace();
   const { content, save } = useHub();
   const { act, correctionSheet } = useAct(content.id);
-  const form = useForm(entry, async ({ voided, ...typed }) => {
-    const voidReason =
-      voided && typed.kind === 'sample'
-        ? requiredText(typed.voidReason, 'voidReason', 'Say why the sample is void.', 'long')
-        : '';
-    await act((latest, correction) => saveSlide(latest, { ...typed, voidReason, ...correction }, actor));
+  const form = useForm(entry, async (typed) => {
+    await act((latest, correction) => saveSlideEntry(latest, { ...typed, ...correction }, actor));
     onClose();
   });
   const { values, dirty } = form;
@@ -61,8 +58,7 @@ export function SlideEditor({ entry, recovered, keep, onClose }: EditorProps<Sli
   const preview = previewSlide(content, { ...values, voidReason: values.voided ? values.voidReason : '' });
   const { slide, result } = preview;
   const tiredEyes = useDailyFieldsWarning(id, slide?.fibres === undefined ? 0 : (slide.fields ?? 0));
-  const replaceable = [...replaceableSlides(content), ...content.slides.filter((each) => each.id === saved?.replaces)];
-  const replacing = replaceable.filter((each) => each.id !== id);
+  const replacing = replacementChoices(content, values);
 
   function changeKind(next: SlideKind): void {
     const suggested = !saved && label === nextSlideLabel(content, kind);
@@ -110,7 +106,7 @@ export function SlideEditor({ entry, recovered, keep, onClose }: EditorProps<Sli
             />
           )}
         </Columns>
-        {kind !== 'fieldBlank' && replacing.length > 0 && (
+        {replacing.length > 0 && (
           <Choice
             label="Replacement"
             options={[
@@ -118,7 +114,7 @@ export function SlideEditor({ entry, recovered, keep, onClose }: EditorProps<Sli
               { value: '', label: 'Not a replacement' },
             ]}
             {...form.choice('replaces')}
-            value={values.replaces ?? ''}
+            value={mustSayIfReplacement(content, values) ? undefined : (values.replaces ?? '')}
           />
         )}
       </Group>

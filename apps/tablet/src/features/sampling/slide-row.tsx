@@ -1,9 +1,11 @@
 import {
   capitalised,
+  counted,
   isCounted,
   joined,
   type Slide,
   type SlideResult,
+  type Tally,
   type TestContent,
   type WithId,
 } from '@airtest/domain';
@@ -17,6 +19,8 @@ import { VerdictChip } from '../results/sample-table';
 interface SlideRowProps {
   slide: WithId<Slide>;
   result: SlideResult;
+  /** A count that was left in the counter. */
+  unfinished?: Tally;
   /** Counting it is the next thing to do. */
   next: boolean;
   onEdit(): void;
@@ -28,17 +32,21 @@ export function isCountable({ pumps }: TestContent, slide: Slide, result: SlideR
   return !isCounted(slide) && (result?.state === 'blank' || (result?.state === 'awaiting' && stopped));
 }
 
-export function SlideRow({ slide, result, next, onEdit }: SlideRowProps): ReactElement {
+export function SlideRow({ slide, result, unfinished, next, onEdit }: SlideRowProps): ReactElement {
   const { desktop } = useLayout();
   const { content, readOnly } = useHub();
   const pump = content.pumps.find(({ id }) => id === slide.pumpId);
   const replaced = content.slides.find(({ id }) => id === slide.replaces);
   const { state, reported } = result;
-  const countable = !readOnly && isCountable(content, slide, result);
+  const countable = !readOnly && (unfinished !== undefined || isCountable(content, slide, result));
+  const soFar =
+    !readOnly &&
+    unfinished &&
+    `Unfinished count: ${unfinished.fibres} in ${counted(unfinished.fields.length, 'field')}`;
   const facts = [
     isCounted(slide) && `${slide.fibres} fibres in ${slide.fields} fields`,
     state !== 'counted' && !(state === 'blank' && isCounted(slide)) && capitalised(reported),
-    slide.pool && `Pool ${slide.pool}`,
+    result.pool && `Pool ${result.pool}`,
     replaced && `Replaces ${replaced.label}`,
   ];
   const outcome = (state === 'counted' || result.verdict) && (
@@ -67,6 +75,11 @@ export function SlideRow({ slide, result, next, onEdit }: SlideRowProps): ReactE
       }
     >
       {!desktop && outcome}
+      {soFar && (
+        <Text variant="label" color="warn">
+          {soFar}
+        </Text>
+      )}
     </Row>
   );
 }

@@ -1,4 +1,12 @@
-import { previewPump, pumpName, QUANTITIES, runProgress, savePumpEntry, stoppingEntry } from '@airtest/domain';
+import {
+  entryDays,
+  previewPump,
+  pumpName,
+  QUANTITIES,
+  runProgress,
+  savePumpEntry,
+  stoppingEntry,
+} from '@airtest/domain';
 import { useState, type ReactElement } from 'react';
 import { useWorkspace } from '../../data';
 import { Button, Columns, DateField, Figure, Notice, NumberField, Sheet, TimeField, useForm } from '../../ui';
@@ -42,6 +50,7 @@ export function StopSheet({ content, pump, onClose }: RunningPump & { onClose():
         <Figure label="Run time" value={String(minutes)} unit="min" />
       </Columns>
       {cost && <Notice tone="warn" title="It does not have enough air yet" message={cost} />}
+      {preview.leavesPool && <Notice tone="warn" message={preview.leavesPool} />}
       <Columns min={200}>
         <NumberField
           label="End flow"
@@ -49,7 +58,7 @@ export function StopSheet({ content, pump, onClose }: RunningPump & { onClose():
           hint={`It started at ${pump.flowStartLpm} l/min.`}
           {...form.field('flowEndLpm')}
         />
-        <TimeField label="End time" {...form.field('endAt')} />
+        <TimeField label="End time" day={entryDays(form.values, opened.at).end} {...form.field('endAt')} />
         {opened.entry.endDay !== '' && <DateField label="End date" {...form.field('endDay')} />}
       </Columns>
       <DriftComment form={form} preview={preview} />

@@ -1,10 +1,6 @@
-import type { PumpEntry, SlideForm } from '@airtest/domain';
+import type { PumpEntry, SlideEntry } from '@airtest/domain';
 import { useCallback, useEffect, useState } from 'react';
 import { useWorkspace } from '../../data';
-
-export interface SlideEntry extends SlideForm {
-  voided?: boolean;
-}
 
 export type Editing = { type: 'pump'; entry: PumpEntry } | { type: 'slide'; entry: SlideEntry };
 

@@ -21,12 +21,12 @@ function outlineOf(shape: Shape): Point[] {
 /** How far beyond its own box a marker's label may lie. */
 const LABEL_REACH = { x: 200, y: 40 };
 
-function gapTo({ shape, label }: PlanItem, point: Point, reach: number): number {
+function gapTo({ shape, label, side }: PlanItem, point: Point, reach: number): number {
   if (shape.type === 'marker') {
     const centre = centreOf(shape);
     const gap = distance(centre, point) - shape.w / 2;
     const nearLabel = Math.abs(point.x - centre.x) < LABEL_REACH.x && Math.abs(point.y - centre.y) < LABEL_REACH.y;
-    return nearLabel && contains(extentOf(shape, drawShape(shape, label)), point) ? Math.min(gap, 0) : gap;
+    return nearLabel && contains(extentOf(shape, drawShape(shape, label, side)), point) ? Math.min(gap, 0) : gap;
   }
   if (!contains(padded(shape, reach), point)) return Infinity;
   return !shape.points && !isHollow(shape) && contains(shape, point) ? 0 : distanceToLine(point, outlineOf(shape));

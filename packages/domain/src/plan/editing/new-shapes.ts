@@ -2,7 +2,7 @@ import simplify from 'simplify-js';
 import type { PlanStamp } from '../../records/kinds';
 import type { Shape } from '../../records/types';
 import { Refusal } from '../../records/writes';
-import { MARKER_SIZE } from '../draw-shape';
+import { MARKER_SIZE } from '../marker-labels';
 import { boxAround, tenths, toFlat, type Point } from '../geometry';
 import { LINE_SPACING, textWidth } from '../pens';
 import { STAMP_SIZES } from '../stamps';
