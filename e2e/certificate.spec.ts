@@ -31,6 +31,13 @@ test('check 7: offline, the PDF opens with branding, photos, diagram and timed s
   const tablet = await openTablet(analyst);
   await openReportOffline(tablet, work.content.id);
   const { page } = tablet;
+  // It may be up for a single frame, which is too brief to poll for.
+  const waiting = await page.evaluateHandle(() => {
+    const said = new Set<string>();
+    const note = () => document.querySelectorAll('progress').forEach((bar) => said.add(bar.parentElement!.textContent));
+    new MutationObserver(note).observe(document.body, { childList: true, subtree: true });
+    return said;
+  });
   await button(page, 'Generate PDF').click();
   const sheets = page.getByRole('img', { name: /^Page \d of/ });
   await expect(sheets.first()).toHaveAttribute(
@@ -38,6 +45,10 @@ test('check 7: offline, the PDF opens with branding, photos, diagram and timed s
     /Accreditation no. 1234.*DRAFT.*Pass.*Registered in Wales/,
   );
   await expect(sheets.last().locator('canvas')).toHaveCount(0);
+  expect(await waiting.evaluate((said) => [...said])).toEqual(
+    expect.arrayContaining(['Opening the PDF', 'Drawing page 1']),
+  );
+  await expect(sheets.first().locator('progress')).toHaveCount(0);
   await screenshots(page, 'draft');
   await sheets.last().scrollIntoViewIfNeeded();
   const signedAt = formatInstant(work.content.signatures.client!.signedAt);

@@ -1,6 +1,6 @@
 import { Scenario } from '@airtest/domain/samples';
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, screenshots, test, type Person } from './testing';
+import { expect, expectAccessible, PHONE_ON_ITS_SIDE, screenshots, test, type Person } from './testing';
 import { dragFingers, dragMouse, openTest, spotsOn, type Spot } from './testing/capture';
 import { pdfDrawing } from './testing/pdf-drawing';
 import { issue, openStep, signAsAnalyst } from './testing/site';
@@ -172,7 +172,15 @@ test('a plan is traced by touch on a phone, and put right from a keyboard', asyn
     'Control+z',
   ];
   for (const key of keys) await page.keyboard.press(key);
+
+  await page.setViewportSize(PHONE_ON_ITS_SIDE);
+  await expect.poll(async () => (await canvas.boundingBox())!.height).toBeGreaterThan(300);
+  await expectAccessible(page);
   await press('Save diagram');
+  await expect(page.getByText('Diagram saved')).toBeVisible();
+  await press('Steps');
+  await page.getByRole('radio', { name: 'Results' }).click();
+  await expect(page.getByRole('tab', { name: 'Diagram, done' })).toBeVisible();
 
   const { shapes, diagram, png } = await savedPlan(analyst, job.content.id);
   expect(shapes).toMatchObject([

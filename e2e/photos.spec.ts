@@ -77,8 +77,13 @@ test('check 8, F1, F3: photos are described, upright, kept, printed and uploaded
 
   await test.step('one more photo is taken, the test is signed, and that photo’s file is lost', async () => {
     await button(page, 'Take photos').click();
-    await page.getByLabel('Description').fill('Lost photo');
+    await page.getByLabel('Description').fill('Lost');
     await takePhoto(page, 1);
+    await page.getByLabel('Description').fill('Lost photo');
+    await button(page, 'Done').click();
+    await button(page, 'Keep editing').click();
+    await button(page, 'Use for the last photo').click();
+    await expect(button(page, 'Use for the last photo')).toBeHidden();
     const hash = await page
       .getByRole('dialog')
       .locator('img')

@@ -1,7 +1,7 @@
 import type { Method } from '@airtest/domain';
 import { completeTest, Scenario } from '@airtest/domain/samples';
 import type { Page } from '@playwright/test';
-import { expect, screenshots, SIZES, test } from './testing';
+import { expect, PHONE_ON_ITS_SIDE, screenshots, SIZES, test } from './testing';
 import { button, textbox } from './testing/office';
 import {
   addPump,
@@ -17,8 +17,6 @@ import {
   type,
   typePump,
 } from './testing/site';
-
-const PHONE_ON_ITS_SIDE = { width: 844, height: 390 };
 
 const openSampling = (page: Page, { content }: Scenario) => page.goto(`/test/${content.id}?step=sampling`);
 const cellsOf = (page: Page, label: string) => page.getByRole('row').filter({ hasText: label }).getByRole('cell');
@@ -102,6 +100,10 @@ test('F8, F9 and F18: numbers and times as people type them, a kill in mid-form,
   await saveForm(page, 'Save pump');
 
   await addPump(page, { pump: 'P-02', location: 'Clocks forward', day: '29/03/2026', start: '00:30', end: '02:30' });
+  await typePump(page, { pump: 'P-04', location: 'Clocks back', day: '24/10/2026', start: '23:30', end: '0130' });
+  await radio(page, 'GMT').click();
+  await expect(figure(page, 'Volume')).toContainText('1440 litres');
+  await saveForm(page, 'Save pump');
   await typePump(page, { pump: 'P-03', location: 'Overnight', start: '23:30', end: '00:30', day: '01/07/2026' });
   await expect(figure(page, 'Volume')).toContainText('480 litres');
   await page.getByRole('button', { name: /Working$/ }).click();
@@ -244,8 +246,13 @@ test('the counter takes taps and keys, survives a kill, signals its stop, and co
   await expect(figure(page, 'Calculated')).toContainText('0.002');
   await expect(shown(page, 'That is 2401 fields today')).toBeVisible();
   await expect.poll(rhythms).toBe(beforeStop + 2);
+  await button(page, 'Back').click();
+  await expect(button(page, /^S1.*Unfinished count: 3\.5 in 20 fields/)).toBeVisible();
+  await openStep(page, 'Report');
+  await button(page, /^A count of S1 is unfinished/).click();
+  await button(page, 'Use the counter').click();
   await button(page, 'Finish count').click();
-  await expect(button(page, /^S1.*3\.5 fibres in 20 fields.*Pass/)).toBeVisible();
+  await expect(button(page, /^S1.*3\.5 fibres in 20 fields.*Pass$/)).toBeVisible();
 
   await button(page, 'Pool filters').click();
   for (const name of ['S2', 'S3']) await page.getByRole('checkbox', { name }).click();

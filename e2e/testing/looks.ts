@@ -8,6 +8,7 @@ export const SIZES = {
   phone: { width: 390, height: 844 },
   desktop: { width: 1440, height: 900 },
 };
+export const PHONE_ON_ITS_SIDE = { width: 844, height: 390 };
 export type Size = keyof typeof SIZES;
 
 const settled = (page: Page) =>

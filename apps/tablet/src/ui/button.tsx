@@ -102,10 +102,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 8,
     borderRadius: RADIUS.control,
-    outlineOffset: 2,
   },
   large: { minHeight: SIZE.main, paddingHorizontal: 24 },
-  plain: { paddingHorizontal: 12, outlineOffset: -2 },
+  plain: { paddingHorizontal: 12 },
   label: { flexShrink: 1, minWidth: 0 },
   square: {
     width: SIZE.target,

@@ -1,6 +1,7 @@
 import { addDays, dayOf, formatDayAs, mondayOf, type Day } from '@airtest/domain';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { arrowGroup, arrowMember } from '../platform/focus';
 import { IconButton } from './button';
 import { Inline } from './layout';
 import { Text } from './text';
@@ -25,6 +26,7 @@ export function Calendar({ selected, around, onPick }: CalendarProps): ReactElem
   const today = dayOf(new Date());
   const [month, setMonth] = useState(firstOfMonth(selected[0] ?? around ?? today));
   const monday = mondayOf(month);
+  const tabStop = [...selected, today].find((day) => firstOfMonth(day) === month) ?? month;
 
   const cell = (day: Day): ReactElement => {
     if (firstOfMonth(day) !== month) return <View key={day} style={styles.day} />;
@@ -34,6 +36,7 @@ export function Calendar({ selected, around, onPick }: CalendarProps): ReactElem
         key={day}
         aria-label={formatDayAs(day, 'cccc d LLLL yyyy')}
         aria-pressed={chosen}
+        {...arrowMember(day === tabStop)}
         feedback={chosen ? 'dim' : 'fill'}
         onPress={() => onPick(day)}
         style={[styles.day, day === today && styles.today, chosen && styles.chosen]}
@@ -65,11 +68,13 @@ export function Calendar({ selected, around, onPick }: CalendarProps): ReactElem
           </Text>
         ))}
       </Inline>
-      {WEEKS.map((week) => (
-        <Inline key={week} gap={2}>
-          {WEEKDAYS.map((_, weekday) => cell(addDays(monday, week * 7 + weekday)))}
-        </Inline>
-      ))}
+      <View {...arrowGroup(WEEKDAYS.length)} style={styles.calendar}>
+        {WEEKS.map((week) => (
+          <Inline key={week} gap={2}>
+            {WEEKDAYS.map((_, weekday) => cell(addDays(monday, week * 7 + weekday)))}
+          </Inline>
+        ))}
+      </View>
     </View>
   );
 }

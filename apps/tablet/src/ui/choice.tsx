@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { radioKeys } from '../platform/radio-keys';
+import { arrowGroup, arrowMember } from '../platform/focus';
 import { FieldFrame, type FieldFrameProps } from './field-frame';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -47,7 +47,7 @@ export function Segmented<T>({
       <View
         role="radiogroup"
         aria-label={frame.label}
-        {...radioKeys.group}
+        {...arrowGroup(perRow)}
         style={[styles.track, !!perRow && styles.wrap]}
       >
         {options.map((option) => {
@@ -59,14 +59,14 @@ export function Segmented<T>({
               role="radio"
               aria-label={option.label}
               aria-checked={chosen}
-              {...(!disabled && radioKeys.radio(isTabStop(options, value, option)))}
+              {...(!disabled && arrowMember(isTabStop(options, value, option)))}
               disabled={disabled}
               feedback={chosen ? 'dim' : 'fill'}
               onPress={() => onChange(option.value)}
               style={[
                 styles.segment,
                 perRow ? { width: `${Math.floor(10_000 / perRow) / 100}%` } : styles.share,
-                chosen && { backgroundColor: colors[TONES[option.tone ?? 'accent'].ink], outlineOffset: 1 },
+                chosen && { backgroundColor: colors[TONES[option.tone ?? 'accent'].ink] },
               ]}
             >
               {option.icon && <Icon name={option.icon} color={ink} size={20} />}
@@ -86,14 +86,14 @@ export function Choice<T>({ options, value, onChange, disabled, ...frame }: Choi
   const styles = useStyles();
   return (
     <FieldFrame {...frame}>
-      <View role="radiogroup" aria-label={frame.label} {...radioKeys.group} style={styles.list}>
+      <View role="radiogroup" aria-label={frame.label} {...arrowGroup()} style={styles.list}>
         {options.map((option) => (
           <OptionRow
             key={String(option.value)}
             role="radio"
             option={option}
             chosen={option.value === value}
-            {...(!disabled && radioKeys.radio(isTabStop(options, value, option)))}
+            {...(!disabled && arrowMember(isTabStop(options, value, option)))}
             disabled={disabled}
             onPress={() => onChange(option.value)}
           />

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewInstance, type ViewProps } from 'react-native';
+import { drawAttention } from '../platform/focus';
 import { Icon } from './icon';
 import { Text } from './text';
 
@@ -12,6 +13,8 @@ export interface FieldFrameProps {
   /** Something to know that does not stop the save, such as an expired calibration. */
   warning?: string;
   error?: string;
+  /** The field takes the focus, and so scrolls into view, whenever this changes to a number. */
+  attention?: number;
   /** At the end of the label's line: "Saved". */
   status?: ReactNode;
   style?: ViewProps['style'];
@@ -19,11 +22,15 @@ export interface FieldFrameProps {
 
 /** The label above any input, and the hint, warning or error under it. */
 export function FieldFrame(props: FieldFrameProps & { messageId?: string; children: ReactNode }): ReactElement {
-  const { label, hideLabel, required, hint, warning, error, status } = props;
+  const { label, hideLabel, required, hint, warning, error, status, attention } = props;
   const color = error ? 'fail' : warning ? 'warn' : 'muted';
   const message = error || warning || hint;
+  const frame = useRef<ViewInstance>(null);
+  useEffect(() => {
+    if (attention) drawAttention(frame);
+  }, [attention]);
   return (
-    <View style={[styles.frame, props.style]}>
+    <View ref={frame} style={[styles.frame, props.style]}>
       {!hideLabel && (
         <View style={styles.line}>
           <Text variant="label" style={styles.grow}>

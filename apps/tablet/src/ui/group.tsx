@@ -144,6 +144,8 @@ const useStyles = makeStyles((colors) => ({
     minHeight: SIZE.row,
     paddingHorizontal: 16,
     paddingVertical: 10,
+    // Clear of the group's rounded corners.
+    outlineOffset: -6,
   },
   words: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   value: { flexShrink: 1, maxWidth: '60%' },

@@ -28,5 +28,6 @@ export * from './toaster';
 export { dismissToast, messageOf, saveFailure, showFailure, showToast } from './toasts';
 export * from './touchable';
 export * from './use-action';
+export * from './use-closing';
 export * from './use-form';
 export * from './use-leave-guard';

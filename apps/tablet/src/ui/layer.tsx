@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useReturnFocus } from '../platform/focus';
 import { Modal } from '../platform/modal';
 
 interface LayerProps {
@@ -16,6 +17,7 @@ const restack = (): void => layers.forEach((cover) => cover(cover !== layers.at(
 /** Lies over the whole app for as long as it is rendered. Only the top one is read out by a screen reader. */
 export function Layer({ label, transparent, onClose, children }: LayerProps): ReactElement {
   const [covered, setCovered] = useState(false);
+  useReturnFocus();
   useEffect(() => {
     layers.push(setCovered);
     restack();

@@ -1,10 +1,11 @@
+import type { Day } from '@airtest/domain';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { DateField } from './date-field';
 import { Icon } from './icon';
 import { Inline } from './layout';
 import { Text } from './text';
-import { NumberField, TextField, type NumberFieldProps } from './text-field';
+import { MINUS, NumberField, TextField, type NumberFieldProps } from './text-field';
 import { TimeField } from './time-field';
 import { saveFailure, showFailure } from './toasts';
 
@@ -16,6 +17,8 @@ interface SavedFieldProps extends Omit<
   'onChangeText' | 'onSubmit' | 'onPick' | 'onFocus' | 'onBlur' | 'status'
 > {
   kind?: keyof typeof FIELDS;
+  /** Of a time. */
+  day?: Day;
   /** Resolves once the text is stored. It throws a `Refusal` for text that is not acceptable. */
   onSave(text: string): Promise<unknown>;
 }
@@ -91,7 +94,7 @@ export function SavedField({ kind, value, onSave, error, ...props }: SavedFieldP
     draft.edits += 1;
     draft.unsent = typed;
     clearTimeout(draft.timer);
-    draft.timer = setTimeout(commit, PAUSE_MS);
+    if (typed !== MINUS) draft.timer = setTimeout(commit, PAUSE_MS);
   }
 
   const Field = FIELDS[kind ?? (props.quantity ? 'number' : 'text')];

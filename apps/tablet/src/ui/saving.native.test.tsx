@@ -1,8 +1,8 @@
-import { Refusal } from '@airtest/domain';
+import { QUANTITIES, Refusal } from '@airtest/domain';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { Button, SavedField, TextField, Toaster, useForm } from '.';
-import { changeToasts } from './toasts';
+import { Button, FormSheet, SavedField, TextField, Toaster, useForm } from '.';
+import { changeToasts, showFailure } from './toasts';
 
 function Page({ children }) {
   return (
@@ -75,6 +75,14 @@ describe('a field that saves as you go', () => {
     expect(screen.getByText('Flow: "99" was not kept. Flow must be from 0.1 to 16.')).toBeTruthy();
   });
 
+  test('does not refuse the minus sign of a number that is still to be typed', async () => {
+    const save = jest.fn();
+    render(<SavedField label="Flow" quantity={QUANTITIES.tempC} value="" onSave={save} />, { wrapper: Page });
+    await press('Change sign');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    expect([flow().props.value, save.mock.calls]).toEqual(['-', []]);
+  });
+
   test("takes a colleague's value, but not from under the cursor", async () => {
     show(jest.fn(), '2');
     fireEvent(flow(), 'focus');
@@ -115,4 +123,28 @@ test('a form passes on only what was edited, and shows a refusal even of a field
   await fail(new Refusal('A comment is needed.', 'comment'));
   expect(screen.getByText('A comment is needed.')).toBeTruthy();
   expect(flow().props.value).toBe('2');
+});
+
+test('a failure goes with the sheet that is discarded, but one from before it stays', async () => {
+  const { save, fail } = slowSave();
+  function FlowSheet() {
+    const form = useForm({ flow: '' }, save);
+    return (
+      <FormSheet title="Pump" form={form} action="Save" onClose={jest.fn()}>
+        <TextField label="Flow" {...form.field('flow')} />
+      </FormSheet>
+    );
+  }
+  showFailure('An earlier answer was not kept.');
+  render(<FlowSheet />, { wrapper: Page });
+  await press('Close');
+  expect(screen.getByText('An earlier answer was not kept.')).toBeTruthy();
+
+  type('2');
+  await press('Save');
+  await fail(new Error('The disk is full.'));
+  await press('Close');
+  expect(screen.getByText(/storage is full/)).toBeTruthy();
+  await press('Discard');
+  expect(screen.queryByText(/storage is full/)).toBeNull();
 });

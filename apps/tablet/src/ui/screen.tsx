@@ -1,7 +1,17 @@
 import { router } from 'expo-router';
-import { createContext, use, useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import {
+  createContext,
+  use,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View, type ViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenFocus, useScrollerStop } from '../platform/focus';
 import { usePageTitle } from '../platform/page-title';
 import { IconButton } from './button';
 import { Inline } from './layout';
@@ -23,7 +33,7 @@ export interface ScreenProps {
   width?: 'form' | 'wide' | 'full';
   /** False when the content scrolls or fills the screen by itself. */
   scroll?: boolean;
-  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
+  scrollRef?: RefObject<ComponentRef<typeof ScrollView> | null>;
   onRefresh?: () => Promise<unknown>;
   children?: ReactNode;
 }
@@ -45,6 +55,11 @@ export function Screen(props: ScreenProps): ReactElement {
   const { gutter, phone, short } = useLayout();
   const [scrolled, setScrolled] = useState(false);
   const refresh = useAction(onRefresh);
+  const page = useRef<ViewInstance>(null);
+  const ownScroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scroller = props.scrollRef ?? ownScroller;
+  useScreenFocus(page);
+  useScrollerStop(scroller, scroll);
   const column = [
     styles.column,
     { paddingHorizontal: gutter },
@@ -55,6 +70,7 @@ export function Screen(props: ScreenProps): ReactElement {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View
+        ref={page}
         style={[
           styles.fill,
           { paddingTop: title ? insets.top : 0, paddingLeft: insets.left, paddingRight: insets.right },
@@ -69,8 +85,7 @@ export function Screen(props: ScreenProps): ReactElement {
         {scroll && <View style={[styles.hairline, scrolled && styles.scrolled]} />}
         {scroll ? (
           <ScrollView
-            ref={props.scrollRef}
-            tabIndex={0}
+            ref={scroller}
             style={styles.scroller}
             scrollEventThrottle={100}
             onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}

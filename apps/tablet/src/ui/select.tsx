@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useId, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Choice, type ChoiceProps } from './choice';
 import { FieldFrame } from './field-frame';
 import { Icon } from './icon';
@@ -7,6 +8,7 @@ import { Text } from './text';
 import { SearchField } from './text-field';
 import { makeStyles, RADIUS, SIZE } from './theme';
 import { Touchable } from './touchable';
+import { useAction } from './use-action';
 
 const SEARCH_FROM = 10;
 const MOST_SHOWN = 50;
@@ -22,6 +24,7 @@ export function Select<T>(props: SelectProps<T>): ReactElement {
   const { options, value, onChange, disabled, placeholder = 'Choose', empty, ...frame } = props;
   const styles = useStyles();
   const [open, setOpen] = useState(false);
+  const listId = useId();
   const chosen = options.find((option) => option.value === value);
   return (
     <FieldFrame {...frame}>
@@ -29,7 +32,7 @@ export function Select<T>(props: SelectProps<T>): ReactElement {
         role="combobox"
         aria-label={frame.label}
         aria-expanded={open}
-        {...{ 'aria-haspopup': 'dialog' }}
+        {...{ 'aria-haspopup': 'dialog', 'aria-controls': open ? listId : undefined }}
         accessibilityHint={chosen?.label}
         disabled={disabled}
         feedback="dim"
@@ -42,7 +45,10 @@ export function Select<T>(props: SelectProps<T>): ReactElement {
         <Icon name="down" color="accent" />
       </Touchable>
       {open && (
-        <OptionSheet {...{ label: frame.label, options, value, onChange, empty }} onClose={() => setOpen(false)} />
+        <OptionSheet
+          {...{ label: frame.label, options, value, onChange, empty, listId }}
+          onClose={() => setOpen(false)}
+        />
       )}
     </FieldFrame>
   );
@@ -54,8 +60,9 @@ export function OptionSheet<T>({
   value,
   onChange,
   empty,
+  listId,
   onClose,
-}: SelectProps<T> & { onClose(): void }): ReactElement {
+}: SelectProps<T> & { listId?: string; onClose(): void }): ReactElement {
   const [search, setSearch] = useState('');
   const wanted = search.trim().toLowerCase();
   const found = options.filter((option) => `${option.label} ${option.detail ?? ''}`.toLowerCase().includes(wanted));
@@ -63,16 +70,21 @@ export function OptionSheet<T>({
     onClose();
     return onChange(picked);
   };
+  const takeOnlyMatch = useAction(() => found.length === 1 && choose(found[0]!.value));
   return (
     <Sheet title={label} onClose={onClose}>
-      {options.length >= SEARCH_FROM && <SearchField label="Search" value={search} onChangeText={setSearch} />}
-      {found.length > 0 ? (
-        <Choice label={label} hideLabel options={found.slice(0, MOST_SHOWN)} value={value} onChange={choose} />
-      ) : (
-        <Text color="muted">
-          {wanted ? `Nothing matches "${search.trim()}".` : (empty ?? 'There is nothing to choose from.')}
-        </Text>
+      {options.length >= SEARCH_FROM && (
+        <SearchField label="Search" value={search} onChangeText={setSearch} onSubmit={takeOnlyMatch.run} />
       )}
+      <View id={listId}>
+        {found.length > 0 ? (
+          <Choice label={label} hideLabel options={found.slice(0, MOST_SHOWN)} value={value} onChange={choose} />
+        ) : (
+          <Text color="muted">
+            {wanted ? `Nothing matches "${search.trim()}".` : (empty ?? 'There is nothing to choose from.')}
+          </Text>
+        )}
+      </View>
       {found.length > MOST_SHOWN && (
         <Text variant="caption" color="muted">{`Search to see the other ${found.length - MOST_SHOWN}.`}</Text>
       )}
@@ -91,6 +103,7 @@ const useStyles = makeStyles((colors) => ({
     borderWidth: 2,
     borderColor: 'transparent',
     backgroundColor: colors.fill,
+    outlineOffset: -2,
   },
   invalid: { borderColor: colors.fail },
   value: { flex: 1 },

@@ -1,12 +1,14 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEntryFocus, useReturnFocus, useScrollerStop } from '../platform/focus';
 import { Button, IconButton } from './button';
 import { Layer } from './layer';
 import { Columns, Inline } from './layout';
 import { Text } from './text';
 import { FLOATING_SHADOW, makeStyles, RADIUS, useLayout } from './theme';
 import { Toaster } from './toaster';
+import { useClosing } from './use-closing';
 
 const WIDTHS = { narrow: 420, regular: 560, wide: 880 };
 
@@ -37,14 +39,12 @@ export function Sheet({
   const styles = useStyles();
   const { phone, short, gutter } = useLayout();
   const insets = useSafeAreaInsets();
-  const [asking, setAsking] = useState(false);
-  const close = (): void => (dirty ? setAsking(true) : onClose());
+  const { asking, close, keep, discard } = useClosing(dirty, onClose);
   const marginPx = short ? 8 : 24;
   const margins = {
     paddingBottom: insets.bottom + marginPx,
     paddingHorizontal: Math.max(insets.left, insets.right) + marginPx,
   };
-  const padding = { paddingHorizontal: gutter };
 
   return (
     <Layer transparent label={title} onClose={close}>
@@ -76,21 +76,10 @@ export function Sheet({
               </View>
               <IconButton icon="close" label="Close" color="muted" onPress={close} />
             </Inline>
-            {scroll ? (
-              <ScrollView
-                tabIndex={0}
-                style={styles.body}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[styles.content, padding]}
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={[styles.body, styles.content, short && styles.low, padding]}>{children}</View>
-            )}
+            <Body scroll={scroll}>{children}</Body>
             {(asking || footer) && (
-              <View style={[styles.footer, short && styles.low, padding]}>
-                {asking ? <DiscardQuestion onKeep={() => setAsking(false)} onDiscard={onClose} /> : footer}
+              <View style={[styles.footer, short && styles.low, { paddingHorizontal: gutter }]}>
+                {asking ? <DiscardQuestion onKeep={keep} onDiscard={discard} /> : footer}
               </View>
             )}
           </View>
@@ -98,6 +87,24 @@ export function Sheet({
         <Toaster atTop />
       </KeyboardAvoidingView>
     </Layer>
+  );
+}
+
+function Body({ scroll, children }: Pick<SheetProps, 'scroll' | 'children'>): ReactElement {
+  const styles = useStyles();
+  const { short, gutter } = useLayout();
+  const body = useRef<ComponentRef<typeof ScrollView> & ViewInstance>(null);
+  useEntryFocus(body);
+  useScrollerStop(body, scroll);
+  const content = [styles.content, { paddingHorizontal: gutter }];
+  return scroll ? (
+    <ScrollView ref={body} style={styles.body} keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
+      {children}
+    </ScrollView>
+  ) : (
+    <View ref={body} style={[styles.body, content, short && styles.low]}>
+      {children}
+    </View>
   );
 }
 
@@ -116,6 +123,9 @@ export function LeaveSheet({ onKeep, onDiscard }: DiscardProps): ReactElement {
 }
 
 function DiscardQuestion({ onKeep, onDiscard }: DiscardProps): ReactElement {
+  const safeAnswer = useRef<ViewInstance>(null);
+  useEntryFocus(safeAnswer, { orButton: true });
+  useReturnFocus();
   return (
     <>
       <Text variant="headline" role="alert">
@@ -123,7 +133,9 @@ function DiscardQuestion({ onKeep, onDiscard }: DiscardProps): ReactElement {
       </Text>
       <Columns min={140} gap={8}>
         <Button label="Discard" variant="destructive" large onPress={onDiscard} />
-        <Button label="Keep editing" variant="primary" onPress={onKeep} />
+        <View ref={safeAnswer}>
+          <Button label="Keep editing" variant="primary" onPress={onKeep} />
+        </View>
       </Columns>
     </>
   );
@@ -146,7 +158,7 @@ const useStyles = makeStyles((colors) => ({
   lowHeader: { paddingTop: 4, paddingBottom: 0 },
   low: { paddingTop: 8, paddingBottom: 8 },
   title: { flex: 1 },
-  body: { flexGrow: 0, flexShrink: 1 },
+  body: { flexGrow: 0, flexShrink: 1, outlineColor: colors.accent, outlineOffset: -4 },
   content: { gap: 16, paddingTop: 8, paddingBottom: 20 },
   footer: { gap: 8, paddingVertical: 16, borderTopWidth: 1, borderTopColor: colors.line },
 }));

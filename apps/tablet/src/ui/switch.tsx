@@ -42,7 +42,7 @@ export function Switch({ label, hint, error, value = false, onChange, disabled }
 }
 
 const useStyles = makeStyles((colors) => ({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 16, minHeight: SIZE.target, outlineOffset: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 16, minHeight: SIZE.target },
   words: { flex: 1 },
   track: { width: 52, height: 32, padding: 4, borderRadius: RADIUS.round, backgroundColor: colors.line },
   trackOn: { backgroundColor: colors.accent, alignItems: 'flex-end' },

@@ -1,6 +1,7 @@
 import type { Quantity } from '@airtest/domain';
 import { useEffect, useId, useRef, useState, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { isByTouch, useSelectOnFocus } from '../platform/focus';
 import { IconButton } from './button';
 import { FieldFrame, type FieldFrameProps } from './field-frame';
 import { Icon, type IconName } from './icon';
@@ -31,26 +32,37 @@ export interface TextFieldProps extends FieldFrameProps, InputProps {
   onPick?: (text: string) => void;
   onFocus?: () => void;
   onBlur?: () => void;
-  /** The field takes the focus, and so scrolls into view, whenever this changes to a number. */
-  attention?: number;
   unit?: string;
   icon?: IconName;
   /** Buttons inside the end of the box. */
   trailing?: ReactNode;
+  /** A control under the box. */
+  below?: ReactNode;
 }
+
+/** The first is React Native's word for it, and the second the web's. */
+const STAY_ON_ENTER = { submitBehavior: 'submit', blurOnSubmit: false } as const;
 
 export function TextField(props: TextFieldProps): ReactElement {
   const { label, hideLabel, required, hint, warning, error, status, style, ...box } = props;
-  const { unit, icon, trailing, attention, onSubmit, onPick, onFocus, onBlur, ...input } = box;
+  const { unit, icon, trailing, below, attention, onSubmit, onPick, onFocus, onBlur, selectTextOnFocus, ...input } =
+    box;
   const styles = useStyles();
   const colors = useColors();
   const messageId = useId();
   const ref = useRef<ComponentRef<typeof TextInput>>(null);
+  const selecting = useSelectOnFocus(ref, selectTextOnFocus);
   const [focused, setFocused] = useState(false);
 
   useEffect(() => {
     if (attention) ref.current?.focus();
   }, [attention]);
+
+  function submit(): void {
+    // That puts an on-screen keyboard away. A real one keeps its place.
+    if (isByTouch()) ref.current?.blur();
+    onSubmit?.();
+  }
 
   return (
     <FieldFrame {...{ label, hideLabel, required, hint, warning, error, status, style, messageId }}>
@@ -65,7 +77,7 @@ export function TextField(props: TextFieldProps): ReactElement {
             'aria-describedby': error || warning || hint ? messageId : undefined,
           }}
           placeholderTextColor={colors.muted}
-          onSubmitEditing={input.multiline ? undefined : () => onSubmit?.()}
+          {...(!input.multiline && { ...STAY_ON_ENTER, onSubmitEditing: submit })}
           onFocus={() => {
             setFocused(true);
             onFocus?.();
@@ -74,6 +86,7 @@ export function TextField(props: TextFieldProps): ReactElement {
             setFocused(false);
             onBlur?.();
           }}
+          {...selecting}
           {...input}
           style={[styles.input, input.multiline && styles.multiline, input.readOnly && styles.readOnly]}
         />
@@ -86,9 +99,13 @@ export function TextField(props: TextFieldProps): ReactElement {
         ) : null}
         {!input.readOnly && trailing}
       </View>
+      {!input.readOnly && below}
     </FieldFrame>
   );
 }
+
+/** Alone, it is the start of a number that is still to be typed. */
+export const MINUS = '-';
 
 export interface NumberFieldProps extends TextFieldProps {
   /** Gives the unit and the keypad. The action that takes the text parses it. */
@@ -98,13 +115,16 @@ export interface NumberFieldProps extends TextFieldProps {
 export function NumberField({ quantity, ...props }: NumberFieldProps): ReactElement {
   // A phone's decimal keypad has no minus key.
   const signed = quantity?.min.startsWith('-');
-  const changeSign = (): void => pick(props, props.value.startsWith('-') ? props.value.slice(1) : `-${props.value}`);
+  const changeSign = (): void => {
+    if (props.value === '') props.onChangeText(MINUS);
+    else pick(props, props.value.startsWith(MINUS) ? props.value.slice(1) : MINUS + props.value);
+  };
   return (
     <TextField
       unit={quantity?.unit}
       inputMode={quantity?.step === '1' ? 'numeric' : 'decimal'}
       autoComplete="off"
-      selectTextOnFocus={props.value !== '-'}
+      selectTextOnFocus={props.value !== MINUS}
       trailing={signed && <IconButton icon="sign" label="Change sign" onPress={changeSign} />}
       {...props}
     />

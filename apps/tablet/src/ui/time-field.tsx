@@ -1,4 +1,4 @@
-import { DAY_MIN, typedTime } from '@airtest/domain';
+import { DAY_MIN, repeatedTime, typedTime, ZONES, type Day } from '@airtest/domain';
 import { useState, type ReactElement } from 'react';
 import { Button, IconButton } from './button';
 import { Segmented, type Option } from './choice';
@@ -16,11 +16,14 @@ const MINUTES = steps(12, 5);
 interface TimeFieldProps extends TextFieldProps {
   /** False where the present moment is an unlikely answer, as in a booking. */
   now?: boolean;
+  /** The day that the time is on. In the hour that happens twice, the field then offers BST and GMT. */
+  day?: Day;
 }
 
 /** Its value is text, which `instantAt` reads. */
-export function TimeField({ now = true, ...props }: TimeFieldProps): ReactElement {
+export function TimeField({ now = true, day, ...props }: TimeFieldProps): ReactElement {
   const [open, setOpen] = useState(false);
+  const repeated = day ? repeatedTime(day, props.value) : undefined;
   return (
     <>
       <TextField
@@ -33,6 +36,18 @@ export function TimeField({ now = true, ...props }: TimeFieldProps): ReactElemen
             {now && <Button label="Now" variant="plain" onPress={() => pick(props, typedTime(new Date()))} />}
             <IconButton icon="clock" label="Open clock" onPress={() => setOpen(true)} />
           </>
+        }
+        below={
+          repeated && (
+            <Segmented
+              label={`${props.label}: BST or GMT`}
+              hideLabel
+              hint="The clocks go back that night. BST is before the change, and GMT after it."
+              options={ZONES.map((zone) => ({ value: zone as string, label: zone }))}
+              value={repeated.zone}
+              onChange={(zone) => pick(props, `${repeated.clock} ${zone}`)}
+            />
+          )
         }
         {...props}
       />

@@ -34,6 +34,11 @@ export function showToast(message: string, options: Pick<Toast, 'undo'> = {}): v
 
 export const dismissToast = (): void => changeToasts({ toast: undefined });
 
+/** For a task that is over. `earlier` is the toast that was showing when it began, which is none of its business. */
+export function dismissFailureSince(earlier: Toast | undefined): void {
+  if (state.toast?.failed && state.toast !== earlier) dismissToast();
+}
+
 /** How SQLite, the browsers and the two phone systems each say it. */
 const STORAGE_FULL = /disk is full|no space|not enough space|QuotaExceeded|exceed.* quota/i;
 

@@ -44,7 +44,7 @@ export function Touchable({
       onHoverOut={() => setHovered(false)}
       {...rest}
       style={({ pressed }) => [
-        styles.focus,
+        styles[`${feedback}Focused`],
         style,
         hovered && !disabled && styles[`${feedback}Hovered`],
         pressed && styles[`${feedback}Pressed`],
@@ -55,7 +55,9 @@ export function Touchable({
 }
 
 const useStyles = makeStyles((colors) => ({
-  focus: { outlineColor: colors.accent, outlineOffset: -2 },
+  fillFocused: { outlineColor: colors.accent, outlineOffset: -2 },
+  // Outside, since its own ground or border may be the ring's colour.
+  dimFocused: { outlineColor: colors.accent, outlineOffset: 2 },
   fillHovered: { backgroundColor: `${colors.muted}14` },
   fillPressed: { backgroundColor: `${colors.muted}33` },
   dimHovered: { opacity: 0.92 },

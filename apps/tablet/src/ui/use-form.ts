@@ -1,8 +1,18 @@
 import { Refusal } from '@airtest/domain';
 import { useRef, useState } from 'react';
-import { saveFailure, showFailure } from './toasts';
+import { dismissFailureSince, saveFailure, showFailure, toastState } from './toasts';
 
 type TextKey<Values> = { [K in keyof Values]-?: string extends Values[K] ? K : never }[keyof Values];
+
+interface Refused {
+  error?: string;
+  attention?: number;
+}
+
+interface Chosen<Value> extends Refused {
+  value: Value;
+  onChange(value: Value): void;
+}
 
 export interface Form<Values> {
   values: Values;
@@ -14,15 +24,9 @@ export interface Form<Values> {
   /** Resolves to whether it was saved. A refusal goes beside its field; any other failure is shown as "Not saved". */
   submit(): Promise<boolean>;
   /** Props for a text, number, date or time field. */
-  field(name: TextKey<Values>): {
-    value: string;
-    onChangeText(text: string): void;
-    onSubmit(): void;
-    error?: string;
-    attention?: number;
-  };
+  field(name: TextKey<Values>): Refused & { value: string; onChangeText(text: string): void; onSubmit(): void };
   /** Props for a `Segmented`, `Choice`, `Select` or `Switch`. */
-  choice<K extends keyof Values>(name: K): { value: Values[K]; onChange(value: Values[K]): void; error?: string };
+  choice<K extends keyof Values>(name: K): Chosen<Values[K]>;
 }
 
 /**
@@ -37,7 +41,7 @@ export function useForm<Values extends object>(
   const [values, setValues] = useState(initial);
   const [refused, setRefused] = useState<{ field: string; message: string; attempt: number }>();
   const [busy, setBusy] = useState(false);
-  const progress = useRef({ running: false, attempts: 0, withdrawFailure: () => {} }).current;
+  const progress = useRef({ running: false, attempts: 0, earlierToast: toastState().toast }).current;
 
   const edits = Object.fromEntries(
     Object.entries(values).filter(
@@ -59,7 +63,7 @@ export function useForm<Values extends object>(
   async function submit(): Promise<boolean> {
     if (progress.running) return false;
     progress.running = true;
-    progress.withdrawFailure();
+    dismissFailureSince(progress.earlierToast);
     setBusy(true);
     try {
       await save(values, edits);
@@ -71,7 +75,7 @@ export function useForm<Values extends object>(
       const message = saveFailure(error);
       const beside = field && shown.has(field);
       setRefused(field ? { field, message, attempt: ++progress.attempts } : undefined);
-      if (!beside) progress.withdrawFailure = showFailure(message);
+      if (!beside) showFailure(message);
       return false;
     } finally {
       progress.running = false;
@@ -81,25 +85,22 @@ export function useForm<Values extends object>(
 
   // A refusal that names a field which is not on screen must still be seen.
   const shown = new Set<PropertyKey>();
-  function choice<K extends keyof Values>(
-    name: K,
-  ): { value: Values[K]; onChange(value: Values[K]): void; error?: string } {
+  function choice<K extends keyof Values>(name: K): Chosen<Values[K]> {
     shown.add(name);
     return {
       value: values[name],
       onChange: (value) => set({ [name]: value } as unknown as Partial<Values>),
-      error: refused?.field === name ? refused.message : undefined,
+      ...(refused?.field === name && { error: refused.message, attention: refused.attempt }),
     };
   }
 
   const field: Form<Values>['field'] = (name) => {
-    const { value, onChange, error } = choice(name);
+    const { value, onChange, ...refusal } = choice(name);
     return {
       value: (value as string | undefined) ?? '',
       onChangeText: onChange as (text: string) => void,
       onSubmit: () => void submit(),
-      error,
-      attention: error ? refused?.attempt : undefined,
+      ...refusal,
     };
   };
 

@@ -4,7 +4,7 @@ import type { DOMProps } from 'expo/dom';
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { openPdf, type PdfSource } from './open-pdf';
-import { PdfSheet } from './pdf-sheet';
+import { PdfSheet, Waiting } from './pdf-sheet';
 
 const WIDEST_PX = 900;
 const GAP_PX = 12;
@@ -71,6 +71,7 @@ export default function PdfPages({ label, zoom, only, ground, ink, ...source }: 
           This PDF could not be shown. {failure instanceof Error && failure.message}
         </p>
       )}
+      {!pdf && failure === undefined && <Waiting words="Opening the PDF" ink={ink} />}
       {pdf &&
         room > 0 &&
         numbers.map((number) => (

@@ -4,6 +4,7 @@ import { useEffect, useRef, useState, type ReactElement, type RefObject } from '
 /** Safari refuses larger canvases. */
 const MOST_PIXELS = 12_000_000;
 const A4_ASPECT = Math.SQRT1_2;
+const INK_ON_PAPER = '#565C68';
 
 interface PdfSheetProps {
   pdf: PDFDocumentProxy;
@@ -26,21 +27,37 @@ function draw(page: PDFPageProxy, canvas: HTMLCanvasElement, width: number): Ren
   return page.render({ canvas, viewport });
 }
 
+/** Near the top, since a page is often taller than the screen. */
+export function Waiting({ words, ink }: { words: string; ink: string }): ReactElement {
+  return (
+    <label style={{ display: 'grid', justifyItems: 'center', gap: 8, padding: 48, color: ink, font: '17px system-ui' }}>
+      {words}
+      <progress style={{ accentColor: ink }} />
+    </label>
+  );
+}
+
 /** One page, drawn only while it is on screen or nearly so. */
 export function PdfSheet({ pdf, number, width, scroller, onError }: PdfSheetProps): ReactElement {
   const frame = useRef<HTMLDivElement>(null);
+  const paper = useRef<HTMLDivElement>(null);
   const [near, setNear] = useState(false);
   const [shown, setShown] = useState({ aspect: A4_ASPECT, text: '' });
+  const [drawn, setDrawn] = useState(false);
 
   useEffect(() => {
     const watch = { root: scroller.current, rootMargin: '50% 0px' };
-    const observer = new IntersectionObserver((entries) => setNear(entries.at(-1)!.isIntersecting), watch);
+    const observer = new IntersectionObserver((entries) => {
+      const { isIntersecting } = entries.at(-1)!;
+      setNear(isIntersecting);
+      if (!isIntersecting) setDrawn(false);
+    }, watch);
     observer.observe(frame.current!);
     return () => observer.disconnect();
   }, [scroller]);
 
   useEffect(() => {
-    if (!near) return frame.current?.replaceChildren();
+    if (!near) return paper.current?.replaceChildren();
     let task: RenderTask | undefined;
     let wanted = true;
     const show = async (): Promise<void> => {
@@ -52,7 +69,8 @@ export function PdfSheet({ pdf, number, width, scroller, onError }: PdfSheetProp
       const [{ items }] = await Promise.all([page.getTextContent(), task.promise]);
       page.cleanup();
       if (!wanted) return;
-      frame.current?.replaceChildren(canvas);
+      paper.current?.replaceChildren(canvas);
+      setDrawn(true);
       const text = items.map((item) => ('str' in item ? item.str : '')).join(' ');
       setShown({ aspect: canvas.width / canvas.height, text: text.replace(/\s+/g, ' ') });
     };
@@ -68,8 +86,12 @@ export function PdfSheet({ pdf, number, width, scroller, onError }: PdfSheetProp
       ref={frame}
       role="img"
       aria-label={`Page ${number} of ${pdf.numPages}`}
+      aria-busy={near && !drawn}
       aria-description={shown.text}
       style={{ flex: 'none', width, height: width / shown.aspect, margin: '0 auto', background: '#fff' }}
-    />
+    >
+      {near && !drawn && <Waiting words={`Drawing page ${number}`} ink={INK_ON_PAPER} />}
+      <div ref={paper} style={{ height: drawn ? '100%' : 0 }} />
+    </div>
   );
 }

@@ -57,5 +57,5 @@ export function PdfPage({ bytes, page }: { bytes: Uint8Array; page: number }): R
 }
 
 const useStyles = makeStyles((colors) => ({
-  viewer: { flex: 1, minHeight: 240, borderRadius: RADIUS.group, overflow: 'hidden', backgroundColor: colors.line },
+  viewer: { flex: 1, minHeight: 140, borderRadius: RADIUS.group, overflow: 'hidden', backgroundColor: colors.line },
 }));

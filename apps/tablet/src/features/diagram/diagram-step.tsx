@@ -6,15 +6,19 @@ import {
   SELECT,
   tapPlan,
   type PlanScene,
+  type PlanTool,
   type ToolResult,
 } from '@airtest/domain/plan-editing';
 import { useNavigation } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewInstance } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFileUri, useWorkspace } from '../../data';
 import type { KeyPress } from '../../platform/canvas-input/types';
+import { focusWithin, isByTouch } from '../../platform/focus';
 import { Button, makeStyles, Notice, RADIUS, showToast, useLayout } from '../../ui';
 import { useHub, type StepProps } from '../hub/hub-context';
+import { StepSheet } from '../hub/step-list';
 import { NextStep, StepScreen } from '../hub/step-screen';
 import { CanvasControls } from './canvas-controls';
 import { MarkerTray } from './marker-tray';
@@ -33,9 +37,10 @@ const FINGERTIP_PX = 24;
 
 export function DiagramStep({ content: stored, readOnly, save }: StepProps): ReactElement {
   const styles = useStyles();
-  const { phone, short } = useLayout();
+  const { phone } = useLayout();
+  const insets = useSafeAreaInsets();
   const { actor, files } = useWorkspace();
-  const { act } = useHub();
+  const { act, wholeScreen } = useHub();
   const editor = usePlanEditor(stored, save);
   const { content, items, tool, take, change } = editor;
   const { diagram } = content;
@@ -43,7 +48,8 @@ export function DiagramStep({ content: stored, readOnly, save }: StepProps): Rea
   const background = useFileUri(diagram.background?.file);
   const png = usePlanPng();
   const canvas = useRef<CarryIn>(null);
-  const [open, setOpen] = useState<'stamps' | 'trace'>();
+  const paper = useRef<ViewInstance>(null);
+  const [open, setOpen] = useState<'stamps' | 'trace' | 'steps'>();
   const [writing, setWriting] = useState<Shape | WithId<Shape>>();
   const scene: PlanScene = {
     items,
@@ -57,6 +63,12 @@ export function DiagramStep({ content: stored, readOnly, save }: StepProps): Rea
     navigation.setOptions({ gestureEnabled: false });
     return () => navigation.setOptions({ gestureEnabled: true });
   }, [navigation]);
+
+  /** Whatever is taken up is used on the canvas, so a keyboard goes there with it. */
+  function takeUp(next: PlanTool): void {
+    take(next);
+    if (!isByTouch()) focusWithin(paper);
+  }
 
   function onResult(result: ToolResult): void {
     take(result.tool);
@@ -99,7 +111,9 @@ export function DiagramStep({ content: stored, readOnly, save }: StepProps): Rea
   }
 
   const unsaved = !diagram.png && (items.length > 0 || !!diagram.background);
-  const saveButton = unsaved && <Button label="Save diagram" variant="primary" large={!short} onPress={saveDiagram} />;
+  const saveButton = unsaved && (
+    <Button label="Save diagram" variant="primary" large={!wholeScreen} onPress={saveDiagram} />
+  );
   const footer = (
     <>
       {!(phone && unsaved) && <NextStep variant={unsaved ? 'secondary' : 'primary'} />}
@@ -107,32 +121,40 @@ export function DiagramStep({ content: stored, readOnly, save }: StepProps): Rea
     </>
   );
   return (
-    <StepScreen
-      width="full"
-      scroll={false}
-      actions={!readOnly && short && saveButton}
-      footer={readOnly || short ? null : footer}
-    >
+    <StepScreen width="full" scroll={false} footer={readOnly ? null : footer}>
       {background.missing && (
         <Notice tone="warn" message="The traced photo is not on this device. Sync to fetch it, or remove it." />
       )}
-      <View style={styles.frame}>
+      <View style={[styles.frame, wholeScreen && [styles.wholeScreen, { paddingTop: insets.top }]]}>
         {!readOnly && (
-          <ToolBar tool={tool} onTool={take} onStamps={() => setOpen('stamps')} onTrace={() => setOpen('trace')} />
-        )}
-        <View style={styles.paper}>
-          <PlanCanvas
-            ref={canvas}
-            {...{ editor, scene, viewport, readOnly, onResult, onKey }}
-            backgroundUri={background.uri}
+          <ToolBar
+            tool={tool}
+            onTool={takeUp}
+            onStamps={() => setOpen('stamps')}
+            onTrace={() => setOpen('trace')}
+            onSteps={wholeScreen ? () => setOpen('steps') : undefined}
           />
-          <CanvasControls editor={editor} viewport={viewport} readOnly={readOnly} onText={setWriting} />
+        )}
+        <View style={styles.fill}>
+          <View ref={paper} style={styles.fill}>
+            <PlanCanvas
+              ref={canvas}
+              {...{ editor, scene, viewport, readOnly, onResult, onKey }}
+              backgroundUri={background.uri}
+            />
+            <CanvasControls editor={editor} viewport={viewport} readOnly={readOnly} onText={setWriting} />
+          </View>
+          {!readOnly && (
+            <View style={styles.foot}>
+              <MarkerTray editor={editor} canvas={canvas} onTool={takeUp} />
+              {wholeScreen && <View style={styles.action}>{saveButton || <NextStep large={false} />}</View>}
+            </View>
+          )}
         </View>
-        {!readOnly && <MarkerTray editor={editor} canvas={canvas} />}
         {open === 'stamps' && (
           <StampPalette
             onPick={(stamp) => {
-              take({ name: 'stamp', stamp });
+              takeUp({ name: 'stamp', stamp });
               setOpen(undefined);
             }}
             onClose={() => setOpen(undefined)}
@@ -148,6 +170,7 @@ export function DiagramStep({ content: stored, readOnly, save }: StepProps): Rea
           onClose={() => setOpen(undefined)}
         />
       )}
+      {open === 'steps' && <StepSheet onClose={() => setOpen(undefined)} />}
       {writing && <TextSheet shape={writing} onDone={write} onClose={() => setWriting(undefined)} />}
     </StepScreen>
   );
@@ -162,5 +185,8 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: RADIUS.group,
     backgroundColor: colors.surface,
   },
-  paper: { flex: 1 },
+  wholeScreen: { flexDirection: 'row', marginTop: -12, marginBottom: 0, marginHorizontal: -16, borderRadius: 0 },
+  fill: { flex: 1, minWidth: 0 },
+  foot: { flexDirection: 'row', alignItems: 'center', borderTopWidth: 1, borderTopColor: colors.line },
+  action: { padding: 8 },
 }));

@@ -12,9 +12,9 @@ interface Carrier {
   onTool(tool: PlanTool): void;
 }
 
-export function MarkerTray({ editor, canvas }: Pick<Carrier, 'canvas'> & { editor: PlanEditor }): ReactElement {
+export function MarkerTray({ editor, canvas, onTool }: Carrier & { editor: PlanEditor }): ReactElement {
   const styles = useStyles();
-  const { items, sources, tool, take } = editor;
+  const { items, sources, tool } = editor;
   const placed = new Set(items.map(({ shape }) => sources.get(shape.refId ?? '')));
   if (sources.size === 0)
     return (
@@ -37,7 +37,7 @@ export function MarkerTray({ editor, canvas }: Pick<Carrier, 'canvas'> & { edito
           placed={placed.has(source)}
           selected={tool.name === 'marker' && tool.refId === source.id}
           canvas={canvas}
-          onTool={take}
+          onTool={onTool}
         />
       ))}
     </ScrollView>
@@ -97,7 +97,7 @@ const MarkerChip = memo(function MarkerChip(
 });
 
 const useStyles = makeStyles((colors) => ({
-  tray: { flexGrow: 0, flexShrink: 0, borderTopWidth: 1, borderTopColor: colors.line },
+  tray: { flex: 1 },
   empty: { paddingHorizontal: 16, paddingVertical: 12 },
   chips: { gap: 8, padding: 8 },
   chip: {

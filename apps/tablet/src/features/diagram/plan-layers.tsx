@@ -57,8 +57,8 @@ export function Tracing({ traced: { box, opacity }, uri, onLoad }: TracingProps)
   return <Image href={{ uri }} x={box.x} y={box.y} width={box.w} height={box.h} opacity={opacity} onLoad={onLoad} />;
 }
 
-export const ShapeMarks = memo(function ShapeMarks({ shape, label }: { shape: Shape; label?: string }) {
-  return <Marks marks={drawShape(shape, label)} />;
+export const ShapeMarks = memo(function ShapeMarks({ shape, label, side }: Omit<PlanItem, 'shape'> & { shape: Shape }) {
+  return <Marks marks={drawShape(shape, label, side)} />;
 });
 
 interface ItemsProps {
@@ -68,14 +68,14 @@ interface ItemsProps {
 
 export const Items = memo(
   function Items({ items, hiddenId }: ItemsProps) {
-    return items.map(
-      ({ shape, label }) => shape.id !== hiddenId && <ShapeMarks key={shape.id} shape={shape} label={label} />,
-    );
+    return items.map((item) => item.shape.id !== hiddenId && <ShapeMarks key={item.shape.id} {...item} />);
   },
   (before, after) =>
     before.hiddenId === after.hiddenId &&
     before.items.length === after.items.length &&
-    before.items.every(({ shape, label }, i) => shape === after.items[i]!.shape && label === after.items[i]!.label),
+    before.items.every((item, i) =>
+      (['shape', 'label', 'side'] as const).every((key) => item[key] === after.items[i]![key]),
+    ),
 );
 
 /** A point that can be taken hold of, the same size at any zoom. */

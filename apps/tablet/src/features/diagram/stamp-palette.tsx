@@ -1,13 +1,19 @@
 import { PLAN_COLOURS, PLAN_STAMPS, STAMP_NAMES, stampSymbol, type PlanStamp } from '@airtest/domain';
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewInstance } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useEntryFocus, useReturnFocus } from '../../platform/focus';
 import { FLOATING_SHADOW, IconButton, Inline, makeStyles, RADIUS, Text, Touchable } from '../../ui';
 import { DrawingView } from '../drawing/marks';
 
+interface StampPaletteProps {
+  onPick(stamp: PlanStamp): void;
+  onClose(): void;
+}
+
 /** Rises from the foot of its parent, and leaves the plan in sight. */
-export function StampPalette({ onPick, onClose }: { onPick(stamp: PlanStamp): void; onClose(): void }): ReactElement {
+export function StampPalette({ onPick, onClose }: StampPaletteProps): ReactElement {
   const styles = useStyles();
   return (
     <GestureHandlerRootView style={styles.over}>
@@ -27,21 +33,31 @@ export function StampPalette({ onPick, onClose }: { onPick(stamp: PlanStamp): vo
             </Text>
             <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
           </Inline>
-          <Inline wrap gap={0}>
-            {PLAN_STAMPS.map((stamp) => (
-              <Touchable key={stamp} onPress={() => onPick(stamp)} style={styles.stamp}>
-                <View aria-hidden style={styles.symbol}>
-                  <DrawingView drawing={stampSymbol(stamp)} />
-                </View>
-                <Text variant="label" align="center">
-                  {STAMP_NAMES[stamp]}
-                </Text>
-              </Touchable>
-            ))}
-          </Inline>
+          <Stamps onPick={onPick} onClose={onClose} />
         </BottomSheetView>
       </BottomSheet>
     </GestureHandlerRootView>
+  );
+}
+
+function Stamps({ onPick, onClose }: StampPaletteProps): ReactElement {
+  const styles = useStyles();
+  const stamps = useRef<ViewInstance>(null);
+  useEntryFocus(stamps, { orButton: true });
+  useReturnFocus();
+  return (
+    <View ref={stamps} style={styles.stamps} onKeyUp={({ nativeEvent }) => nativeEvent.key === 'Escape' && onClose()}>
+      {PLAN_STAMPS.map((stamp) => (
+        <Touchable key={stamp} onPress={() => onPick(stamp)} style={styles.stamp}>
+          <View aria-hidden style={styles.symbol}>
+            <DrawingView drawing={stampSymbol(stamp)} />
+          </View>
+          <Text variant="label" align="center">
+            {STAMP_NAMES[stamp]}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
   );
 }
 
@@ -56,9 +72,10 @@ const useStyles = makeStyles((colors) => ({
     boxShadow: FLOATING_SHADOW,
   },
   header: { justifyContent: 'space-between', paddingLeft: 8 },
+  stamps: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   stamp: {
     flexGrow: 1,
-    flexBasis: 108,
+    flexBasis: 104,
     alignItems: 'center',
     gap: 4,
     paddingVertical: 8,

@@ -28,15 +28,18 @@ interface ToolBarProps {
   onTool(tool: PlanTool): void;
   onStamps(): void;
   onTrace(): void;
+  /** Given when the plan has the whole screen. The tools then stand two abreast beside it, after a way to the steps. */
+  onSteps?: () => void;
 }
 
-export function ToolBar({ tool, onTool, onStamps, onTrace }: ToolBarProps): ReactElement {
+export function ToolBar({ tool, onTool, onStamps, onTrace, onSteps }: ToolBarProps): ReactElement {
   const styles = useStyles();
   const [select, ...drawing] = TOOLS.map(({ name, label, icon }) => (
     <Tool key={name} label={label} icon={icon} selected={tool.name === name} onPress={() => onTool({ name })} />
   ));
   return (
-    <View role="toolbar" aria-label="Drawing tools" style={styles.bar}>
+    <View role="toolbar" aria-label="Drawing tools" style={[styles.bar, onSteps ? styles.beside : styles.above]}>
+      {onSteps && <Tool label="Steps" icon="back" onPress={onSteps} />}
       {select}
       <Tool label="Stamps" icon={Stamp} selected={tool.name === 'stamp'} onPress={onStamps} />
       {drawing}
@@ -65,7 +68,7 @@ function Tool({
       aria-pressed={selected}
       feedback={selected ? 'dim' : 'fill'}
       onPress={onPress}
-      style={[styles.tool, phone && !short && styles.fifth, selected && styles.selected]}
+      style={[styles.tool, short ? styles.tenth : phone && styles.fifth, selected && styles.selected]}
     >
       <Icon name={icon} color={color} />
       <Text variant="caption" color={color} numberOfLines={1}>
@@ -76,7 +79,9 @@ function Tool({
 }
 
 const useStyles = makeStyles((colors) => ({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', padding: 4, borderBottomWidth: 1, borderBottomColor: colors.line },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', padding: 4, borderColor: colors.line },
+  above: { borderBottomWidth: 1 },
+  beside: { width: 148, borderRightWidth: 1 },
   tool: {
     flexGrow: 1,
     alignItems: 'center',
@@ -87,5 +92,6 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: RADIUS.control,
   },
   fifth: { flexGrow: 0, width: '20%', paddingHorizontal: 0 },
+  tenth: { flexGrow: 0, width: '50%', height: '20%', paddingHorizontal: 0 },
   selected: { backgroundColor: colors.accent },
 }));

@@ -12,6 +12,8 @@ export interface Hub {
   report?: Report;
   readOnly: boolean;
   step: Step;
+  /** The step needs all of a low screen, so it has no title or checklist, and offers the other steps itself. */
+  wholeScreen: boolean;
   /** In a four-stage clearance, on the steps that are divided by stage. */
   stage?: Stage;
   done: Record<Step, boolean>;

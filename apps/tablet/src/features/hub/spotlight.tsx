@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { focusWithin, isByTouch } from '../../platform/focus';
 import { makeStyles, RADIUS } from '../../ui';
 
 type Box = ComponentRef<typeof View>;
@@ -7,13 +8,15 @@ type Box = ComponentRef<typeof View>;
 /** Scrolls the step so that this view is in sight. */
 export const RevealContext = createContext<(view: Box) => void>(() => undefined);
 
-/** Rings its children and scrolls to them each time `wanted` becomes another object. */
+/** Rings its children and brings the scroll and a keyboard to them each time `wanted` becomes another object. */
 export function Spotlight({ wanted, children }: { wanted?: object; children: ReactNode }): ReactElement {
   const styles = useStyles();
   const reveal = use(RevealContext);
   const box = useRef<Box>(null);
   useEffect(() => {
-    if (wanted && box.current) reveal(box.current);
+    if (!wanted || !box.current) return;
+    if (!isByTouch()) focusWithin(box);
+    reveal(box.current);
   }, [wanted, reveal]);
   return (
     <View ref={box} style={wanted && styles.ring}>

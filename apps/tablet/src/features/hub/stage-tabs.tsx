@@ -1,6 +1,7 @@
 import type { StageResult } from '@airtest/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { arrowGroup, arrowMember } from '../../platform/focus';
 import {
   Icon,
   Inline,
@@ -31,7 +32,7 @@ export function StageTabs(): ReactElement {
   const { short } = useLayout();
   const { results, step, stage, go } = useHub();
   return (
-    <View role="tablist" aria-label="Stages" style={styles.track}>
+    <View role="tablist" aria-label="Stages" {...arrowGroup()} style={styles.track}>
       {results.stages.map((result) => {
         const { label, tone, icon } = stageLook(result);
         const selected = result.stage === stage;
@@ -41,6 +42,7 @@ export function StageTabs(): ReactElement {
             role="tab"
             aria-label={`Stage ${result.stage}, ${label.toLowerCase()}`}
             aria-selected={selected}
+            {...arrowMember(selected)}
             feedback={selected ? 'dim' : 'fill'}
             onPress={() => go({ step, stage: result.stage })}
             style={[styles.tab, short && styles.besideTitle, selected && styles.selected]}

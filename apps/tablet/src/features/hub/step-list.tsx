@@ -1,7 +1,8 @@
 import type { Step } from '@airtest/domain';
 import { useRef, type ComponentRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Icon, makeStyles, RADIUS, SIZE, Text, Touchable, useLayout } from '../../ui';
+import { arrowGroup, arrowMember } from '../../platform/focus';
+import { Icon, makeStyles, OptionSheet, RADIUS, SIZE, Text, Touchable, useLayout } from '../../ui';
 import { SyncBadge } from '../sync/sync-badge';
 import { useHub } from './hub-context';
 import { STEP_LOOKS, STEPS } from './steps';
@@ -27,6 +28,7 @@ function StepTab({ step, compact, onPlaced }: StepTabProps): ReactElement {
       role="tab"
       aria-label={done ? `${name}, done` : name}
       aria-selected={selected}
+      {...arrowMember(selected)}
       feedback={selected || compact ? 'dim' : 'fill'}
       onPress={() => hub.go({ step })}
       onLayout={onPlaced && (({ nativeEvent }) => onPlaced(nativeEvent.layout.x))}
@@ -60,11 +62,30 @@ function StepTab({ step, compact, onPlaced }: StepTabProps): ReactElement {
 export function StepList(): ReactElement {
   const styles = useStyles();
   return (
-    <View role="tablist" aria-label="Steps" style={useLayout().short ? styles.grid : styles.list}>
+    <View role="tablist" aria-label="Steps" {...arrowGroup()} style={useLayout().short ? styles.grid : styles.list}>
       {STEPS.map((step) => (
         <StepTab key={step} step={step} />
       ))}
     </View>
+  );
+}
+
+/** The checklist, for a step that has the whole screen. */
+export function StepSheet({ onClose }: { onClose(): void }): ReactElement {
+  const { step, done, go } = useHub();
+  const options = STEPS.map((value) => ({
+    value,
+    label: STEP_LOOKS[value].name,
+    ...(done[value] && { icon: 'check' as const }),
+  }));
+  return (
+    <OptionSheet
+      label="Steps"
+      options={options}
+      value={step}
+      onChange={(next) => go({ step: next })}
+      onClose={onClose}
+    />
   );
 }
 
@@ -76,7 +97,7 @@ export function StepStrip(): ReactElement {
   const reveal = (x: number): void => strip.current?.scrollTo({ x: Math.max(0, x - STRIP_LEAD_PX), animated: false });
   return (
     <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false} style={styles.bleed}>
-      <View role="tablist" aria-label="Steps" style={styles.strip}>
+      <View role="tablist" aria-label="Steps" {...arrowGroup()} style={styles.strip}>
         {STEPS.map((step) => (
           <StepTab key={step} step={step} compact onPlaced={step === current ? reveal : undefined} />
         ))}
@@ -93,9 +114,9 @@ const useStyles = makeStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   tile: { width: '50%', flexDirection: 'column', justifyContent: 'center', gap: 2, paddingHorizontal: 0 },
   corner: { position: 'absolute', top: 6, right: 20 },
-  bleed: { flexGrow: 0, marginHorizontal: -16 },
-  strip: { flexDirection: 'row', gap: 6, paddingHorizontal: 16 },
-  badge: { paddingRight: 8 },
+  bleed: { flexGrow: 0, marginHorizontal: -16, marginVertical: -4 },
+  strip: { flexDirection: 'row', gap: 6, paddingHorizontal: 16, paddingVertical: 4 },
+  badge: { justifyContent: 'center', paddingRight: 8 },
   tab: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -12,11 +12,11 @@ import { nextPlace, STEP_LOOKS } from './steps';
 const REVEAL_MARGIN_PX = 48;
 
 /** Goes on to the next unticked step. */
-export function NextStep({ variant = 'primary' }: Pick<ButtonProps, 'variant'>): ReactElement {
+export function NextStep({ variant = 'primary', large = true }: Pick<ButtonProps, 'variant' | 'large'>): ReactElement {
   const hub = useHub();
   const next = nextPlace(hub);
   const name = next.step === 'questions' && next.stage ? `Stage ${next.stage}` : STEP_LOOKS[next.step].name;
-  return <Button label={`Next: ${name}`} variant={variant} large onPress={() => hub.go(next)} />;
+  return <Button label={`Next: ${name}`} variant={variant} large={large} onPress={() => hub.go(next)} />;
 }
 
 interface StepScreenProps extends Pick<ScreenProps, 'toolbar' | 'width' | 'scroll' | 'children'> {
@@ -29,12 +29,19 @@ interface StepScreenProps extends Pick<ScreenProps, 'toolbar' | 'width' | 'scrol
 /** The page of one step, under the hub's title, checklist and stage tabs. */
 export function StepScreen({ toolbar, actions, footer, children, ...screen }: StepScreenProps): ReactElement {
   const { phone, short } = useLayout();
-  const { content, appointment, step, stage, readOnly } = useHub();
+  const { content, appointment, step, stage, readOnly, wholeScreen } = useHub();
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const reveal = useCallback((view: ComponentRef<typeof View>): void => {
     const page = scroller.current?.getInnerViewRef();
     if (page) view.measureLayout(page, (_x, y) => scroller.current?.scrollTo({ y: y - REVEAL_MARGIN_PX }));
   }, []);
+
+  if (wholeScreen)
+    return (
+      <Screen {...screen}>
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </Screen>
+    );
 
   const heading = phone
     ? {

@@ -24,7 +24,8 @@ export const currentStage = ({ stages }: TestResults): Stage | undefined =>
 export function nextPlace({ content, results, step, done }: Hub): Place {
   const stage = results.stages.find(({ verdict }) => verdict !== 'pass');
   if (stage && stage.evidence !== 'fail' && (step === 'sampling' || step === 'photos' || step === 'diagram')) {
-    const onlySamplesLeft = assessTest(content).gaps.find(({ blocks }) => blocks)?.place.step === 'sampling';
+    const left = assessTest(content).gaps.find(({ blocks, place }) => blocks && place.stage === stage.stage);
+    const onlySamplesLeft = left?.place.step === 'sampling';
     return step !== 'sampling' && onlySamplesLeft ? { step: 'sampling' } : { step: 'questions', stage: stage.stage };
   }
   const unfinished = step === 'results' && assessTest(content).gaps.find(({ blocks }) => blocks);

@@ -41,7 +41,7 @@ function WithAppointment({ test }: { test: StoredTest }): ReactElement {
 
 function OpenTest({ test, appointment }: { test: StoredTest; appointment: WithId<Appointment> }): ReactElement {
   const { store } = useWorkspace();
-  const { phone } = useLayout();
+  const { phone, short } = useLayout();
   const params = useLocalSearchParams<{ step?: string; stage?: string }>();
   const [wanted, setWanted] = useState<Place>();
   const { act, correctionSheet } = useAct(test.content.id);
@@ -67,13 +67,28 @@ function OpenTest({ test, appointment }: { test: StoredTest; appointment: WithId
   }, [params.step, step, stage, asked]);
 
   const readOnly = report !== undefined;
-  const hub: Hub = { content, results, appointment, report, readOnly, step, stage, done, wanted, go, save, act };
+  const wholeScreen = short && step === 'diagram' && !readOnly;
+  const hub: Hub = {
+    content,
+    results,
+    appointment,
+    report,
+    readOnly,
+    step,
+    wholeScreen,
+    stage,
+    done,
+    wanted,
+    go,
+    save,
+    act,
+  };
   const lock = lockOf(hub);
   const StepView = STEP_VIEWS[step];
   return (
     <HubContext value={hub}>
       <View style={styles.hub}>
-        {!phone && <Sidebar />}
+        {!phone && !wholeScreen && <Sidebar />}
         <View role="main" style={styles.page}>
           <Suspense fallback={<Loading />}>
             {lock ? <LockedStage lock={lock} /> : <StepView key={stage} {...{ content, stage, readOnly, save }} />}

@@ -1,17 +1,25 @@
-import { counted, missingPhotos, subjectOf, type PhotoSubject, type TestContent } from '@airtest/domain';
+import { counted, missingPhotos, rewords, subjectOf, type PhotoSubject, type TestContent } from '@airtest/domain';
 import Flashlight from 'lucide-react-native/icons/flashlight';
-import { useRef, useState, type ReactElement } from 'react';
-import { ActivityIndicator, KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  ActivityIndicator,
+  KeyboardAvoidingView,
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type ViewInstance,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { cameraPermissionHelp, Viewfinder } from '../../platform/camera';
+import { Viewfinder } from '../../platform/camera';
 import type { CameraState, Shutter } from '../../platform/camera/types';
+import { focusWithin, isByTouch } from '../../platform/focus';
 import {
   Button,
-  Empty,
   Icon,
   IconButton,
   Inline,
   Layer,
+  LeaveSheet,
   makeStyles,
   Notice,
   RADIUS,
@@ -20,8 +28,10 @@ import {
   Toaster,
   Touchable,
   useAction,
+  useClosing,
   useColors,
 } from '../../ui';
+import { NoCamera } from './no-camera';
 import { PhotoImage } from './photo-image';
 import { STORAGE_FULL } from './store-shot';
 import { SubjectFields } from './subject-fields';
@@ -57,10 +67,19 @@ export function CameraScreen({
   const taken = content.photos.filter(({ id }) => !earlier.has(id));
   const last = taken.at(-1);
   const next = missingPhotos(content, subject.stage).find(({ id }) => id !== subject.preset?.id);
+  const [typedSinceShot, setTypedSinceShot] = useState(false);
+  const reworded = typedSinceShot && last && rewords(subject, last) ? last : undefined;
+  const { asking, close, keep, discard } = useClosing(reworded !== undefined, onClose);
   const wide = width > height;
+
+  const release = useRef<ViewInstance>(null);
+  useEffect(() => {
+    if (state === 'ready' && !isByTouch()) focusWithin(release);
+  }, [state]);
 
   const shoot = useAction(async () => {
     setFailure(undefined);
+    setTypedSinceShot(false);
     try {
       await saver.saveShot(await shutter.current!.takeShot(), subject);
     } catch (error) {
@@ -69,7 +88,7 @@ export function CameraScreen({
   });
 
   return (
-    <Layer label="Camera" onClose={onClose}>
+    <Layer label="Camera" onClose={close}>
       <KeyboardAvoidingView behavior="padding" style={styles.screen}>
         <View
           style={[
@@ -102,7 +121,21 @@ export function CameraScreen({
                 failure && <Notice tone="fail" message={failure} />
               )}
               {subject.stage && <Text variant="headline" heading={2}>{`Stage ${subject.stage} photos`}</Text>}
-              <SubjectFields content={content} subject={subject} onChange={onSubject} />
+              <SubjectFields
+                content={content}
+                subject={subject}
+                onChange={(typed) => {
+                  setTypedSinceShot(true);
+                  onSubject(typed);
+                }}
+              />
+              {reworded && (
+                <Button
+                  label="Use for the last photo"
+                  icon="edit"
+                  onPress={() => saver.describe(reworded.id, subject).then(() => setTypedSinceShot(false))}
+                />
+              )}
               {next && (
                 <Button
                   label={`Next: ${next.description}`}
@@ -118,57 +151,32 @@ export function CameraScreen({
                   {last && `${counted(taken.length, 'photo')} saved`}
                 </Text>
               </Inline>
-              <Touchable
-                aria-label="Take photo"
-                aria-busy={shoot.busy}
-                feedback="dim"
-                disabled={state !== 'ready' || saver.storageFull}
-                style={styles.shutter}
-                onPress={shoot.run}
-              >
-                {shoot.busy ? (
-                  <ActivityIndicator aria-hidden color={colors.onAccent} />
-                ) : (
-                  <Icon name="camera" color="onAccent" size={32} />
-                )}
-              </Touchable>
+              <View ref={release}>
+                <Touchable
+                  aria-label="Take photo"
+                  aria-busy={shoot.busy}
+                  feedback="dim"
+                  disabled={state !== 'ready' || saver.storageFull}
+                  style={styles.shutter}
+                  onPress={shoot.run}
+                >
+                  {shoot.busy ? (
+                    <ActivityIndicator aria-hidden color={colors.onAccent} />
+                  ) : (
+                    <Icon name="camera" color="onAccent" size={32} />
+                  )}
+                </Touchable>
+              </View>
               <Inline grow style={styles.end}>
-                <Button label="Done" large onPress={onClose} />
+                <Button label="Done" large onPress={close} />
               </Inline>
             </Inline>
           </View>
         </View>
+        {asking && <LeaveSheet onKeep={keep} onDiscard={discard} />}
         <Toaster />
       </KeyboardAvoidingView>
     </Layer>
-  );
-}
-
-function NoCamera({
-  denied,
-  onRetry,
-  onLibrary,
-}: {
-  denied: boolean;
-  onRetry(): void;
-  onLibrary(): void;
-}): ReactElement {
-  const styles = useStyles();
-  const { guidance, openSettings } = cameraPermissionHelp;
-  return (
-    <ScrollView style={styles.noCamera} contentContainerStyle={styles.noCameraContent}>
-      <Empty
-        icon="camera"
-        title={denied ? 'The camera is not allowed' : 'The camera could not start'}
-        message={`${denied ? guidance : 'Close any other app that is using it.'} You can also add photos from the library.`}
-      >
-        <Button label="Add from library" icon="photo" variant="primary" onPress={onLibrary} />
-        <Inline>
-          {denied && openSettings && <Button label="Open settings" variant="plain" onPress={openSettings} />}
-          <Button label="Try again" variant="plain" onPress={onRetry} />
-        </Inline>
-      </Empty>
-    </ScrollView>
   );
 }
 
@@ -178,8 +186,6 @@ const useStyles = makeStyles((colors) => ({
   row: { flexDirection: 'row' },
   viewfinder: { flex: 1, backgroundColor: 'black' },
   torch: { position: 'absolute', top: 12, right: 12 },
-  noCamera: { flex: 1, backgroundColor: colors.ground },
-  noCameraContent: { flexGrow: 1 },
   side: { width: 360 },
   foot: { maxHeight: '55%' },
   fields: { gap: 12, padding: 16 },
@@ -192,7 +198,6 @@ const useStyles = makeStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.round,
     backgroundColor: colors.accent,
-    outlineOffset: 2,
   },
   end: { justifyContent: 'flex-end' },
 }));

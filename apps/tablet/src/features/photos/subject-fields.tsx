@@ -24,7 +24,7 @@ export function SubjectFields({ content, subject, onChange, error }: SubjectFiel
     });
   return (
     <>
-      <Columns min={150} gap={12}>
+      <Columns min={160} gap={12}>
         <Select
           label="Photo of"
           options={[

@@ -1,4 +1,4 @@
-import { addPhoto, type PhotoSubject, type TestContent, type Write } from '@airtest/domain';
+import { addPhoto, describePhoto, type PhotoSubject, type TestContent, type Write } from '@airtest/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useWorkspace } from '../../data';
 import type { Shot } from '../../platform/camera/types';
@@ -10,6 +10,7 @@ export interface PhotoSaver {
   checkStorage(): Promise<unknown>;
   /** The file is stored before the record that names it, so a kill in between loses only this shot. */
   saveShot(shot: Shot, subject: PhotoSubject): Promise<void>;
+  describe(photoId: string, subject: PhotoSubject): Promise<void>;
 }
 
 export function usePhotoSaver(content: TestContent, save: (writes: Write[]) => Promise<void>): PhotoSaver {
@@ -23,6 +24,7 @@ export function usePhotoSaver(content: TestContent, save: (writes: Write[]) => P
   return {
     storageFull: room.data === false,
     checkStorage: () => room.refetch(),
+    describe: async (photoId, subject) => save(describePhoto(content, photoId, subject)),
     async saveShot(shot, subject) {
       try {
         const takenAt = await shot.takenAt();

@@ -162,6 +162,7 @@ function MomentAnswer({ question: { id, text, required }, value, onSave }: Quest
         hideLabel
         required={required}
         kind="time"
+        day={day}
         value={value ? typedTime(value) : ''}
         onSave={async (time) => onSave(time.trim() && instantAt(day, time, id))}
       />

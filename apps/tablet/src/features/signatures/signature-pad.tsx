@@ -1,11 +1,12 @@
 import { distance, drawStroke, PAD, PLAN_COLOURS, toFlat, type Ink, type Point } from '@airtest/domain';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { View, type ViewInstance } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { canvasStyles, useOwnDrags } from '../../platform/canvas-input';
-import { FieldFrame, makeStyles, PALETTES, RADIUS } from '../../ui';
+import { FieldFrame, makeStyles, PALETTES, RADIUS, Text } from '../../ui';
 import { Marks, viewBoxOf } from '../drawing/marks';
 import { useFingers } from '../drawing/use-fingers';
+import { useKeyPen } from './use-key-pen';
 
 /** Closer points add nothing that can be seen, and a slow hand would make thousands. */
 const LEAST_STEP = 2;
@@ -25,6 +26,7 @@ export function SignaturePad({ value, onChange, error }: SignaturePadProps): Rea
   const widthPx = useRef<number>(PAD.w);
   const trail = useRef<Point[]>([]);
   const [stroke, setStroke] = useState<number[]>();
+  const { pen, keys } = useKeyPen(value, onChange);
   const dry = useMemo(() => <Marks marks={value.map((done) => drawStroke(done))} />, [value]);
 
   function reach(finger: Point): void {
@@ -50,6 +52,7 @@ export function SignaturePad({ value, onChange, error }: SignaturePadProps): Rea
       <View style={[styles.edge, !!error && styles.invalid]}>
         <View
           {...fingers}
+          {...keys}
           ref={pad}
           accessible
           role="img"
@@ -62,7 +65,13 @@ export function SignaturePad({ value, onChange, error }: SignaturePadProps): Rea
               <Path d={SIGNING_LINE} stroke={PALETTES.light.line} strokeWidth={2} />
               {dry}
               {stroke && <Marks marks={[drawStroke(stroke)]} />}
+              {pen && <Circle cx={pen.x} cy={pen.y} r={6} fill={PALETTES.light.accent} />}
             </Svg>
+            {pen && (
+              <Text variant="caption" style={styles.keys}>
+                Arrow keys draw. With Shift they move the pen.
+              </Text>
+            )}
           </View>
         </View>
       </View>
@@ -73,6 +82,13 @@ export function SignaturePad({ value, onChange, error }: SignaturePadProps): Rea
 const useStyles = makeStyles((colors) => ({
   edge: { borderWidth: 2, borderColor: colors.line, borderRadius: RADIUS.control, overflow: 'hidden' },
   invalid: { borderColor: colors.fail },
-  pad: { width: '100%', aspectRatio: PAD.w / PAD.h, backgroundColor: PLAN_COLOURS.paper },
+  pad: {
+    width: '100%',
+    aspectRatio: PAD.w / PAD.h,
+    backgroundColor: PLAN_COLOURS.paper,
+    outlineColor: PALETTES.light.accent,
+    outlineOffset: -4,
+  },
+  keys: { position: 'absolute', top: 8, left: 12, right: 12, color: PALETTES.light.muted },
   ink: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 }));

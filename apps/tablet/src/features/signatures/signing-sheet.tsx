@@ -1,7 +1,8 @@
 import { formatInstant, PAD, type Ink, type SignatureForm } from '@airtest/domain';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRecord, useWorkspace } from '../../data';
+import { useScrollerStop } from '../../platform/focus';
 import { Button, Column, Inline, Sheet, Text, TextField, useForm, useLayout } from '../../ui';
 import { SignaturePad } from './signature-pad';
 
@@ -30,6 +31,8 @@ export function SigningSheet({ title, byUser, name = '', onSign, onClose, childr
   const [openedAt] = useState(() => actor.now());
   const form = useForm({ name: byUser ? user.name : name, ink: [] as Ink }, (values) => onSign(values).then(onClose));
   const { ink } = form.values;
+  const words = useRef<ComponentRef<typeof ScrollView>>(null);
+  useScrollerStop(words);
   const sideBySide = width > height;
   const padWidthPx = (Math.max(LEAST_PAD_PX, height - AROUND_PAD_PX[short ? 'short' : 'tall']) * PAD.w) / PAD.h;
   const padActions = (
@@ -59,7 +62,7 @@ export function SigningSheet({ title, byUser, name = '', onSign, onClose, childr
       autoCapitalize="words"
       autoComplete="off"
       {...form.field('name')}
-      onSubmit={undefined}
+      onSubmit={ink.length > 0 ? form.submit : undefined}
     />
   );
   const saveButton = <Button label="Save signature" variant="primary" busy={form.busy} onPress={form.submit} />;
@@ -70,7 +73,7 @@ export function SigningSheet({ title, byUser, name = '', onSign, onClose, childr
       subtitle={formatInstant(openedAt)}
       width="wide"
       scroll={false}
-      dirty={ink.length > 0}
+      dirty={form.dirty}
       onClose={onClose}
       footer={
         short ? (
@@ -86,7 +89,7 @@ export function SigningSheet({ title, byUser, name = '', onSign, onClose, childr
     >
       {/* The pad stays out of the scrolling part, which on a device would take its strokes for a scroll. */}
       <View style={[styles.body, sideBySide && styles.sideBySide]}>
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={sideBySide && styles.words}>
+        <ScrollView ref={words} keyboardShouldPersistTaps="handled" style={sideBySide && styles.words}>
           <Column>
             {children}
             {!short && nameField}

@@ -19,6 +19,7 @@ interface EquipmentSelectProps {
   value: string | undefined;
   onChange(id: string): unknown;
   error?: string;
+  attention?: number;
   /** Offers "None". */
   optional?: boolean;
   /** Where each item is in use already, by its id. */
