@@ -20,8 +20,8 @@ export function FinishEarlySheet({ fields, rule, onFinish, onClose, children }: 
       onClose={onClose}
       footer={
         <Columns min={140} gap={8}>
-          <Button label="Keep counting" variant="primary" onPress={onClose} />
           <Button label="Finish early" variant="destructive" large onPress={onFinish} />
+          <Button label="Keep counting" variant="primary" onPress={onClose} />
         </Columns>
       }
     >

@@ -7,6 +7,7 @@ import { RunningPumps } from '../sampling/running-pumps';
 import { SyncBadge } from '../sync/sync-badge';
 import { useHub } from './hub-context';
 import { StepList } from './step-list';
+import { placeCaption } from './steps';
 
 const WIDTH_PX = { narrow: 244, wide: 280 };
 
@@ -14,7 +15,8 @@ export function Sidebar(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { desktop, short } = useLayout();
-  const { content, appointment, readOnly } = useHub();
+  const hub = useHub();
+  const { content, appointment, readOnly } = hub;
   const frame = {
     width: WIDTH_PX[desktop ? 'wide' : 'narrow'] + insets.left,
     paddingTop: insets.top,
@@ -26,7 +28,7 @@ export function Sidebar(): ReactElement {
     <>
       <Text variant={short ? 'headline' : 'title'}>{TEST_TYPE_NAMES[content.test.testType]}</Text>
       <Text variant="caption" color="muted" numberOfLines={short ? 1 : 2}>
-        {appointment.siteName}
+        {short ? placeCaption(hub) : appointment.siteName}
       </Text>
     </>
   );

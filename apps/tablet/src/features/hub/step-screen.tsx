@@ -7,7 +7,7 @@ import { useHub } from './hub-context';
 import { RevealContext } from './spotlight';
 import { StageTabs } from './stage-tabs';
 import { StepStrip } from './step-list';
-import { nextPlace, STEP_LOOKS } from './steps';
+import { nextPlace, placeCaption, STEP_LOOKS } from './steps';
 
 const REVEAL_MARGIN_PX = 48;
 
@@ -29,7 +29,8 @@ interface StepScreenProps extends Pick<ScreenProps, 'toolbar' | 'width' | 'scrol
 /** The page of one step, under the hub's title, checklist and stage tabs. */
 export function StepScreen({ toolbar, actions, footer, children, ...screen }: StepScreenProps): ReactElement {
   const { phone, short } = useLayout();
-  const { content, appointment, step, stage, readOnly, wholeScreen } = useHub();
+  const hub = useHub();
+  const { content, appointment, step, stage, readOnly, wholeScreen } = hub;
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const reveal = useCallback((view: ComponentRef<typeof View>): void => {
     const page = scroller.current?.getInnerViewRef();
@@ -46,7 +47,7 @@ export function StepScreen({ toolbar, actions, footer, children, ...screen }: St
   const heading = phone
     ? {
         title: TEST_TYPE_NAMES[content.test.testType],
-        subtitle: appointment.siteName,
+        subtitle: placeCaption(hub),
         back: `/appointment/${appointment.id}`,
       }
     : { title: STEP_LOOKS[step].name, subtitle: stage && `Stage ${stage}: ${STAGE_NAMES[stage]}` };

@@ -1,4 +1,4 @@
-import { assessTest, type Place, type Stage, type Step, type TestResults } from '@airtest/domain';
+import { assessTest, joined, type Place, type Stage, type Step, type TestResults } from '@airtest/domain';
 import type { IconName } from '../../ui';
 import type { Hub } from './hub-context';
 
@@ -15,6 +15,10 @@ export const STEP_LOOKS: Record<Step, { name: string; icon: IconName }> = {
 export const STEPS = Object.keys(STEP_LOOKS) as Step[];
 
 export const isStaged = (step: Step): boolean => step === 'questions' || step === 'photos';
+
+/** The site, for a screen with no room for the chip that says an amendment is open. */
+export const placeCaption = ({ content, appointment, readOnly }: Hub): string =>
+  joined([!readOnly && content.test.amends && 'Amendment', appointment.siteName]);
 
 /** The first stage of a clearance that has not passed, or the last. */
 export const currentStage = ({ stages }: TestResults): Stage | undefined =>
