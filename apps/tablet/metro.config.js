@@ -12,4 +12,12 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// In a browser an icon is plain SVG, which is drawn in a fraction of the time that react-native-svg takes.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    context,
+    platform === 'web' ? name.replace(/^lucide-react-native\//, 'lucide-react/') : name,
+    platform,
+  );
+
 module.exports = config;

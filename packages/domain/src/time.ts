@@ -11,8 +11,8 @@ export const DAY_MS = DAY_MIN * MINUTE_MS;
 /** For `en-US` Luxon has the names itself. For `en-GB` it asks the platform, and they disagree on "Sep" and "Sept". */
 const UK = { zone: UK_ZONE, locale: 'en-US' };
 
-const ukTime = (at: Instant | Day | Date): DateTime =>
-  typeof at === 'string' ? DateTime.fromISO(at, UK) : DateTime.fromJSDate(at, UK);
+/** `Date` reads a day as its midnight in UTC, which falls on the same day in the UK. */
+const ukTime = (at: Instant | Day | Date): DateTime => DateTime.fromJSDate(new Date(at), UK);
 
 /** `6 Jan 2027`. */
 export const formatDay = (at: Instant | Day | Date): string => formatDayAs(at, 'd LLL y');
@@ -36,7 +36,6 @@ export const formatShortDay = (at: Instant | Date): string => formatDayAs(at, 'd
 
 export const dayOf = (at: Instant | Date): Day => formatDayAs(at, 'yyyy-MM-dd');
 
-// `Date` reads a day as its midnight in UTC, where every day is of one length.
 export const addDays = (day: Day, days: number): Day =>
   new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 

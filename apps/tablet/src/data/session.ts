@@ -60,8 +60,11 @@ function endLeftoverCookie(): void {
     .catch(() => undefined);
 }
 
-/** Opens the app on the cached session, if there is one. Resolves once that is under way, or has to wait. */
-export function startSession(): Promise<void> {
+/**
+ * Opens the app on the cached session, if there is one, once `readAhead` has read what the first screen shows.
+ * Resolves as soon as that is under way, or has to wait.
+ */
+export function startSession(readAhead: (workspace: Workspace) => Promise<unknown>): Promise<void> {
   return (starting ??= new Promise((underWay) => {
     const restore = async (): Promise<SessionState> => {
       await databases.claim((takeOver) => {
@@ -72,7 +75,9 @@ export function startSession(): Promise<void> {
       underWay();
       endLeftoverCookie();
       onReconnect(endLeftoverCookie);
-      return { stage: 'ready', workspace: api && (await open(api)) };
+      const workspace = api && (await open(api));
+      if (workspace) await readAhead(workspace);
+      return { stage: 'ready', workspace };
     };
     void restore()
       .then(publish, (error: unknown) => publish({ stage: 'failed', error }))

@@ -1,9 +1,30 @@
-import type { RecordType, SyncRecord } from '@airtest/domain';
+import type { RecordData, RecordType, SyncRecord, WithId } from '@airtest/domain';
 import type { LocalStore } from '@airtest/sync';
-import type { Query, QueryClient } from '@tanstack/react-query';
+import type { Query, QueryClient, UseQueryOptions } from '@tanstack/react-query';
 
 /** The record types that a query reads, or a test of whether one changed record matters to it. */
 export type ChangedBy = readonly RecordType[] | ((record: SyncRecord) => boolean);
+
+/** A read of the local store, which is repeated whenever a matching record changes. It gives `null` for nothing. */
+export interface StoreRead<T> {
+  key: readonly unknown[];
+  read(store: LocalStore): Promise<T>;
+  changedBy: ChangedBy;
+}
+
+export const recordsRead = <T extends RecordType>(type: T): StoreRead<WithId<RecordData[T]>[]> => ({
+  key: ['records', type],
+  read: (store) => store.list(type),
+  changedBy: [type],
+});
+
+export const queryOf = <T>(store: LocalStore, { key, read, changedBy }: StoreRead<T>): UseQueryOptions<T> => ({
+  queryKey: ['store', ...key],
+  queryFn: () => read(store),
+  staleTime: Infinity,
+  throwOnError: true,
+  meta: { changedBy },
+});
 
 function isChanged({ meta }: Query, records: SyncRecord[]): boolean {
   const changedBy = meta?.changedBy as ChangedBy | undefined;

@@ -10,27 +10,19 @@ import type {
 } from '@airtest/domain';
 import type { LocalStore } from '@airtest/sync';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { ChangedBy } from './store-queries';
+import { queryOf, recordsRead, type ChangedBy, type StoreRead } from './store-queries';
 import { useWorkspace } from './use-workspace';
 
-/**
- * Reads the local store, and again whenever a matching record changes. It is `undefined` only until the first read has
- * ended, so `read` gives `null` for nothing. A read that fails goes to the error boundary.
- */
-export function useStoreQuery<T extends NonNullable<unknown> | null>(
+/** It is `undefined` only until the first read has ended. A read that fails goes to the error boundary. */
+export const useStoreRead = <T extends NonNullable<unknown> | null>(read: StoreRead<T>): T | undefined =>
+  useQuery(queryOf(useWorkspace().store, read)).data;
+
+/** The same, for a read that one screen alone makes. */
+export const useStoreQuery = <T extends NonNullable<unknown> | null>(
   key: readonly unknown[],
   read: (store: LocalStore) => Promise<T>,
   changedBy: ChangedBy,
-): T | undefined {
-  const { store } = useWorkspace();
-  return useQuery<T>({
-    queryKey: ['store', ...key],
-    queryFn: () => read(store),
-    staleTime: Infinity,
-    throwOnError: true,
-    meta: { changedBy },
-  }).data;
-}
+): T | undefined => useStoreRead({ key, read, changedBy });
 
 /** A call to the server, for the screens that work only online. `null` asks for nothing yet. */
 export function useApiQuery<T>(path: string | null): UseQueryResult<T> {
@@ -39,7 +31,7 @@ export function useApiQuery<T>(path: string | null): UseQueryResult<T> {
 }
 
 export function useRecords<T extends RecordType>(type: T): WithId<RecordData[T]>[] | undefined {
-  return useStoreQuery(['records', type], (store) => store.list(type), [type]);
+  return useStoreRead(recordsRead(type));
 }
 
 /** `null` when the device does not hold it, or it has been deleted. */

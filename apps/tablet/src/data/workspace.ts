@@ -7,7 +7,7 @@ import { databases } from '../platform/database';
 import { openFolder } from '../platform/files';
 import type { Folder } from '../platform/files/types';
 import { onReconnect } from '../platform/network';
-import { followStore } from './store-queries';
+import { followStore, queryOf, recordsRead } from './store-queries';
 
 /** One user's work on this device, and their line to the server. */
 export interface Workspace extends Replica {
@@ -48,10 +48,11 @@ export async function openWorkspace(api: Api, onUser: (user: SessionUser) => voi
   const folder = openFolder(name);
   const replica = await openReplica(api, { driver: await databases.open(name), folder, sha256, now });
   const { store, sync } = replica;
-  const latest = await store.get('user', user.id);
 
   // The store answers with no network, and a call to the server should fail and say so, not wait for one.
   const queries = new QueryClient({ defaultOptions: { queries: { networkMode: 'always', retry: false } } });
+  const users = await queries.fetchQuery(queryOf(store, recordsRead('user')));
+  const latest = users.find(({ id }) => id === user.id);
   const isOwn = (record: SyncRecord): boolean => record.type === 'user' && record.id === user.id;
   const stops = [
     followStore(queries, store),

@@ -2,7 +2,7 @@ import { formatDayAs, mondayOf, startOfDay, type Day } from '@airtest/domain';
 import { horizonAt, WORKING_SET_DAYS, type Job } from '@airtest/sync';
 import { router, useLocalSearchParams } from 'expo-router';
 import { lazy, Suspense, useMemo, useState, type ReactElement } from 'react';
-import { useStoreQuery, useWorkspace } from '../../data';
+import { useStoreRead, useWorkspace } from '../../data';
 import { Button, dayTyped, Empty, IconButton, Loading, Notice, Screen, useLayout } from '../../ui';
 import { DetailsNotice } from '../consultancy/details-notice';
 import { AppNotices } from '../session/app-notices';
@@ -10,15 +10,15 @@ import { SyncBadge } from '../sync/sync-badge';
 import { SyncNotices } from '../sync/sync-notices';
 import { dayHeading, weekHeading, weekOf } from './days';
 import { useDeliveries } from './delivery';
-import { DiaryToolbar, type DiaryView } from './diary-toolbar';
+import { DiaryToolbar } from './diary-toolbar';
 import { JobGroup } from './job-group';
-import { useJobs, useUnfinishedBefore } from './use-jobs';
+import { lastViewRead, VIEW_KEY, weekRead, type DiaryView } from './reads';
+import { useUnfinishedBefore } from './use-jobs';
 import { useToday } from './use-today';
 import { WeekStrip } from './week-strip';
 
 const TeamBoard = lazy(async () => ({ default: (await import('../team-board/team-board')).TeamBoard }));
 
-const VIEW_KEY = 'diaryView';
 const UNFINISHED_SHOWN = 3;
 
 export function DiaryScreen(): ReactElement {
@@ -26,20 +26,17 @@ export function DiaryScreen(): ReactElement {
   const { phone } = useLayout();
   const admin = user.role === 'admin';
   const today = useToday();
-  const day = dayTyped(useLocalSearchParams<{ day?: string }>().day ?? today) ?? today;
+  const asked = useLocalSearchParams<{ day?: string }>().day;
+  const day = (asked && dayTyped(asked)) || today;
   const [analystId, setAnalystId] = useState<string>();
   const [chosenView, setView] = useState<DiaryView>();
-  const lastView = useStoreQuery(
-    [VIEW_KEY],
-    async ({ device }) => (await device.get<DiaryView>(VIEW_KEY)) ?? 'day',
-    [],
-  );
+  const lastView = useStoreRead(lastViewRead);
   const wanted = chosenView ?? lastView ?? 'day';
   const view = wanted === 'team' && !admin ? 'week' : wanted;
 
   const deliveryOf = useDeliveries();
   const monday = mondayOf(day);
-  const jobs = useJobs(monday, 7);
+  const jobs = useStoreRead(weekRead(monday));
   const unfinished = useUnfinishedBefore(today) ?? [];
   const whose = view === 'team' ? undefined : analystId;
   const week = useMemo(() => {

@@ -2,9 +2,9 @@ import { addDays, type Day } from '@airtest/domain';
 import { useState, type ReactElement } from 'react';
 import { Button, Column, DaySheet, IconButton, Inline, OptionSheet, optionsOf, Segmented, useLayout } from '../../ui';
 import { useTeamOptions } from '../people/use-team';
+import type { DiaryView } from './reads';
 
-const VIEW_NAMES = { day: 'Day', week: 'Week', team: 'Team' };
-export type DiaryView = keyof typeof VIEW_NAMES;
+const VIEW_NAMES: Record<DiaryView, string> = { day: 'Day', week: 'Week', team: 'Team' };
 
 interface DiaryToolbarProps {
   admin: boolean;
@@ -28,11 +28,8 @@ export function DiaryToolbar({
   onAnalyst,
 }: DiaryToolbarProps): ReactElement {
   const { phone } = useLayout();
-  const [sheet, setSheet] = useState<'day' | 'analyst'>();
-  const people = [{ value: undefined, label: 'Everyone' }, ...useTeamOptions()];
+  const [picking, setPicking] = useState(false);
   const [unit, days] = view === 'day' ? ['day', 1] : ['week', 7];
-  const close = (): void => setSheet(undefined);
-  const whose = people.find(({ value }) => value === analystId)?.label ?? 'Everyone';
 
   return (
     <Inline wrap>
@@ -45,32 +42,42 @@ export function DiaryToolbar({
         style={phone && { width: '100%' }}
       />
       <Inline gap={0} grow>
-        {admin && view !== 'team' && (
-          <Button
-            label={phone ? whose.split(' ')[0]! : whose}
-            name={`Whose appointments: ${whose}`}
-            icon="people"
-            variant="plain"
-            onPress={() => setSheet('analyst')}
-            style={{ flexShrink: 1 }}
-          />
-        )}
+        {admin && view !== 'team' && <WhoseButton analystId={analystId} onAnalyst={onAnalyst} />}
         <Column grow />
         <IconButton icon="back" label={`Previous ${unit}`} onPress={() => onDay(addDays(day, -days))} />
         <Button label="Today" variant="plain" onPress={() => onDay(today)} />
         <IconButton icon="forward" label={`Next ${unit}`} onPress={() => onDay(addDays(day, days))} />
-        <IconButton icon="calendar" label="Go to a date" onPress={() => setSheet('day')} />
+        <IconButton icon="calendar" label="Go to a date" onPress={() => setPicking(true)} />
       </Inline>
-      {sheet === 'day' && <DaySheet title="Go to a date" day={day} onPick={onDay} onClose={close} />}
-      {sheet === 'analyst' && (
+      {picking && <DaySheet title="Go to a date" day={day} onPick={onDay} onClose={() => setPicking(false)} />}
+    </Inline>
+  );
+}
+
+function WhoseButton({ analystId, onAnalyst }: Pick<DiaryToolbarProps, 'analystId' | 'onAnalyst'>): ReactElement {
+  const { phone } = useLayout();
+  const [choosing, setChoosing] = useState(false);
+  const people = [{ value: undefined, label: 'Everyone' }, ...useTeamOptions()];
+  const whose = people.find(({ value }) => value === analystId)?.label ?? 'Everyone';
+  return (
+    <>
+      <Button
+        label={phone ? whose.split(' ')[0]! : whose}
+        name={`Whose appointments: ${whose}`}
+        icon="people"
+        variant="plain"
+        onPress={() => setChoosing(true)}
+        style={{ flexShrink: 1 }}
+      />
+      {choosing && (
         <OptionSheet
           label="Whose appointments"
           options={people}
           value={analystId}
           onChange={onAnalyst}
-          onClose={close}
+          onClose={() => setChoosing(false)}
         />
       )}
-    </Inline>
+    </>
   );
 }

@@ -1,22 +1,11 @@
-import { addDays, startOfDay, type Day, type RecordType } from '@airtest/domain';
+import type { Day } from '@airtest/domain';
 import type { Job } from '@airtest/sync';
-import { useStoreQuery } from '../../data';
+import { useStoreQuery, useStoreRead } from '../../data';
+import { JOB_PARTS, jobsRead, unfinishedRead } from './reads';
 
-const JOB_PARTS: RecordType[] = ['appointment', 'test', 'report'];
+export const useJobs = (first: Day, days: number): Job[] | undefined => useStoreRead(jobsRead(first, days));
 
-/** The jobs on a run of days, in time order, deleted ones among them. */
-export function useJobs(first: Day, days: number): Job[] | undefined {
-  return useStoreQuery(
-    ['diary', first, days],
-    (store) => store.diary(startOfDay(first), startOfDay(addDays(first, days)), { hidden: true }),
-    JOB_PARTS,
-  );
-}
+export const useUnfinishedBefore = (day: Day): Job[] | undefined => useStoreRead(unfinishedRead(day));
 
-export function useUnfinishedBefore(day: Day): Job[] | undefined {
-  return useStoreQuery(['unfinished', day], (store) => store.unfinishedBefore(startOfDay(day)), JOB_PARTS);
-}
-
-export function useJob(id: string): Job | null | undefined {
-  return useStoreQuery(['appointment-job', id], async (store) => (await store.job(id)) ?? null, JOB_PARTS);
-}
+export const useJob = (id: string): Job | null | undefined =>
+  useStoreQuery(['appointment-job', id], async (store) => (await store.job(id)) ?? null, JOB_PARTS);

@@ -1,7 +1,8 @@
-import { Stack, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useWorkspace } from '../../data';
+import { Stack } from '../../platform/stack';
 import { BarEdge, Empty, makeStyles, Screen, useColors, useLayout } from '../../ui';
 import { Navigation } from './navigation';
 import { sectionAt, SECTIONS } from './sections';
@@ -23,11 +24,7 @@ export function Frame(): ReactElement {
       <View role="main" style={styles.main}>
         <BarEdge value={phone ? 'bottom' : 'left'}>
           <Stack
-            screenOptions={({ route }) => ({
-              headerShown: false,
-              contentStyle: { backgroundColor: colors.ground },
-              animation: route.name.endsWith('index') ? 'none' : 'default',
-            })}
+            ground={colors.ground}
             screenLayout={({ route, children }) => (!admin && needsAdmin(route.name) ? <AdminsOnly /> : children)}
           />
         </BarEdge>

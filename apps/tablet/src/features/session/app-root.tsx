@@ -1,11 +1,13 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { DefaultTheme, Redirect, Stack, ThemeProvider } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { startSession } from '../../data/session';
 import { useSessionState, WorkspaceContext } from '../../data/use-workspace';
+import { Stack } from '../../platform/stack';
 import { updates } from '../../platform/updates';
 import { Toaster, useColors } from '../../ui';
+import { readDiaryAhead } from '../diary/reads';
 import { LastPlace } from './last-place';
 import { OPEN_ROUTES } from './open-routes';
 import { Crashed, OpenElsewhere } from './stopped';
@@ -13,19 +15,18 @@ import { Crashed, OpenElsewhere } from './stopped';
 export function AppRoot(): ReactElement | null {
   const state = useSessionState();
   const { ground } = useColors();
-  const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }), [ground]);
-  useEffect(() => void startSession().then(updates.start), []);
+  useEffect(() => void startSession(readDiaryAhead).then(updates.start), []);
 
   if (state.stage === 'starting') return null;
   if (state.stage === 'openElsewhere') return <OpenElsewhere onTakeOver={state.takeOver} />;
   if (state.stage === 'failed') return <Crashed error={state.error} />;
   return (
-    <ThemeProvider value={theme}>
+    <>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false }} screenLayout={guarded} />
+      <Stack ground={ground} screenLayout={guarded} />
       {state.workspace && <LastPlace store={state.workspace.store} />}
       <Toaster />
-    </ThemeProvider>
+    </>
   );
 }
 

@@ -1,1 +1,0 @@
-export { DiaryScreen as default } from '../../src/features/diary/diary-screen';
