@@ -13,12 +13,36 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
-/** A command may write while the server does. Taking the lock at the start makes the second wait instead of fail. */
-class LockingDriver extends SqliteDriver {
+const LULL_MS = 2000;
+
+class ServerDriver extends SqliteDriver {
+  private lull?: NodeJS.Timeout;
+
+  /** A command may write while the server does. Taking the lock at the start makes the second wait instead of fail. */
   override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
     await connection.executeQuery(
       CompiledQuery.raw(settings?.accessMode === 'read only' ? 'begin' : 'begin immediate'),
     );
+  }
+
+  override async commitTransaction(connection: DatabaseConnection): Promise<void> {
+    await super.commitTransaction(connection);
+    clearTimeout(this.lull);
+    // If this fails the log is whole, and SQLite tries again when it is full.
+    this.lull = setTimeout(() => void this.checkpoint().catch(() => undefined), LULL_MS).unref();
+  }
+
+  /** Copies the log into the database while nobody is waiting. Left to SQLite, it falls on whichever push fills the log. */
+  private async checkpoint(): Promise<void> {
+    const connection = await this.acquireConnection();
+    await connection
+      .executeQuery(CompiledQuery.raw('pragma wal_checkpoint(passive)'))
+      .finally(() => this.releaseConnection());
+  }
+
+  override destroy(): Promise<void> {
+    clearTimeout(this.lull);
+    return super.destroy();
   }
 }
 
@@ -47,14 +71,14 @@ export function sqliteDialect(file: string): Dialect {
   database.pragma('journal_mode = WAL');
   // A change is on disk before its reply, even if the power fails.
   database.pragma('synchronous = FULL');
-  // Each push touches the same index pages again, so copying them back from the log less often halves the writing.
+  // Pushes in a row touch the same index pages, so a long log halves the writing when there is no lull.
   database.pragma('wal_autocheckpoint = 4000');
   // Otherwise every insert of many rows writes its own undo log to a file.
   database.pragma('temp_store = MEMORY');
   database.pragma('foreign_keys = ON');
   const config = { database: reusingStatements(database) };
   return Object.assign(new SqliteDialect(config), {
-    createDriver: () => new LockingDriver(config),
+    createDriver: () => new ServerDriver(config),
     createAdapter: () => new TransactionalAdapter(),
   });
 }
