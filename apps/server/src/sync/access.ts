@@ -2,7 +2,7 @@
 import { DIAGRAM_KEY, type FileRef } from '@airtest/domain';
 import type { Db } from '../db/database';
 import type { Session } from '../http/route';
-import { EVERYONE } from './records';
+import { jobNumbers, NO_JOB } from './records';
 
 type Caller = Pick<Session, 'consultancyId' | 'userId' | 'role'>;
 
@@ -14,7 +14,7 @@ export async function mayReadJob(db: Db, { consultancyId, userId, role }: Caller
     .select('jobId')
     .where('consultancyId', '=', consultancyId)
     .where('userId', '=', userId)
-    .where('jobId', '=', jobId)
+    .where('jobNo', '=', jobNumbers(db, consultancyId, [jobId]))
     .executeTakeFirst();
   return member !== undefined;
 }
@@ -50,11 +50,11 @@ async function isPlanOfOwnSite(db: Db, caller: Caller, ref: FileRef, jobId: stri
       join.onRef('own.consultancyId', '=', 'earlier.consultancyId').onRef('own.siteKey', '=', 'earlier.siteKey'),
     )
     .innerJoin('members', (join) =>
-      join.onRef('members.consultancyId', '=', 'own.consultancyId').onRef('members.jobId', '=', 'own.id'),
+      join.onRef('members.consultancyId', '=', 'own.consultancyId').onRef('members.jobNo', '=', 'own.jobNo'),
     )
     .select('own.id')
     .where('earlier.consultancyId', '=', consultancyId)
-    .where('earlier.id', '=', jobId)
+    .where('earlier.jobNo', '=', jobNumbers(db, consultancyId, [jobId]))
     .where('members.userId', '=', userId)
     .limit(1)
     .executeTakeFirst();
@@ -99,7 +99,7 @@ async function isWantedBranding(db: Db, { consultancyId }: Caller, ref: FileRef)
     .selectFrom('records')
     .select('recordNo')
     .where('consultancyId', '=', consultancyId)
-    .where('scope', '=', EVERYONE)
+    .where('jobNo', '=', NO_JOB)
     .where('type', 'in', ['consultancy', 'template']);
   const version = await db
     .selectFrom('history')

@@ -22,12 +22,16 @@ type Place = Pick<Current, 'scope' | 'testId'>;
 export interface Stored extends Current {
   body: string;
   seq: number;
+  won: boolean;
+  /** The arrival that brought it, or that caused it if it is a conflict. */
+  origin: Pick<Arrival, 'userId' | 'receivedAt'>;
 }
 
 export interface Admitted {
-  /** The records whose version in force has changed, by `keyOf`. */
+  /** Every version that is to be stored. */
+  versions: Stored[];
+  /** Those of them that end up in force, by `keyOf`. */
   changed: Map<string, Stored>;
-  history: { arrival: Arrival; recordNo: number; testId: string | null; seq: number; won: boolean }[];
   held: (Arrival & { seq: number; parentId: string | null })[];
   members: { userId: string; jobId: string }[];
   rejected: Rejection[];
@@ -40,8 +44,8 @@ const HELD = { code: 'held', message: 'The server was restored, and an admin has
 
 export class Admission {
   readonly outcome: Admitted = {
+    versions: [],
     changed: new Map(),
-    history: [],
     held: [],
     members: [],
     rejected: [],
@@ -138,15 +142,15 @@ export class Admission {
     this.outcome.held.push({ ...arrival, parentId, seq: ++this.seq });
   }
 
-  private admit(arrival: Arrival, { scope, testId }: Place, current: Current | undefined): void {
+  private admit(arrival: Arrival, place: Place, current: Current | undefined): void {
     const { version, body } = arrival;
+    const { scope, testId } = place;
     const { winner, lost } = current ? merge(current.version, version) : { winner: version };
     const won = winner === version;
     // The conflict comes first, so that no device replaces a losing value before it holds the record of that loss.
-    if (lost) this.recordConflict(lost, scope, testId);
-    const { recordNo } = won ? this.store(version, body, scope, testId) : current!;
+    if (lost) this.recordConflict(lost, place, arrival);
+    this.store(version, body, place, arrival, won);
     if (lost || !won) this.outcome.tell.add(keyOf(version));
-    this.outcome.history.push({ arrival, recordNo, testId, won, seq: won ? this.seq : ++this.seq });
     this.known.received.add(versionKeyOf(version));
     this.learnFrom(version);
     // The backup may predate the assignment. By accepting someone's own work, an admin gives them the job back.
@@ -154,19 +158,21 @@ export class Admission {
       this.addMember(version.author, scope);
   }
 
-  private recordConflict(lost: SyncRecord, scope: string, testId: string | null): void {
+  private recordConflict(lost: SyncRecord, place: Place, origin: Arrival): void {
     const version = { ...lost, type: 'conflict', id: conflictIdOf(lost), base: null, deleted: false, data: { lost } };
-    this.store(version, JSON.stringify(version), scope, testId);
+    this.store(version, JSON.stringify(version), place, origin, true);
     this.outcome.conflicts.push(version);
   }
 
-  private store(version: SyncRecord, body: string, scope: string, testId: string | null): Stored {
+  private store(version: SyncRecord, body: string, { scope, testId }: Place, origin: Arrival, won: boolean): void {
     const key = keyOf(version);
     const seq = ++this.seq;
-    const stored = { version, recordNo: this.known.current.get(key)?.recordNo ?? seq, scope, testId, body, seq };
+    const recordNo = this.known.current.get(key)?.recordNo ?? seq;
+    const stored = { version, recordNo, scope, testId, body, seq, won, origin };
+    this.outcome.versions.push(stored);
+    if (!won) return;
     this.known.current.set(key, stored);
     this.outcome.changed.set(key, stored);
-    return stored;
   }
 
   /** What later arrivals in the same batch depend on. */

@@ -25,20 +25,26 @@ const sqliteRows: RowsSql = (shared, own, rows) => {
 
 const quoted = (name: string): string => `"${name}"`;
 
+const WHEN_TAKEN = { skip: 'on conflict do nothing', fail: '' };
+
+function upsert(key: string[], update: string[]): string {
+  const updates = update.map(quoted).map((column) => `${column} = excluded.${column}`);
+  return `on conflict ("consultancyId", ${key.map(quoted)}) do update set ${updates}`;
+}
+
 /**
- * Inserts any number of rows, which all have the same columns. A row whose `key` is taken updates those columns, or
- * with none is passed over. The SQL is written out here because building it value by value took a sixth of a push, and
+ * Inserts any number of rows, which all have the same columns. `taken` says what becomes of one whose key is
+ * there already. The SQL is written out here because building it value by value took a sixth of a push, and
  * a value that all the rows have, as half of them are, is passed once.
  */
 export async function insertRows<T extends keyof Tables>(
   tx: Tx,
   table: T,
   rows: Tables[T][],
-  taken?: { key: Column<T>[]; update: Column<T>[] },
+  taken: 'skip' | 'fail' | { key: Column<T>[]; update: Column<T>[] } = 'skip',
 ): Promise<void> {
   const rowsSql = tx.getExecutor().adapter instanceof PostgresAdapter ? postgresRows : sqliteRows;
-  const updates = taken?.update.map(quoted).map((column) => `${column} = excluded.${column}`);
-  const otherwise = taken ? `("consultancyId", ${taken.key.map(quoted)}) do update set ${updates}` : 'do nothing';
+  const otherwise = typeof taken === 'string' ? WHEN_TAKEN[taken] : upsert(taken.key, taken.update);
 
   for (const batch of batches(rows as Row[])) {
     const first = batch[0]!;
@@ -47,7 +53,7 @@ export async function insertRows<T extends keyof Tables>(
     const values = shared.map((column) => first[column]);
     for (const row of batch) for (const column of own) values.push(row[column]);
     const source = rowsSql(shared.length, own.length, batch.length);
-    const sql = `insert into ${quoted(table)} (${[...shared, ...own].map(quoted)}) ${source} on conflict ${otherwise}`;
+    const sql = `insert into ${quoted(table)} (${[...shared, ...own].map(quoted)}) ${source} ${otherwise}`;
     await tx.executeQuery(CompiledQuery.raw(sql, values));
   }
 }

@@ -7,7 +7,7 @@ import type { Tables } from '../db/schema';
 import type { Admitted, Stored } from './admission';
 import { insertRows } from './insert-rows';
 import { among } from './known';
-import { isJobScope } from './records';
+import { isJobScope, jobNumbers } from './records';
 
 export type JobRow = Tables['jobs'];
 
@@ -62,10 +62,15 @@ async function indexTests(tx: Tx, consultancyId: string, changed: Stored[]): Pro
   );
 }
 
-function bookedJob(consultancyId: string, { version: { id, data, deleted } }: Stored, before?: JobRow): JobRow {
+function bookedJob(
+  consultancyId: string,
+  { version: { id, data, deleted }, recordNo }: Stored,
+  before?: JobRow,
+): JobRow {
   const appointment = data as Appointment;
   return {
     consultancyId,
+    jobNo: recordNo,
     id,
     analystId: appointment.analystId,
     startsAtMs: Date.parse(appointment.startsAt),
@@ -75,7 +80,6 @@ function bookedJob(consultancyId: string, { version: { id, data, deleted } }: St
     drafts: before?.drafts ?? 0,
     finalised: before?.finalised ?? 0,
     keepUntilMs: 0,
-    seq: 0,
     planTestId: before?.planTestId ?? null,
   };
 }
@@ -91,9 +95,8 @@ export async function indexJobs(
   const jobs = new Map<string, JobRow>();
   for (const record of changed.filter(({ version }) => version.type === 'appointment'))
     jobs.set(record.scope, bookedJob(consultancyId, record, before.get(record.scope)));
-  for (const { scope, seq, testId, version } of changed.filter((record) => isJobScope(record.scope))) {
+  for (const { scope, testId, version } of changed.filter((record) => isJobScope(record.scope))) {
     const job = jobs.get(scope) ?? { ...before.get(scope)! };
-    job.seq = Math.max(job.seq, seq);
     if (version.type === 'shape' || version.type === 'diagram') job.planTestId = testId;
     jobs.set(scope, job);
   }
@@ -105,8 +108,8 @@ export async function indexJobs(
   }
   for (const job of jobs.values()) job.keepUntilMs = isUnfinished(factsOf(job)) ? UNFINISHED : job.startsAtMs;
   await insertRows(tx, 'jobs', [...jobs.values()], {
-    key: ['id'],
-    update: [...BOOKING, 'drafts', 'finalised', 'keepUntilMs', 'seq', 'planTestId'],
+    key: ['jobNo'],
+    update: [...BOOKING, 'drafts', 'finalised', 'keepUntilMs', 'planTestId'],
   });
   return jobs;
 }
@@ -116,17 +119,15 @@ export async function indexFormerMembers(
   tx: Tx,
   consultancyId: string,
   before: Map<string, JobRow>,
-  after: Map<string, JobRow>,
+  jobOf: (id: string) => JobRow | undefined,
   { members }: Admitted,
 ): Promise<void> {
   const earlier = [...before.values()].map(({ id, analystId }) => ({ userId: analystId, jobId: id }));
-  const former = [...earlier, ...members].filter(
-    ({ userId, jobId }) => userId !== (after.get(jobId) ?? before.get(jobId)!).analystId,
-  );
+  const former = [...earlier, ...members].filter(({ userId, jobId }) => userId !== jobOf(jobId)!.analystId);
   await insertRows(
     tx,
     'formerMembers',
-    former.map((member) => ({ consultancyId, ...member })),
+    former.map((member) => ({ consultancyId, ...member, jobNo: jobOf(member.jobId)!.jobNo })),
   );
 }
 
@@ -145,29 +146,23 @@ export function jobsEntering(
   return [...new Set([...reassigned.map(({ jobId }) => jobId), ...old])];
 }
 
-/** Gives these jobs' records new counter values, in the same order, so that every pull brings all of them. */
+/** Gives these jobs' records new counter values, each job's in the same order, so that every pull brings all of them. */
 export async function resend(tx: Tx, consultancyId: string, jobIds: string[], seq: number): Promise<number> {
   if (jobIds.length === 0) return seq;
+  // In order of `seq` alone, SQLite would read all the consultancy's records to save itself a sort.
   const renumbered = tx
     .selectFrom('records')
-    .select(['id', 'type', sql<number>`${sql.lit(seq)} + row_number() over (order by seq)`.as('next')])
+    .select(['recordNo', 'stamp', sql<number>`${sql.lit(seq)} + row_number() over (order by "jobNo", seq)`.as('next')])
     .where('consultancyId', '=', consultancyId)
-    .where('scope', 'in', jobIds)
+    .where('jobNo', 'in', jobNumbers(tx, consultancyId, jobIds))
     .as('renumbered');
   const { numUpdatedRows } = await tx
-    .updateTable('records')
+    .updateTable('versions')
     .from(renumbered)
     .set((eb) => ({ seq: eb.ref('renumbered.next') }))
-    .where('records.consultancyId', '=', consultancyId)
-    .whereRef('records.id', '=', 'renumbered.id')
-    .whereRef('records.type', '=', 'renumbered.type')
+    .where('versions.consultancyId', '=', consultancyId)
+    .whereRef('versions.recordNo', '=', 'renumbered.recordNo')
+    .whereRef('versions.stamp', '=', 'renumbered.stamp')
     .executeTakeFirstOrThrow();
-  const last = seq + Number(numUpdatedRows);
-  await tx
-    .updateTable('jobs')
-    .set({ seq: last })
-    .where('consultancyId', '=', consultancyId)
-    .where('id', 'in', jobIds)
-    .execute();
-  return last;
+  return seq + Number(numUpdatedRows);
 }

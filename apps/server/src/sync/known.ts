@@ -4,7 +4,7 @@ import { isTestChildType, keyOf, versionKeyOf } from '@airtest/sync';
 import type { Tx } from '../db/database';
 import type { Tables } from '../db/schema';
 import { conflictIdOf, type Arrival } from './arrival';
-import { parseBody } from './records';
+import { jobNumbers, parseBody } from './records';
 
 export interface Current {
   version: SyncRecord;
@@ -87,17 +87,22 @@ export async function readKnown(tx: Tx, consultancyId: string, arrivals: Arrival
     ...ofType('sitePlan').map(({ id }) => id),
   ];
   const jobs = await among(jobIds, (ids) =>
-    tx.selectFrom('jobs').selectAll().where('consultancyId', '=', consultancyId).where('id', 'in', ids).execute(),
+    tx
+      .selectFrom('jobs')
+      .selectAll()
+      .where('consultancyId', '=', consultancyId)
+      .where('jobNo', 'in', jobNumbers(tx, consultancyId, ids))
+      .execute(),
   );
   const members = await among(
-    jobs.map(({ id }) => id),
-    (ids) =>
+    jobs.map(({ jobNo }) => jobNo),
+    (numbers) =>
       tx
         .selectFrom('members')
         .select(['userId', 'jobId'])
         .where('consultancyId', '=', consultancyId)
         .where('userId', 'in', [...new Set(arrivals.flatMap(({ userId, version }) => [userId, version.author]))])
-        .where('jobId', 'in', ids)
+        .where('jobNo', 'in', numbers)
         .execute(),
   );
 

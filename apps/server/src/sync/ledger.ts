@@ -9,9 +9,9 @@ import { readChange, type Arrival } from './arrival';
 import { indexCertificates } from './certificates';
 import { advanceCounter, lockCounter, type Position } from './counter';
 import { insertRows } from './insert-rows';
-import { indexFormerMembers, indexJobs, jobsEntering, resend } from './jobs';
+import { indexFormerMembers, indexJobs, jobsEntering, resend, type JobRow } from './jobs';
 import { among, readKnown } from './known';
-import { parseBody } from './records';
+import { NO_JOB, parseBody } from './records';
 import { sitePlanWrites } from './site-plans';
 
 const SERVER_DEVICE_ID = '00000000-0000-0000-0000-000000000000';
@@ -112,9 +112,10 @@ export class Ledger {
     const { outcome } = admission;
     const changed = [...outcome.changed.values()];
 
-    await this.save(outcome);
     const jobs = await indexJobs(tx, consultancyId, known.jobs, changed);
-    await indexFormerMembers(tx, consultancyId, known.jobs, jobs, outcome);
+    const jobOf = (id: string): JobRow | undefined => jobs.get(id) ?? known.jobs.get(id);
+    await this.save(outcome, jobOf);
+    await indexFormerMembers(tx, consultancyId, known.jobs, jobOf, outcome);
     this.seq = await resend(tx, consultancyId, jobsEntering(known.jobs, jobs, outcome, now), admission.seq);
     await indexCertificates(tx, consultancyId, changed, jobs, now.toISOString());
     await indexForOffice(
@@ -133,23 +134,44 @@ export class Ledger {
     return { conflicts: outcome.conflicts, current, rejected: outcome.rejected };
   }
 
-  private async save({ changed, history, held }: Admitted): Promise<void> {
+  private async save({ versions, changed, held }: Admitted, jobOf: (id: string) => JobRow | undefined): Promise<void> {
     const { tx, consultancyId } = this;
-    await insertRows(
-      tx,
-      'records',
-      [...changed.values()].map(({ version: { id, type, stamp, deleted }, recordNo, scope, testId, seq, body }) => {
-        return { consultancyId, id, type, recordNo, scope, testId, seq, stamp, deleted: deleted ? 1 : 0, body };
-      }),
-      { key: ['id', 'type'], update: ['seq', 'stamp', 'deleted', 'body'] },
+    const inForce = new Set(changed.values());
+    const replaced = [...inForce].map(({ recordNo }) => recordNo).filter((recordNo) => recordNo <= this.seq);
+    await among(replaced, (numbers) =>
+      tx
+        .updateTable('versions')
+        .set({ inForce: 0 })
+        .where('consultancyId', '=', consultancyId)
+        .where('recordNo', 'in', numbers)
+        .where('inForce', '=', 1)
+        .execute(),
     );
     await insertRows(
       tx,
-      'history',
-      history.map(({ arrival: { version, userId, receivedAt, body }, recordNo, testId, seq, won }) => {
-        const { id, type, stamp } = version;
-        return { consultancyId, recordNo, id, type, stamp, testId, seq, won: won ? 1 : 0, userId, receivedAt, body };
+      'versions',
+      versions.map((stored) => {
+        const { version, recordNo, scope, testId, seq, won, origin, body } = stored;
+        return {
+          consultancyId,
+          recordNo,
+          stamp: version.stamp,
+          id: version.id,
+          type: version.type,
+          scope,
+          jobNo: jobOf(scope)?.jobNo ?? NO_JOB,
+          testId,
+          arrival: seq,
+          seq,
+          won: won ? 1 : 0,
+          inForce: inForce.has(stored) ? 1 : 0,
+          deleted: version.deleted ? 1 : 0,
+          userId: origin.userId,
+          receivedAt: origin.receivedAt,
+          body,
+        };
       }),
+      'fail',
     );
     await insertRows(
       tx,
@@ -162,14 +184,14 @@ export class Ledger {
   }
 
   /** Takes out of `held` the versions whose parent has arrived, and forgets those that their own author has now sent. */
-  private async release({ changed, history }: Admitted): Promise<Arrival[]> {
+  private async release({ versions, changed }: Admitted): Promise<Arrival[]> {
     const mine = this.tx.deleteFrom('held').where('consultancyId', '=', this.consultancyId);
     const ofConsultancy = this.tx.selectFrom('held').where('consultancyId', '=', this.consultancyId);
     if (!(await ofConsultancy.select('id').limit(1).executeTakeFirst())) return [];
 
-    const arrived = new Set(history.map(({ arrival }) => versionKeyOf(arrival.version)));
+    const arrived = new Set(versions.map(({ version }) => versionKeyOf(version)));
     const namesakes = await among(
-      history.map(({ arrival }) => arrival.version.id),
+      versions.map(({ version }) => version.id),
       (ids) => ofConsultancy.select(['type', 'id', 'stamp']).where('id', 'in', ids).execute(),
     );
     for (const { type, id, stamp } of namesakes.filter((row) => arrived.has(versionKeyOf(row))))

@@ -3,34 +3,34 @@
  * Every pull after that follows the counter.
  */
 import { horizonAt, withJsonList } from '@airtest/sync';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import type { Tables } from '../db/schema';
 import type { Deps } from '../deps';
 import { fail } from '../errors';
 import type { Session } from '../http/route';
 import { readCounter, requireKnownHead } from './counter';
-import { EVERYONE, PRIVATE, privateScope } from './records';
+import { EVERYONE, NO_JOB, PRIVATE, privateScope } from './records';
 
 /** Characters of JSON in one page. A single larger record goes alone. */
 const PAGE_LENGTH = 2_000_000;
 const ROWS_PER_READ = 50;
 
-export const CURSOR_PATTERN = /^(\d{0,15}|\d{1,15}_\d{1,15}_\d{1,15}_[0-9a-f-]{0,36})$/;
+export const CURSOR_PATTERN = /^(\d{0,15}|\d{1,15}(_\d{1,15}){3})$/;
 
-/** Partway through a first pull. `jobId` is empty while it is still in the reference data. */
+/** Partway through a first pull, which starts with the records that belong to no job. */
 interface Walk {
   upTo: number;
   horizonMs: number;
+  jobNo: number;
   afterSeq: number;
-  jobId: string;
 }
 
-const cursorOf = ({ upTo, horizonMs, afterSeq, jobId }: Walk): string => `${upTo}_${horizonMs}_${afterSeq}_${jobId}`;
+const cursorOf = ({ upTo, horizonMs, jobNo, afterSeq }: Walk): string => `${upTo}_${horizonMs}_${jobNo}_${afterSeq}`;
 
 function walkOf(cursor: string): Walk {
-  const [upTo, horizonMs, afterSeq, jobId = ''] = cursor.split('_');
-  return { upTo: Number(upTo), horizonMs: Number(horizonMs), afterSeq: Number(afterSeq), jobId };
+  const [upTo, horizonMs, jobNo, afterSeq] = cursor.split('_').map(Number) as [number, number, number, number];
+  return { upTo, horizonMs, jobNo, afterSeq };
 }
 
 type Ordered = SelectQueryBuilder<Tables, 'records', object>;
@@ -47,9 +47,9 @@ class Page {
   }
 
   /** Takes what fits of the query's rows. Returns the last row that it took, and whether it left any. */
-  async fill(query: Ordered): Promise<{ last?: { scope: string; seq: number }; more: boolean }> {
+  async fill(query: Ordered): Promise<{ last?: { jobNo: number; seq: number }; more: boolean }> {
     let last;
-    const rows = query.select(['scope', 'seq', 'body']).limit(this.room + 1);
+    const rows = query.select(['jobNo', 'seq', 'body']).limit(this.room + 1);
     for await (const row of rows.stream(ROWS_PER_READ)) {
       if (this.room === 0 || (this.length > 0 && this.length + row.body.length > PAGE_LENGTH))
         return { last, more: true };
@@ -64,14 +64,14 @@ class Page {
 const recordsOf = (db: Db, { consultancyId }: Session): Ordered =>
   db.selectFrom('records').where('consultancyId', '=', consultancyId);
 
-async function jobsInWalk(db: Db, session: Session, walk: Walk, limit: number): Promise<string[]> {
+async function jobsInWalk(db: Db, session: Session, walk: Walk, limit: number): Promise<number[]> {
   const { consultancyId, userId, role } = session;
-  // Not plain `id`, or SQLite would read every year's jobs in order of id to save itself a sort.
+  // Not plain `jobNo`, or SQLite would read every year's jobs in that order to save itself a sort.
   const jobs = db
     .selectFrom('jobs')
-    .select('id')
+    .select('jobNo')
     .where('consultancyId', '=', consultancyId)
-    .where(sql<string>`id || ''`, '>=', walk.jobId)
+    .where((eb) => eb(eb('jobNo', '+', 0), '>=', walk.jobNo))
     // Not the `members` view, which would look each job up a second time.
     .$if(role !== 'admin', (query) =>
       query.where(({ eb, exists, selectFrom }) =>
@@ -81,51 +81,45 @@ async function jobsInWalk(db: Db, session: Session, walk: Walk, limit: number): 
               .select('jobId')
               .where('formerMembers.consultancyId', '=', consultancyId)
               .where('userId', '=', userId)
-              .whereRef('jobId', '=', 'jobs.id'),
+              .whereRef('formerMembers.jobNo', '=', 'jobs.jobNo'),
           ),
         ),
       ),
     );
   // A job that leaves the set during the walk is finished all the same, because its last changes are still to come.
-  const inSet = jobs.where('keepUntilMs', '>=', walk.horizonMs).unionAll(jobs.where('seq', '>', walk.upTo));
+  const changed = recordsOf(db, session).select('jobNo').where('seq', '>', walk.upTo);
+  const inSet = jobs.where('keepUntilMs', '>=', walk.horizonMs).unionAll(jobs.where('jobNo', 'in', changed));
   const rows = await db
     .with(
       (cte) => cte('inSet').materialized(),
       () => inSet,
     )
     .selectFrom('inSet')
-    .select('id')
-    .orderBy('id')
+    .select('jobNo')
+    .orderBy('jobNo')
     .limit(limit)
     .execute();
-  return rows.map(({ id }) => id);
+  return rows.map(({ jobNo }) => jobNo);
 }
 
 /** Returns where the walk has got to, or nothing once it is over. */
-async function walkOn(db: Db, session: Session, start: Walk, page: Page): Promise<Walk | undefined> {
-  let walk = start;
-  const records = recordsOf(db, session).where((eb) => eb(eb('seq', '+', 0), '<=', walk.upTo));
-  if (walk.jobId === '') {
-    const reference = records.where('scope', 'in', [EVERYONE, privateScope(session.userId)]);
-    const { last, more } = await page.fill(
-      reference.where((eb) => eb(eb('seq', '+', 0), '>', walk.afterSeq)).orderBy((eb) => eb('seq', '+', 0)),
-    );
-    walk = { ...walk, afterSeq: last?.seq ?? walk.afterSeq };
-    if (more) return walk;
-  }
-
+async function walkOn(db: Db, session: Session, walk: Walk, page: Page): Promise<Walk | undefined> {
+  // The job that the walk is in may be listed twice, and have nothing left.
   const wanted = page.room + 2;
-  const jobIds = await jobsInWalk(db, session, walk, wanted);
-  if (jobIds.length === 0) return undefined;
+  const jobs = await jobsInWalk(db, session, walk, wanted);
+  const numbers = walk.jobNo === NO_JOB ? [NO_JOB, ...jobs] : jobs;
+  if (numbers.length === 0) return undefined;
   const { last, more } = await page.fill(
-    records
-      .where('scope', 'in', jobIds)
-      .where((eb) => eb('scope', '<>', walk.jobId).or('seq', '>', walk.afterSeq))
-      .orderBy('scope')
+    recordsOf(db, session)
+      .where('jobNo', 'in', numbers)
+      .where((eb) => eb('jobNo', '<>', NO_JOB).or('scope', 'in', [EVERYONE, privateScope(session.userId)]))
+      .where((eb) => eb('jobNo', '<>', walk.jobNo).or('seq', '>', walk.afterSeq))
+      .where((eb) => eb(eb('seq', '+', 0), '<=', walk.upTo))
+      .orderBy('jobNo')
       .orderBy('seq'),
   );
-  if (more) return last ? { ...walk, jobId: last.scope, afterSeq: last.seq } : walk;
-  return jobIds.length === wanted ? { ...walk, jobId: jobIds.at(-1)!, afterSeq: walk.upTo } : undefined;
+  if (more) return { ...walk, jobNo: last!.jobNo, afterSeq: last!.seq };
+  return jobs.length === wanted ? { ...walk, jobNo: jobs.at(-1)!, afterSeq: walk.upTo } : undefined;
 }
 
 function changesSince(db: Db, session: Session, seq: number): Ordered {
@@ -142,7 +136,7 @@ function changesSince(db: Db, session: Session, seq: number): Ordered {
                 .select('jobId')
                 .where('members.consultancyId', '=', consultancyId)
                 .where('userId', '=', userId)
-                .whereRef('jobId', '=', 'records.scope'),
+                .whereRef('members.jobNo', '=', 'records.jobNo'),
             ),
       ]),
     )
@@ -188,7 +182,7 @@ export async function pull(
       const { last, more } = await page.fill(changesSince(tx, session, since));
       return { head, cursor: String(more ? last!.seq : seq), more };
     }
-    const fresh: Walk = { upTo: seq, horizonMs: Math.max(0, horizonAt(now)), afterSeq: 0, jobId: '' };
+    const fresh: Walk = { upTo: seq, horizonMs: Math.max(0, horizonAt(now)), jobNo: NO_JOB, afterSeq: 0 };
     const start = cursor.includes('_') ? walkOf(cursor) : fresh;
     const walk = await walkOn(tx, session, start, page);
     return { head, cursor: walk ? cursorOf(walk) : String(start.upTo), more: walk !== undefined || start.upTo < seq };

@@ -14,38 +14,50 @@ interface Version {
 interface Member {
   consultancyId: string;
   userId: string;
+  jobNo: number;
   jobId: string;
 }
 
-/** `records` and `history` are the truth. The tables from `jobs` to `flags` are worked out from them as they arrive. */
+/**
+ * Ids are random, so each index on one is written all over at every push. There is one, and the rest go by numbers from
+ * the counter, which rise.
+ */
+interface Placed extends Version {
+  /** The counter value at the record's first version. */
+  recordNo: number;
+  testId: string | null;
+}
+
+interface InForce extends Placed {
+  /** Who may read it: `''` everyone, `user/<id>` that user, or the id of its appointment. */
+  scope: string;
+  /** The `recordNo` of its appointment, or 0. Look for a job's records by this, since `scope` has no index. */
+  jobNo: number;
+  /** Its place in a pull. It moves when its job is sent again. */
+  seq: number;
+  deleted: Flag;
+}
+
+interface Received extends Placed {
+  /** 0 when it was outranked on arrival, and so was never in force. */
+  won: Flag;
+  /** The session's user. It differs from the record's author only for work that was resent or loaded from a file. */
+  userId: string;
+  receivedAt: Instant;
+}
+
+/** `versions` is the truth. The tables from `jobs` to `flags` are worked out from them as they arrive. */
 export interface SyncTables {
   /** Locked first by every write, so that counter values are committed in order. */
   counters: { consultancyId: string; seq: number; head: string };
   /** Every head ever given out. One that is not here comes from before a restore. */
   heads: { consultancyId: string; head: string };
-  /** The version in force of each record. */
-  records: Version & {
-    /** The counter value at its first version. Unlike an id it rises, so an index on it is only ever added to at the end. */
-    recordNo: number;
-    /** Who may read it: `''` everyone, `user/<id>` that user, or the id of its appointment. */
-    scope: string;
-    testId: string | null;
-    seq: number;
-    deleted: Flag;
-  };
-  /** The audit trail: every version ever received. */
-  history: Version & {
-    /** Look for versions by this or by `testId`. There is no index on `id`. */
-    recordNo: number;
-    testId: string | null;
-    /** The order of arrival. */
-    seq: number;
-    /** 0 when it was outranked on arrival, and so was never in force. */
-    won: Flag;
-    /** The session's user. It differs from the record's author only for work that was resent or loaded from a file. */
-    userId: string;
-    receivedAt: Instant;
-  };
+  /** Every version ever received, and every conflict. No row is removed, and only `inForce` and `seq` ever change. */
+  versions: InForce & Received & { inForce: Flag; arrival: number };
+  /** A view of the version in force of each record. */
+  records: InForce;
+  /** A view of the audit trail, in which `seq` is the order of arrival. Look in it by `recordNo` or `testId`, not by `id`. */
+  history: Received & { seq: number };
   /** Versions that are on disk but not in force: they wait for their parent, or for an admin. */
   held: Version & {
     reason: 'parent' | 'admin' | 'declined';
@@ -58,6 +70,8 @@ export interface SyncTables {
   };
   jobs: {
     consultancyId: string;
+    /** `jobNumbers` gives it for an id, which has no index here. */
+    jobNo: number;
     id: string;
     analystId: string;
     startsAtMs: number;
@@ -69,8 +83,6 @@ export interface SyncTables {
     finalised: number;
     /** It is in the working set until the horizon passes this: its start, or never while it is unfinished. */
     keepUntilMs: number;
-    /** The counter at its last change. */
-    seq: number;
     /** The test on which a plan was last drawn. */
     planTestId: string | null;
   };

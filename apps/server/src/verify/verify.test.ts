@@ -115,7 +115,7 @@ describe('verifying a certificate', () => {
     const { db } = server.deps.database;
     const { body } = await db.selectFrom('records').select('body').where('id', '=', id).executeTakeFirstOrThrow();
     await db
-      .updateTable('records')
+      .updateTable('versions')
       .set({ body: body.replace('"fibres":"3.5"', '"fibres":"90"') })
       .where('id', '=', id)
       .execute();

@@ -4,19 +4,21 @@ import { sql, type CreateTableBuilder, type Kysely } from 'kysely';
 const TABLES: Record<string, { key: string[]; columns: string[] }> = {
   counters: { key: [], columns: ['seq#', 'head'] },
   heads: { key: ['head'], columns: [] },
-  records: { key: ['id', 'type'], columns: 'recordNo# scope testId? seq# stamp deleted# body'.split(' ') },
-  history: { key: ['recordNo#', 'stamp'], columns: 'id type testId? seq# won# userId receivedAt body'.split(' ') },
+  versions: {
+    key: ['recordNo#', 'stamp'],
+    columns: 'id type scope jobNo# testId? arrival# seq# won# inForce# deleted# userId receivedAt body'.split(' '),
+  },
   held: {
     key: ['id', 'type', 'stamp', 'userId'],
     columns: ['reason', 'parentId?', 'seq#', 'rights', 'receivedAt', 'body'],
   },
   jobs: {
-    key: ['id'],
-    columns: 'analystId startsAtMs# siteKey deleted# cancelled# drafts# finalised# keepUntilMs# seq# planTestId?'.split(
+    key: ['jobNo#'],
+    columns: 'id analystId startsAtMs# siteKey deleted# cancelled# drafts# finalised# keepUntilMs# planTestId?'.split(
       ' ',
     ),
   },
-  formerMembers: { key: ['userId', 'jobId'], columns: [] },
+  formerMembers: { key: ['userId', 'jobNo#'], columns: ['jobId'] },
   tests: { key: ['id'], columns: ['appointmentId', 'testType', 'startedAt', 'deleted#', 'finalised#'] },
   certificates: {
     key: ['reportId'],
@@ -30,13 +32,15 @@ const TABLES: Record<string, { key: string[]; columns: string[] }> = {
   uploads: { key: ['ref', 'userId'], columns: [] },
 };
 
-const INDEXES: [table: string, name: string, columns: string[], whereNotNull?: string][] = [
-  ['records', 'Seq', ['consultancyId', 'seq']],
-  ['records', 'Scope', ['consultancyId', 'scope', 'seq']],
-  ['history', 'Test', ['consultancyId', 'testId', 'seq'], 'testId'],
+const IN_FORCE = '"inForce" = 1';
+
+const INDEXES: [table: string, name: string, columns: string[], where?: string, unique?: 'unique'][] = [
+  ['versions', 'Id', ['consultancyId', 'id', 'type'], IN_FORCE, 'unique'],
+  ['versions', 'Seq', ['consultancyId', 'seq'], IN_FORCE],
+  ['versions', 'Job', ['consultancyId', 'jobNo', 'seq'], IN_FORCE],
+  ['versions', 'Test', ['consultancyId', 'testId'], '"testId" is not null'],
   ['held', 'Parent', ['consultancyId', 'parentId']],
   ['jobs', 'KeepUntil', ['consultancyId', 'keepUntilMs']],
-  ['jobs', 'Seq', ['consultancyId', 'seq']],
   ['jobs', 'Site', ['consultancyId', 'siteKey']],
   ['tests', 'Appointment', ['consultancyId', 'appointmentId']],
   ['certificates', 'Appointment', ['consultancyId', 'appointmentId']],
@@ -46,6 +50,15 @@ const INDEXES: [table: string, name: string, columns: string[], whereNotNull?: s
   ['certificates', 'Report', ['reportId']],
   ['certificates', 'Pdf', ['pdfSha256']],
 ];
+
+const VIEWS = {
+  records: `select "consultancyId", id, type, "recordNo", scope, "jobNo", "testId", seq, stamp, deleted, body
+    from versions where ${IN_FORCE}`,
+  history: `select "consultancyId", id, type, "recordNo", "testId", arrival as seq, stamp, won, "userId", "receivedAt", body
+    from versions where type <> 'conflict'`,
+  members: `select "consultancyId", "analystId" as "userId", "jobNo", id as "jobId" from jobs
+    union all select "consultancyId", "userId", "jobNo", "jobId" from "formerMembers"`,
+};
 
 const nameOf = (column: string): string => column.replace(/[#?]$/, '');
 
@@ -60,11 +73,10 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
       );
     await table.addPrimaryKeyConstraint(`${name}Key`, primaryKey.map(nameOf)).execute();
   }
-  for (const [table, name, columns, whereNotNull] of INDEXES) {
-    const index = schema.createIndex(`${table}By${name}`).on(table).columns(columns);
-    await (whereNotNull ? index.where(sql.ref(whereNotNull), 'is not', null) : index).execute();
+  for (const [table, name, columns, where, unique] of INDEXES) {
+    let index = schema.createIndex(`${table}By${name}`).on(table).columns(columns);
+    if (where) index = index.where(sql.raw<boolean>(where));
+    await (unique ? index.unique() : index).execute();
   }
-  const members = sql`select "consultancyId", "analystId" as "userId", id as "jobId" from jobs
-    union all select "consultancyId", "userId", "jobId" from "formerMembers"`;
-  await schema.createView('members').as(members).execute();
+  for (const [name, query] of Object.entries(VIEWS)) await schema.createView(name).as(sql.raw(query)).execute();
 }

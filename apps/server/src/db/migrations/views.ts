@@ -46,7 +46,7 @@ function views(engine: Engine): Record<string, string> {
     from "shownReports", ${each(`snapshot -> 'content' -> '${list}'`)}) items`;
 
   return {
-    recordData: `select "consultancyId", id, type, scope, "testId", deleted, ${data} as data,
+    recordData: `select "consultancyId", id, type, "jobNo", "testId", deleted, ${data} as data,
       ${data.replace(`-> 'data'`, `->> 'editedAt'`)} as "updatedAt" from records r`,
     draftData: `select r."consultancyId", r."testId", r.type, substr(r.id, 39 + length(r.type)) as id, r.data
       from "recordData" r join tests t on ${sameTest('r')} where t.finalised = 0 and t.deleted = 0 and r.deleted = 0`,
@@ -62,7 +62,7 @@ function views(engine: Engine): Record<string, string> {
       case when drafts > 0 and (finalised > 0 or cancelled = 0) then 'inProgress' when finalised > 0 then 'completed'
         when cancelled = 1 then 'cancelled' else 'scheduled' end as status,
       "updatedAt", j.deleted = 1 and finalised = 0 as deleted
-      from jobs j join "recordData" r on r."consultancyId" = j."consultancyId" and r.id = j.id and r.type = 'appointment'`,
+      from jobs j join "recordData" r on r."consultancyId" = j."consultancyId" and r."jobNo" = j."jobNo" and r.id = j.id and r.type = 'appointment'`,
     QuestionSet: `select id, "consultancyId", ${fields('testType version questions')}, type = 'questionSet' as published
       from "recordData" where type in ('questionSet', 'questionDraft') and deleted = 0`,
     Test: `select t.id, t."consultancyId", t."appointmentId", t."testType", r.data ->> 'questionSetId' as "questionSetId",
@@ -75,7 +75,7 @@ function views(engine: Engine): Record<string, string> {
       coalesce(${issued} -> 'answers', (select ${toObject}(d.id, d.data ->> 'value') ${drafted('answer')})) as answers,
       s.outcome, t."consultancyId" || '/' || s.pdf as "pdfKey", s."issuedAt" as "finalisedAt",
       (select max("updatedAt") from "recordData" c where c."consultancyId" = t."consultancyId" and c."testId" = t.id
-        and c.scope = t."appointmentId") as "updatedAt"
+        and c."jobNo" = r."jobNo") as "updatedAt"
       from tests t join "recordData" r on r."consultancyId" = t."consultancyId" and r.id = t.id and r.type = 'test'
       left join "shownReports" s on ${sameTest('s')} where t.deleted = 0 or t.finalised = 1`,
     Pump: `select id, "consultancyId", "testId", ${fields('equipmentId location startAt endAt flowStartLpm flowEndLpm')} from ${items('pump', 'pumps')}`,

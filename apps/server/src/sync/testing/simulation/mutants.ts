@@ -67,8 +67,8 @@ export const MUTANTS: Mutant[] = [
   server('admission')('Resent work of others is held', 'arrival.holdIfRefused && acceptable', 'false'),
   server('admission')(
     'A conflict is counted before its winner',
-    'if (lost) this.recordConflict(lost, scope, testId);\n    const { recordNo } = won ? this.store(version, body, scope, testId) : current!;',
-    'const { recordNo } = won ? this.store(version, body, scope, testId) : current!;\n    if (lost) this.recordConflict(lost, scope, testId);',
+    'if (lost) this.recordConflict(lost, place, arrival);\n    this.store(version, body, place, arrival, won);',
+    'this.store(version, body, place, arrival, won);\n    if (lost) this.recordConflict(lost, place, arrival);',
   ),
   server('ledger')('Children may arrive before parents', 'await this.enter(released);'),
   server('jobs')('A reassigned job is sent whole', '...reassigned.map(({ jobId }) => jobId), '),
