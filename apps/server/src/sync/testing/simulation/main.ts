@@ -25,7 +25,7 @@ async function sound(first: number) {
 }
 
 async function caught(mutant: (typeof MUTANTS)[number]) {
-  const { failure = 'no seed failed' } = await runSeeds(from, to, mutant);
+  const { failure = 'no seed failed' } = await runSeeds(Math.max(from, mutant.fromSeed ?? 0), to, mutant);
   const seed = Number(/^seed (\d+): invariant/m.exec(failure)?.[1]);
   // It counts only if the same seed passes with the rule in place.
   const brokeInvariant = seed >= 0 && !(await runSeeds(seed, seed + 1)).failure;

@@ -5,6 +5,8 @@ export interface Mutant {
   file: string;
   find: string;
   replace: string;
+  /** Where to start looking, for a rule that few histories need. */
+  fromSeed?: number;
 }
 
 const inFile =
@@ -48,7 +50,10 @@ export const MUTANTS: Mutant[] = [
   device('engine/record-sync')('A push reply’s winners are applied', '[...reply.conflicts, ...reply.current]', '[]'),
   device('engine/inbox')('A pull never overwrites a pending record', 'if (pending.has(key)) return false;'),
   device('engine/inbox')('A new analyst drops colleagues’ jobs', 'await dropColleaguesJobs(sql, me.id)'),
-  device('engine/outbox')('A new analyst’s own work is resent', 'await requeue(sql, await selectKeptWork(sql));'),
+  {
+    ...device('engine/outbox')('A new analyst’s own work is resent', 'await requeue(sql, await selectKeptWork(sql));'),
+    fromSeed: 2455,
+  },
   device('engine/prune')('Nothing unsent is pruned', 'return unsent.length > 0;', 'return false;'),
   device('media/media-store')(
     'Replies are validated',
