@@ -68,6 +68,8 @@ test('check 6: a whole day at one site with no network', async ({ consultancy, a
     await page.getByRole('radio', { name: '4-hour control limit' }).click();
     await page.getByRole('radio', { name: 'No exposure' }).click();
     await look(page, 'wearer');
+    await page.evaluate('history.back()');
+    await button(page, 'Keep editing').click();
     await saveForm(page, 'Save wearer');
     await at('08:10');
     await startPump(page, 'P-02', 'Left shoulder', '2');

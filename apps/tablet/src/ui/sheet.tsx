@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router';
 import { useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -40,6 +41,8 @@ export function Sheet({
   const { phone, short, gutter } = useLayout();
   const insets = useSafeAreaInsets();
   const { asking, close, keep, discard } = useClosing(dirty, onClose);
+  // A browser's Back and reload go past a modal, to the screen beneath it.
+  usePreventRemove(dirty === true, close);
   const marginPx = short ? 8 : 24;
   const margins = {
     paddingBottom: insets.bottom + marginPx,
