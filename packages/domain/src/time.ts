@@ -2,8 +2,8 @@
 import { DateTime } from 'luxon';
 import type { Day, Instant } from './records/types';
 import { Refusal, unlessRefused } from './records/writes';
-import { UK_ZONE } from './uk-zone';
 
+export const UK_ZONE = 'Europe/London';
 export const MINUTE_MS = 60_000;
 export const DAY_MIN = 24 * 60;
 export const DAY_MS = DAY_MIN * MINUTE_MS;
@@ -20,7 +20,7 @@ export const formatDay = (at: Instant | Day | Date): string => formatDayAs(at, '
 /** `09:30`. */
 export const formatTime = (at: Instant | Date): string => ukTime(at).toFormat('HH:mm');
 
-export const zoneName = (at: Instant | Date): string => UK_ZONE.offsetName(new Date(at).getTime());
+export const zoneName = (at: Instant | Date): string => (ukTime(at).offset === 0 ? 'GMT' : 'BST');
 
 /** `6 Jan 2027, 09:30`. */
 export const formatDayAndTime = (at: Instant | Date): string => `${formatDay(at)}, ${formatTime(at)}`;
@@ -41,7 +41,7 @@ export const addDays = (day: Day, days: number): Day =>
 
 export const mondayOf = (day: Day): Day => addDays(day, -((new Date(day).getUTCDay() + 6) % 7));
 
-export const startOfDay = (day: Day): Instant => addMinutes(day, -UK_ZONE.offset(Date.parse(day)));
+export const startOfDay = (day: Day): Instant => addMinutes(day, -ukTime(day).offset);
 
 export const minuteOf = (at: Instant | Date): number => Math.floor(new Date(at).getTime() / MINUTE_MS);
 

@@ -1,7 +1,6 @@
 import { DateTime } from 'luxon';
 import type { Instant, Photo } from '../records/types';
-import { formatInstant } from '../time';
-import { UK_ZONE } from '../uk-zone';
+import { formatInstant, UK_ZONE } from '../time';
 
 /** Reads EXIF's DateTimeOriginal and OffsetTimeOriginal. A camera that records no offset is taken to be on UK time. */
 export function exifInstant(dateTime: unknown, offset?: unknown): Instant | undefined {
