@@ -3,7 +3,20 @@ import { isCopy, lateEdits } from '@airtest/sync';
 import { expect, test } from 'vitest';
 import { scene } from './testing/scene';
 import type { Tablet } from './testing/tablet';
-import { answer, contentOf, count, finalise, rebook, reopen, reportOf, slideWrite, sync } from './testing/work';
+import {
+  answer,
+  book,
+  contentOf,
+  count,
+  finalise,
+  rebook,
+  reopen,
+  reportOf,
+  slideWrite,
+  start,
+  sync,
+} from './testing/work';
+import { QUESTION_SET } from './testing/world';
 
 async function counted(tablet: Tablet, testId: string, fibres: string) {
   await tablet.write([childWrite(testId, 'setup', 'graticuleDiamUm', { value: '100' })]);
@@ -141,4 +154,22 @@ test('a report that names another method than its test started with is raised', 
   await ann.write([childWrite(testId, 'report', report.reportId, report)]);
   await sync(ann);
   expect((await review()).flags.map(({ kind }) => kind)).toContain('lateEdits');
+});
+
+test('a test on questions that the server refused can be finished, and its certificate then opens everywhere', async () => {
+  const { world, admin, office } = await scene();
+  const deputy = await world.tabletOf(await world.addPerson(admin, 'admin'));
+  const jobId = await book(deputy, deputy.person);
+  await sync(deputy);
+  await deputy.write([{ type: 'questionSet', id: world.newId(), data: { ...QUESTION_SET, version: 2 } }]);
+  const testId = await start(deputy, jobId);
+  await world.changeRole(admin, deputy.person, 'analyst');
+  await sync(deputy);
+
+  const [{ version }] = (await deputy.engine.report()).rejected;
+  await expect(deputy.engine.withdraw(version)).rejects.toThrow('Finalise it first');
+  await finalise(deputy, testId);
+  await deputy.engine.withdraw(version);
+  await sync(office);
+  for (const tablet of [deputy, office]) expect((await contentOf(tablet, testId)).questionSet.version).toBe(2);
 });

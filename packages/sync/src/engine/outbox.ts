@@ -1,5 +1,5 @@
 /** The versions that the server has yet to accept. */
-import type { Conflict, SyncRecord } from '@airtest/domain';
+import { Refusal, type Conflict, type SyncRecord } from '@airtest/domain';
 import { isServerType } from '../protocol/rules';
 import { versionKeyOf, type Rejection } from '../protocol/wire';
 import { LIST, type Sql } from '../store/database';
@@ -90,8 +90,18 @@ export async function selectRejected(sql: Sql): Promise<RejectedChange[]> {
   return rows.map(({ record, rejection }) => ({ version: JSON.parse(record) as SyncRecord, message: rejection }));
 }
 
+async function refuseWhileInUse(sql: Sql, questionSetId: string): Promise<void> {
+  const drafts = await sql.all(
+    `SELECT 1 FROM records test WHERE type = 'test' AND deleted = 0 AND data ->> 'questionSetId' = ?
+     AND NOT EXISTS (SELECT 1 FROM records WHERE type = 'report' AND parent = test.id)`,
+    [questionSetId],
+  );
+  if (drafts.length > 0) throw new Refusal('A test on this device asks these questions. Finalise it first.');
+}
+
 /** Gives up a record's rejected versions. Pulling from the start brings back the server's. */
 export async function withdrawRejected(sql: Sql, { type, id }: SyncRecord): Promise<void> {
+  if (type === 'questionSet') await refuseWhileInUse(sql, id);
   await sql.run(
     `DELETE FROM records WHERE id = ? AND type = ?
      AND stamp IN (SELECT stamp FROM outbox WHERE id = ? AND type = ? AND rejection IS NOT NULL)`,

@@ -142,12 +142,14 @@ export class LocalStore {
   async test(testId: string): Promise<StoredTest | undefined> {
     const records = await this.testRecords(testId);
     const test = records.find(({ type }) => type === 'test')?.data as Test | undefined;
-    const questionSet = test && (await this.record('questionSet', test.questionSetId));
-    if (!test || !questionSet) return undefined;
-    return {
-      content: assembleTest(testId, test, questionSet.data, records),
-      reports: records.filter(({ type, deleted }) => type === 'report' && !deleted).map(({ data }) => data as Report),
-    };
+    if (!test) return undefined;
+    const reports = records
+      .filter(({ type, deleted }) => type === 'report' && !deleted)
+      .map(({ data }) => data as Report);
+    // The server may have refused the set, if its author had stopped being an admin. A certificate carries its own copy.
+    const questionSet =
+      (await this.record('questionSet', test.questionSetId))?.data ?? reports[0]?.snapshot.content.questionSet;
+    return questionSet && { content: assembleTest(testId, test, questionSet, records), reports };
   }
 
   /** The plan from the last earlier visit to this appointment's site, whoever drew it. */

@@ -58,6 +58,8 @@ export async function checkTablet(state: State, tablet: Tablet) {
     // A job outside the set may be on the tablet too, but only whole and up to date.
     if (!unfinished && !recent && !held.has(keyOf(appointment))) continue;
     scopes.add(appointment.id);
+    for (const { id } of finalised)
+      check(4, (await store.test(id))?.reports[0], `the finalised test ${id} does not open`);
     if (finalised.length > 0) check(5, !(await store.job(appointment.id))?.hidden, 'a job with a report is hidden');
   }
   for (const record of records.filter((one) => scopes.has(state.scopeOf(one)) && !refused.has(keyOf(one)))) {
