@@ -94,6 +94,17 @@ test('an empty server is not backed up over a good backup', async () => {
   });
 });
 
+test('a slip in a path or in the settings is named', async () => {
+  const { env, dir } = await emptyStorage();
+  for (const [args, cause] of [
+    [['backup', dir], 'is a folder'],
+    [['restore', join(dir, 'missing.tar')], 'There is no file at'],
+    [['export', file], 'is a file'],
+    [['verify', file], 'no consultancy'],
+  ])
+    expect(await airtest(args, env)).toMatchObject({ code: 1, stderr: expect.stringContaining(cause) });
+});
+
 test('a restore ends every session, refuses later heads, and can itself be undone', async () => {
   await office.book('dcu');
   const later = await pullAll(admin);

@@ -57,7 +57,9 @@ export async function restore(deps: Deps, file: string, dataDir: string): Promis
   return withScratch(dataDir, async (scratch) => {
     const databaseFile = join(scratch, DATABASE_ENTRY);
     const restored = await unpack(deps, file, databaseFile).catch((error: Error) => {
-      throw new Refusal(`${file} could not be restored as an airtest backup: ${error.message}. No record was changed.`);
+      throw new Refusal(
+        `${file} could not be restored as an airtest backup. No record was changed.\nCause: ${error.message}`,
+      );
     });
     // Opening the backup's database brings one from an earlier release up to date.
     return withSqliteFile(databaseFile, async (backup) => {

@@ -1,14 +1,14 @@
 import { Refusal } from '@airtest/domain';
 import { checkFileSize, describeProblem, type Table } from '@airtest/sheets';
 import { readFile, stat } from 'node:fs/promises';
+import { whatIsAt } from './paths';
 
 const PROBLEMS_SHOWN = 100;
 
 /** The rows of a file, or a refusal that lists its bad ones. Notes go to standard error, clear of the JSON. */
 export async function readSheetFile<T>(path: string, read: (bytes: Uint8Array) => Promise<Table<T>>): Promise<T[]> {
-  const file = await stat(path).catch(() => undefined);
-  if (!file || file.isDirectory()) throw new Refusal(`There is no file at ${path}.`);
-  checkFileSize(file.size);
+  if ((await whatIsAt(path)) !== 'file') throw new Refusal(`There is no file at ${path}.`);
+  checkFileSize((await stat(path)).size);
   const { rows, problems, notes } = await read(await readFile(path));
   for (const note of notes) console.error(note);
   if (problems.length === 0) return rows.map(({ value }) => value);

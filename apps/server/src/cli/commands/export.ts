@@ -1,11 +1,13 @@
-import { counted } from '@airtest/domain';
+import { counted, Refusal } from '@airtest/domain';
 import { join } from 'node:path';
 import { allConsultancies, chooseConsultancy } from '../../accounts/choose-consultancy';
 import { exportConsultancy } from '../../records/export';
 import { fileNameOf } from '../../records/pack';
+import { whatIsAt } from '../paths';
 import { withDeps } from '../with-deps';
 
 export async function exportAll(dir: string, options: { consultancy?: string }): Promise<void> {
+  if ((await whatIsAt(dir)) === 'file') throw new Refusal(`${dir} is a file. Name a folder.`);
   await withDeps(async (deps) => {
     const { db } = deps.database;
     const consultancies = options.consultancy

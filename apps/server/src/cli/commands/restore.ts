@@ -1,9 +1,11 @@
 import { formatInstant, Refusal } from '@airtest/domain';
 import { restore as restoreBackup } from '../../backup/restore';
 import { readSettings } from '../../settings';
+import { whatIsAt } from '../paths';
 import { withDeps } from '../with-deps';
 
 export async function restore(file: string): Promise<void> {
+  if ((await whatIsAt(file)) !== 'file') throw new Refusal(`There is no file at ${file}.`);
   const { madeAt, damaged, replacedIn } = await withDeps((deps) => restoreBackup(deps, file, readSettings().dataDir));
   console.log(
     `Restored the backup of ${formatInstant(madeAt)}. Everyone must sign in again; tablets then resend later work.`,
