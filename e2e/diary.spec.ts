@@ -52,7 +52,14 @@ test('check 1: a background appointment added for today appears in the diary as 
   await test.step('the site is suggested for the next booking, which clashes', async () => {
     await button(page, 'Add appointment').click();
     await textbox(page, 'Site name').fill('primary');
-    await button(page.getByRole('group', { name: 'Earlier sites' }), /Sample Primary School/).click();
+    await expect(page.getByRole('group', { name: 'Earlier sites' })).toContainText('Sample Primary School');
+    await page.keyboard.press('Tab');
+    await expect(textbox(page, 'Site address')).toBeFocused();
+    await textbox(page, 'Site name').press('ArrowDown');
+    await button(page, /^Sample Primary School, 1/)
+      .and(page.locator(':focus'))
+      .press('Enter');
+    await expect(textbox(page, 'Site name')).toBeFocused();
     await expect(textbox(page, 'Site address')).toHaveValue('1 Sample Road, Leeds');
     await expect(textbox(page, 'Client')).toHaveValue('A&B <North> Ltd');
     await textbox(page, 'Time').fill('1600');

@@ -29,6 +29,15 @@ test('check 10: a test started on version 1 keeps its questions when version 2 i
   await expect(page.getByText('Used by the method').first()).toBeVisible();
   await look(page, 'editor-stages');
   await button(page, 'Back').click();
+
+  await test.step('a question that is moved by keyboard keeps the focus under a new heading', async () => {
+    await row('Background test').click();
+    const down = button(page, `Move down: ${dropped}`);
+    await down.press('Enter');
+    await expect(row(dropped)).toContainText('Changed');
+    await expect(down).toBeFocused();
+    await button(page, 'Back').click();
+  });
   await row('Leak test').click();
 
   await test.step('adds a question that can fail, and one that depends on it', async () => {

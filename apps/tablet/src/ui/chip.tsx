@@ -1,6 +1,6 @@
 import { OUTCOME_NAMES, type Outcome } from '@airtest/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { RADIUS, SIZE, TONES, useColors, type Tone } from './theme';
@@ -13,9 +13,10 @@ export interface ChipProps {
   /** Makes it a full-size target: a filter or a suggestion. */
   onPress?: () => unknown;
   selected?: boolean;
+  tabIndex?: ViewProps['tabIndex'];
 }
 
-export function Chip({ label, tone = 'neutral', icon, onPress, selected }: ChipProps): ReactElement {
+export function Chip({ label, tone = 'neutral', icon, onPress, selected, tabIndex }: ChipProps): ReactElement {
   const colors = useColors();
   const ink = selected ? 'onAccent' : onPress && tone === 'neutral' ? 'text' : TONES[tone].ink;
   const ground = { backgroundColor: colors[selected ? 'accent' : TONES[tone].soft] };
@@ -28,7 +29,13 @@ export function Chip({ label, tone = 'neutral', icon, onPress, selected }: ChipP
     </>
   );
   return onPress ? (
-    <Touchable aria-pressed={selected} feedback="dim" onPress={onPress} style={[styles.chip, styles.target, ground]}>
+    <Touchable
+      aria-pressed={selected}
+      tabIndex={tabIndex}
+      feedback="dim"
+      onPress={onPress}
+      style={[styles.chip, styles.target, ground]}
+    >
       {content}
     </Touchable>
   ) : (

@@ -21,6 +21,7 @@ type InputProps = Pick<
   | 'maxLength'
   | 'readOnly'
   | 'selectTextOnFocus'
+  | 'onKeyPress'
 >;
 
 export interface TextFieldProps extends FieldFrameProps, InputProps {

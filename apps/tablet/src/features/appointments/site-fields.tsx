@@ -1,6 +1,7 @@
 import { suggestClients, suggestSites, type Site, type TypedAppointment } from '@airtest/domain';
 import { useState, type ReactElement } from 'react';
-import { Chip, Column, Columns, Inline, TextField, type Form } from '../../ui';
+import { Columns, TextField, type Form } from '../../ui';
+import { SuggestingField } from './suggesting-field';
 import { useEarlierSites } from './use-earlier-sites';
 
 /** The site and client, with earlier ones offered as they are typed. */
@@ -24,37 +25,30 @@ export function SiteFields({ form, autoFocus }: { form: Form<TypedAppointment>; 
   const clients = typedIn === 'client' ? suggestClients(earlier, form.values.client) : [];
   return (
     <>
-      <Column gap={8}>
-        <TextField
-          label="Site name"
-          autoFocus={autoFocus}
-          autoComplete="off"
-          autoCapitalize="words"
-          {...field('siteName')}
-        />
-        <Suggestions
-          label="Earlier sites"
-          items={sites.map(({ siteName, siteAddress, client, siteContact = '' }) => ({
-            text: `${siteName}, ${siteAddress.split(/[\n,]/)[0]}`,
-            use: () =>
-              fill({
-                siteName,
-                siteAddress,
-                client: form.values.client || client,
-                siteContact: form.values.siteContact || siteContact,
-              }),
-          }))}
-        />
-      </Column>
+      <SuggestingField
+        label="Site name"
+        autoFocus={autoFocus}
+        {...field('siteName')}
+        listLabel="Earlier sites"
+        suggestions={sites.map(({ siteName, siteAddress, client, siteContact = '' }) => ({
+          text: `${siteName}, ${siteAddress.split(/[\n,]/)[0]}`,
+          use: () =>
+            fill({
+              siteName,
+              siteAddress,
+              client: form.values.client || client,
+              siteContact: form.values.siteContact || siteContact,
+            }),
+        }))}
+      />
       <TextField label="Site address" multiline autoCapitalize="words" {...field('siteAddress')} />
       <Columns>
-        <Column gap={8}>
-          <TextField label="Client" autoComplete="off" autoCapitalize="words" {...field('client')} />
-          <Suggestions
-            label="Earlier clients"
-            items={clients.map((client) => ({ text: client, use: () => fill({ client }) }))}
-          />
-        </Column>
+        <SuggestingField
+          label="Client"
+          {...field('client')}
+          listLabel="Earlier clients"
+          suggestions={clients.map((client) => ({ text: client, use: () => fill({ client }) }))}
+        />
         <TextField
           label="Site contact"
           hint="Optional: a name and a number to ring"
@@ -63,16 +57,5 @@ export function SiteFields({ form, autoFocus }: { form: Form<TypedAppointment>; 
         />
       </Columns>
     </>
-  );
-}
-
-function Suggestions({ label, items }: { label: string; items: { text: string; use(): void }[] }): ReactElement | null {
-  if (items.length === 0) return null;
-  return (
-    <Inline wrap role="group" aria-label={label}>
-      {items.map(({ text, use }, index) => (
-        <Chip key={index} label={text} icon="history" tone="accent" onPress={use} />
-      ))}
-    </Inline>
   );
 }

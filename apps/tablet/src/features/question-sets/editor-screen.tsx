@@ -65,7 +65,7 @@ function Editor({ versions, current, draft }: Drafting): ReactElement {
       }
     >
       {stage && tab !== 'changes' && <StagePicker hideLabel value={stage} onChange={setStage} />}
-      {tab === 'questions' && <QuestionList {...{ draft, stage, changes, edit }} />}
+      {tab === 'questions' && <QuestionList key={stage} {...{ draft, stage, changes, edit }} />}
       {tab === 'photos' && <PhotoPresets {...{ draft, stage, changes, edit }} />}
       {tab === 'changes' && <VersionHistory {...{ versions, changes, edit }} onDiscard={discard} />}
       {sheet === 'preview' && <PreviewSheet draft={draft} stage={stage} onClose={close} />}

@@ -1,6 +1,8 @@
 import type { Question, QuestionDraft, Stage } from '@airtest/domain';
 import { canStep, SET_CHANGE_NAMES, type SetChange } from '@airtest/domain/question-editing';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { View, type ViewInstance } from 'react-native';
+import { focusWithin } from '../../platform/focus';
 import { Chip, Column, IconButton, Inline, Row, useLayout, type ChipProps } from '../../ui';
 import type { EditDraft } from './use-draft';
 
@@ -20,15 +22,29 @@ interface OrderedRowProps {
   /** The list that it moves within. */
   among: Pick<Question, 'id' | 'stage' | 'section'>[];
   changes: SetChange[];
+  /** Which way it has just been moved. Under a new heading it is drawn afresh, and must take the focus back. */
+  moved?: -1 | 1;
   onPress(): void;
   onStep(step: -1 | 1): Promise<void>;
 }
 
 /** A question or a photo description, with the buttons that move it and a mark if the draft has changed it. */
-export function OrderedRow({ id, title, subtitle, chips = [], among, changes, ...on }: OrderedRowProps): ReactElement {
+export function OrderedRow({
+  id,
+  title,
+  subtitle,
+  chips = [],
+  among,
+  changes,
+  moved,
+  ...on
+}: OrderedRowProps): ReactElement {
   const Buttons = useLayout().phone ? Column : Inline;
   const change = changes.find((each) => each.id === id)?.change;
   const marks: ChipProps[] = change ? [{ label: SET_CHANGE_NAMES[change], tone: 'accent' }, ...chips] : chips;
+  const up = useRef<ViewInstance>(null);
+  const down = useRef<ViewInstance>(null);
+  useEffect(() => void (moved && focusWithin(moved < 0 ? up : down)), [moved]);
   return (
     <Row
       title={title}
@@ -36,18 +52,22 @@ export function OrderedRow({ id, title, subtitle, chips = [], among, changes, ..
       onPress={on.onPress}
       actions={
         <Buttons gap={0}>
-          <IconButton
-            icon="moveUp"
-            label={`Move up: ${title}`}
-            disabled={!canStep(among, id, -1)}
-            onPress={() => on.onStep(-1)}
-          />
-          <IconButton
-            icon="moveDown"
-            label={`Move down: ${title}`}
-            disabled={!canStep(among, id, 1)}
-            onPress={() => on.onStep(1)}
-          />
+          <View ref={up}>
+            <IconButton
+              icon="moveUp"
+              label={`Move up: ${title}`}
+              disabled={!canStep(among, id, -1)}
+              onPress={() => on.onStep(-1)}
+            />
+          </View>
+          <View ref={down}>
+            <IconButton
+              icon="moveDown"
+              label={`Move down: ${title}`}
+              disabled={!canStep(among, id, 1)}
+              onPress={() => on.onStep(1)}
+            />
+          </View>
         </Buttons>
       }
     >

@@ -20,9 +20,19 @@ function summary(question: Question, { questions }: QuestionDraft): string {
 export function QuestionList({ draft, stage, changes, edit }: DraftListProps): ReactElement {
   const { actor } = useWorkspace();
   const [open, setOpen] = useState<Question>();
+  const [moved, setMoved] = useState<{ id: string; step: -1 | 1 }>();
   const questions = draft.questions.filter((question) => question.stage === stage);
+  function show(question: Question): void {
+    setMoved(undefined);
+    setOpen(question);
+  }
   const add = (section?: string): void =>
-    setOpen({ id: actor.newId(), text: '', kind: 'yesNo', required: true, stage, section });
+    show({ id: actor.newId(), text: '', kind: 'yesNo', required: true, stage, section });
+
+  function move(id: string, step: -1 | 1): Promise<void> {
+    setMoved({ id, step });
+    return edit((latest) => moveQuestion(latest, id, step));
+  }
 
   return (
     <>
@@ -41,8 +51,9 @@ export function QuestionList({ draft, stage, changes, edit }: DraftListProps): R
               chips={isRuleQuestion(draft.testType, question.id) ? [{ label: 'Used by the method', icon: 'lock' }] : []}
               among={draft.questions}
               changes={changes.filter(({ part }) => part === 'question')}
-              onPress={() => setOpen(question)}
-              onStep={(step) => edit((latest) => moveQuestion(latest, question.id, step))}
+              onPress={() => show(question)}
+              moved={moved?.id === question.id ? moved.step : undefined}
+              onStep={(step) => move(question.id, step)}
             />
           ))}
         </Group>

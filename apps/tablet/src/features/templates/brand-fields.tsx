@@ -2,7 +2,7 @@ import { LAYOUT_NAMES, LAYOUTS, TEMPLATE_LIMITS, type Layout, type Template } fr
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useWorkspace } from '../../data';
-import { radioKeys } from '../../platform/radio-keys';
+import { arrowGroup, arrowMember } from '../../platform/focus';
 import { Choice, Group, Inline, makeStyles, RADIUS, SIZE, TextField, Touchable, type Form } from '../../ui';
 import { UploadField } from './upload-field';
 import { uploadLogo } from './uploads';
@@ -36,15 +36,17 @@ export function BrandFields({ form, title }: { form: Form<Template>; title: stri
   const styles = useStyles();
   const { files } = useWorkspace();
   const { colour, accreditationMark } = form.values;
+  const stop = Math.max(0, Object.values(SWATCHES).indexOf(colour));
   return (
     <Group title={title} padded>
-      <Inline wrap gap={0} role="radiogroup" aria-label="Ready-made colours" {...radioKeys.group}>
-        {Object.entries(SWATCHES).map(([name, swatch]) => (
+      <Inline wrap gap={0} role="radiogroup" aria-label="Ready-made colours" {...arrowGroup()}>
+        {Object.entries(SWATCHES).map(([name, swatch], index) => (
           <Touchable
             key={name}
             role="radio"
             aria-label={name}
             aria-checked={colour === swatch}
+            {...arrowMember(index === stop)}
             onPress={() => form.set({ colour: swatch })}
             style={[styles.ring, colour === swatch && styles.chosen]}
           >
