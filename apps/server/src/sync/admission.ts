@@ -120,7 +120,9 @@ export class Admission {
     if (rights !== 'trusted' && !this.mayRead({ userId: version.author, rights }, scope))
       return forbidden('This job has not been assigned to you.');
     if (rights === 'analyst' && scope === EVERYONE) return forbidden('Only an admin can change this.');
-    const objection = changeObjection(version, current?.version, this.writerOf(arrival));
+    // An edit is judged by what it changed, and a second admin may have reopened the test since it was made.
+    const base = version.base && this.known.testVersions.get(versionKeyOf({ ...version, stamp: version.base }));
+    const objection = changeObjection(version, base || current?.version, this.writerOf(arrival));
     if (objection || version.type !== 'report') return objection;
     const { reportId, number } = version.data as Report;
     const taken = this.known.issued.has(reportId) || this.known.issued.has(number);

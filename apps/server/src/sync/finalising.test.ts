@@ -173,3 +173,18 @@ test('a test on questions that the server refused can be finished, and its certi
   await sync(office);
   for (const tablet of [deputy, office]) expect((await contentOf(tablet, testId)).questionSet.version).toBe(2);
 });
+
+test('an analyst’s edit to an amendment is accepted, though a second admin has since reopened it for another reason', async () => {
+  const { world, admin, office, ann, testId } = await scene();
+  await finalise(ann, testId);
+  await sync(ann, office);
+  const second = await world.tabletOf(admin);
+  const id = await reopen(office, testId, 'First reason');
+  await sync(office, ann);
+  await ann.write([{ type: 'test', id, data: (await contentOf(ann, id)).test, deleted: true }]);
+  world.pass(60_000);
+  await reopen(second, testId, 'Second reason');
+  await sync(second, ann);
+  expect((await ann.status()).rejectedChanges).toBe(0);
+  expect((await contentOf(ann, id)).test.amends?.reason).toBe('Second reason');
+});

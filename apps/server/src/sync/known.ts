@@ -1,6 +1,7 @@
 /** What the database holds that bears on a batch of arrivals, read in a few queries. */
 import { testIdOf, type Report, type SyncRecord, type Test } from '@airtest/domain';
 import { isTestChildType, keyOf, versionKeyOf } from '@airtest/sync';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Tx } from '../db/database';
 import type { Tables } from '../db/schema';
 import { conflictIdOf, type Arrival } from './arrival';
@@ -18,6 +19,8 @@ export interface Known {
   current: Map<string, Current>;
   /** By `versionKeyOf`: the versions that have been received before. */
   received: Set<string>;
+  /** By `versionKeyOf`: every version received of the tests that are arriving. */
+  testVersions: Map<string, SyncRecord>;
   /** The appointment of each test. */
   jobOfTest: Map<string, string>;
   jobs: Map<string, Tables['jobs']>;
@@ -56,17 +59,17 @@ export async function readKnown(tx: Tx, consultancyId: string, arrivals: Arrival
     versions.map(({ id }) => id),
     records,
   );
+  const historyOf = (numbers: number[]): SelectQueryBuilder<Tables, 'history', object> =>
+    tx.selectFrom('history').where('consultancyId', '=', consultancyId).where('recordNo', 'in', numbers);
   const history = await among(
     held.map(({ recordNo }) => recordNo),
-    (numbers) =>
-      tx
-        .selectFrom('history')
-        .select(['type', 'id', 'stamp'])
-        .where('consultancyId', '=', consultancyId)
-        .where('recordNo', 'in', numbers)
-        .execute(),
+    (numbers) => historyOf(numbers).select(['type', 'id', 'stamp']).execute(),
   );
   const received = new Set(history.map(versionKeyOf));
+  const testVersions = await among(
+    held.filter(({ version }) => version.type === 'test').map(({ recordNo }) => recordNo),
+    (numbers) => historyOf(numbers).select('body').execute(),
+  );
   const replays = received.size === 0 ? [] : versions.filter((version) => received.has(versionKeyOf(version)));
   held.push(...(await among(replays.map(conflictIdOf), records)));
 
@@ -125,6 +128,7 @@ export async function readKnown(tx: Tx, consultancyId: string, arrivals: Arrival
   return {
     current: new Map(held.map((current) => [keyOf(current.version), current])),
     received,
+    testVersions: new Map(testVersions.map(parseBody).map((version) => [versionKeyOf(version), version])),
     jobOfTest: new Map(tests.map(({ id, appointmentId }) => [id, appointmentId])),
     jobs: new Map(jobs.map((job) => [job.id, job])),
     members: new Set(members.map(({ userId, jobId }) => memberKey(userId, jobId))),

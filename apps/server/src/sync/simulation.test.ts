@@ -6,7 +6,7 @@ import { mutated, runSeeds } from './testing/simulation/runner';
 import { simulate } from './testing/simulation/simulate';
 
 /** Each of these once showed a fault. */
-const KEPT_SEEDS = [42, 90, 281, 283, 870, 1425, 1980, 2455, 6837];
+const KEPT_SEEDS = [42, 90, 281, 283, 870, 1425, 1980, 2455, 6837, 9110];
 const SEEDS = [...Array(6).keys(), ...KEPT_SEEDS];
 
 // It always runs on SQLite in memory, so once is enough.
