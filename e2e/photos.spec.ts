@@ -38,11 +38,14 @@ test('check 8, F1, F3: photos are described, upright, kept, printed and uploaded
   let { page } = tablet;
   await openTest(page, leak.content.id, 'photos');
   await tablet.goOffline();
+  const filmedS = () => page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
+  let firstFilmS = 0;
 
   await test.step('check 8: the description is filled in from the preset, and can be edited', async () => {
     await button(page, 'Take photos').click();
     await takePhoto(page, 1);
     await takePhoto(page, 2);
+    firstFilmS = await filmedS();
     await button(page, 'Done').click();
     await expect(page.getByText('still needed')).toBeHidden();
     await button(page, /^Leak test pump outside the enclosure \d/)
@@ -78,6 +81,8 @@ test('check 8, F1, F3: photos are described, upright, kept, printed and uploaded
   await test.step('one more photo is taken, the test is signed, and that photo’s file is lost', async () => {
     await button(page, 'Take photos').click();
     await page.getByLabel('Description').fill('Lost');
+    // Chromium's camera shows the same film each time it opens, and two photos of one frame would be one file.
+    await expect.poll(filmedS).toBeGreaterThan(firstFilmS + 1);
     await takePhoto(page, 1);
     await page.getByLabel('Description').fill('Lost photo');
     await button(page, 'Done').click();
