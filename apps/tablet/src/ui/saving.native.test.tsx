@@ -4,6 +4,9 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Button, FormSheet, SavedField, TextField, Toaster, useForm } from '.';
 import { changeToasts, showFailure } from './toasts';
 
+// These controls are drawn here with no route round them. The browser's journeys cover leaving one.
+jest.mock('expo-router', () => ({ usePreventRemove: jest.fn() }));
+
 function Page({ children }) {
   return (
     <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
