@@ -76,7 +76,28 @@ test("a consultancy moves in, runs a week's work, amends a certificate and shows
   await test.step("books and moves a week's work", async () => {
     const monday = { analyst: 'First Analyst', date: formatDay(nextWeek(0)) };
     await bookAppointment(page, { ...monday, site: 'Sample Library', testType: 'Reassurance test', time: '14:00' });
-    await bookAppointment(page, { ...monday, site: 'Sample Depot', testType: 'Leak test' });
+    // By keyboard alone. Enter too soon goes to what is still needed, and the focus ends where it began.
+    await button(page, 'Add appointment').press('Enter');
+    await expect(textbox(page, 'Site name')).toBeFocused();
+    for (const [text, key] of [
+      ['Sample Depot', 'Tab'],
+      ['2 Sample Road', 'Tab'],
+      ['Sample Transport', 'Enter'],
+    ]) {
+      await page.keyboard.type(text);
+      await page.keyboard.press(key);
+    }
+    for (const field of ['Test type', 'Analyst']) {
+      await expect(page.getByRole('combobox', { name: field })).toBeFocused();
+      await page.keyboard.press('Enter');
+      await expect(page.getByRole('dialog').getByRole('radio').first()).toBeFocused();
+      await page.keyboard.press('Enter');
+      await expect(page.getByRole('combobox', { name: field })).toBeFocused();
+      await page.keyboard.press('Tab');
+      if (field === 'Test type') await page.keyboard.press('Tab');
+      await page.keyboard.press('Enter');
+    }
+    await expect(button(page, 'Add appointment')).toBeFocused();
     await button(page, /Sample Depot/).click();
     await button(page, 'Copy to further days').click();
     await pickDays(page, [1, 2, 3, 4].map(nextWeek));

@@ -26,7 +26,7 @@ test('an admin adds a person, revokes their tablet and feed, and cannot remove t
 
   await button(page, /Sample Analyst/).click();
   await button(page, 'Make a calendar feed').click();
-  await expect(button(page, 'Copy link')).toBeVisible();
+  await expect(button(page, 'Copy link')).toBeFocused();
   await look(page, 'link');
   const feed = await takeLink(page);
   expect(await (await request.get(feed)).text()).toContain('SUMMARY:Leak test: Sample Depot');

@@ -1,6 +1,8 @@
 import { setStringAsync } from 'expo-clipboard';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import { View, type ViewInstance } from 'react-native';
 import { useWorkspace } from '../../data';
+import { useEntryFocus } from '../../platform/focus';
 import { Button, makeStyles, RADIUS, Sheet, Text } from '../../ui';
 
 interface SecretLinkSheetProps {
@@ -16,6 +18,9 @@ export function SecretLinkSheet({ title, message, path, onClose }: SecretLinkShe
   const styles = useStyles();
   const link = useWorkspace().serverUrl + path;
   const [copied, setCopied] = useState(false);
+  // On Close, a second press of the Enter that made the link would throw it away.
+  const buttons = useRef<ViewInstance>(null);
+  useEntryFocus(buttons, { orButton: true });
 
   async function copy(): Promise<void> {
     if (!(await setStringAsync(link))) throw new Error('The link could not be copied. Select it and copy it yourself.');
@@ -27,7 +32,7 @@ export function SecretLinkSheet({ title, message, path, onClose }: SecretLinkShe
       title={title}
       onClose={onClose}
       footer={
-        <>
+        <View ref={buttons} style={{ gap: 8 }}>
           <Button
             label={copied ? 'Copied' : 'Copy link'}
             icon={copied ? 'check' : 'copy'}
@@ -35,7 +40,7 @@ export function SecretLinkSheet({ title, message, path, onClose }: SecretLinkShe
             onPress={copy}
           />
           <Button label="Done" variant="plain" onPress={onClose} />
-        </>
+        </View>
       }
     >
       <Text>{message}</Text>
