@@ -45,7 +45,8 @@ export async function fingerprint({ world }: State) {
 }
 
 export async function wiretap(state: State, path: string, init: RequestInit, reply: Response) {
-  if (reply.status >= 500) throw new Error(`${path} answered ${reply.status}`);
+  // The tablet would send the same again for ever.
+  check(1, reply.status < 500, `${path} answered ${reply.status}`);
   if (!reply.ok || reply.status === 204) return;
   const reader = state.tokens.get((init.headers as Record<string, string>).Authorization!)!;
   if (path.startsWith('/media/')) {
