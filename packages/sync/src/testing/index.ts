@@ -5,8 +5,7 @@ import type { MediaFolder, Secrets, SqlDriver, SqlValue } from '..';
 
 export function sqliteDriver(file: string | Database.Database = ':memory:'): SqlDriver {
   const database = typeof file === 'string' ? new Database(file) : file;
-  // As on iOS and Android.
-  database.exec('PRAGMA page_size = 16384; PRAGMA journal_mode = WAL');
+  database.pragma('journal_mode = WAL');
   const statements = new Map<string, Database.Statement>();
   const prepared = (sql: string): Database.Statement => {
     if (!statements.has(sql)) statements.set(sql, database.prepare(sql));

@@ -6,9 +6,8 @@ export const databases: Databases = {
   claim: async () => {},
   async open(name) {
     const connection = await openDatabaseAsync(`${name}.db`);
-    // A pull writes fewer, larger pages more quickly.
     // On iOS a plain sync leaves the write in the drive's cache, where a loss of power takes it.
-    await connection.execAsync('PRAGMA page_size = 16384; PRAGMA journal_mode = WAL; PRAGMA fullfsync = ON');
+    await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA fullfsync = ON');
     return driverFor(connection);
   },
 };
