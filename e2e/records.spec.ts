@@ -2,7 +2,7 @@ import { reportLink } from '@airtest/domain';
 import { completeTest, Scenario } from '@airtest/domain/samples';
 import { unzipSync } from 'fflate';
 import { downloaded, expect, pdfText, test } from './testing';
-import { button, openSection, textbox } from './testing/office';
+import { button, textbox } from './testing/office';
 import { look } from './testing/site';
 
 const daysAgo = (days: number) => new Date(Date.now() - days * 86_400_000).toISOString();
@@ -41,8 +41,15 @@ test("an admin finds a certificate from two years ago, reopens it, and reads the
     await button(page, 'Book the next attempt').click();
     await expect(textbox(page, 'Site name')).toHaveValue('Sample Depot');
     await look(page, 'next-attempt');
-    await button(page, 'Save appointment').click();
-    await openSection(page, 'Records');
+    // On a slow tablet the next tap comes before the save has ended, and the save must not then undo it.
+    const taps = [button(page, 'Save appointment'), page.getByRole('link', { name: 'Records' })];
+    await page.evaluate(
+      (controls) => controls.forEach((control) => (control as HTMLElement).click()),
+      await Promise.all(taps.map((control) => control.elementHandle())),
+    );
+    await expect
+      .poll(() => analyst.sync().then(() => analyst.store.bookedAfter(failed.reportId)))
+      .toMatchObject({ siteName: 'Sample Depot' });
     await row('Sample Depot').click();
     await button(page, 'Open its appointment').click();
     await button(page, 'Start test').click();

@@ -45,3 +45,4 @@ export { useAction } from './use-action';
 export { useClosing } from './use-closing';
 export { type Form, useForm } from './use-form';
 export { useLeaveGuard } from './use-leave-guard';
+export { useMoveOn } from './use-move-on';

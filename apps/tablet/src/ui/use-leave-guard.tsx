@@ -1,12 +1,13 @@
 import { usePreventRemove } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { LeaveSheet } from './sheet';
+import { useMoveOn } from './use-move-on';
 
 interface LeaveGuard {
   /** Render this anywhere on the screen. */
   question: ReactNode;
-  /** Call it before leaving after a save. */
-  release(): void;
+  /** Leaves after a save, with no question. */
+  leave(navigate: () => void): void;
 }
 
 /** Asks before a screen with unsaved changes is left, by any route. */
@@ -14,11 +15,13 @@ export function useLeaveGuard(dirty: boolean): LeaveGuard {
   const [blocked, setBlocked] = useState<{ repeat(): void }>();
   const [released, setReleased] = useState(false);
   const disablePrevention = usePreventRemove(dirty && !released, setBlocked);
+  const moveOn = useMoveOn();
   const stay = (): void => setBlocked(undefined);
 
-  function release(): void {
+  function leave(navigate: () => void): void {
     setReleased(true);
     disablePrevention();
+    moveOn(navigate);
   }
 
   function discard(): void {
@@ -28,7 +31,7 @@ export function useLeaveGuard(dirty: boolean): LeaveGuard {
   }
 
   return {
-    release,
+    leave,
     question: blocked && <LeaveSheet onKeep={stay} onDiscard={discard} />,
   };
 }

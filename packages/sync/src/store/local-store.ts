@@ -128,6 +128,18 @@ export class LocalStore {
     return jobs[0];
   }
 
+  /** The appointment that is booked to repeat the test of this certificate, unless it has been cancelled. */
+  async bookedAfter(reportId: string): Promise<WithId<Appointment> | null> {
+    const records = await this.database.read((sql) =>
+      selectRecords<Appointment>(
+        sql,
+        "type = 'appointment' AND deleted = 0 AND data ->> '$.previousAttempt.reportId' = ?",
+        [reportId],
+      ),
+    );
+    return records.map(withId).find(({ cancelled }) => !cancelled) ?? null;
+  }
+
   /** The test's own record and all its children, deleted ones and reports included. */
   testRecords(testId: string): Promise<SyncRecord[]> {
     return this.database.read((sql) => selectTestRecords(sql, testId));

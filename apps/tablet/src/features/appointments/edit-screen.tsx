@@ -76,9 +76,8 @@ function AppointmentForm({
   const form = useForm(initial, async (typed, edits) => {
     const write = saveAppointment(existing ? { ...typedAppointment(existing), ...edits } : typed, actor, existing);
     await store.write([write]);
-    guard.release();
     const day = dayOf(write.data.startsAt);
-    router.dismissTo({ pathname: '/', params: day === dayOf(actor.now()) ? {} : { day } });
+    guard.leave(() => router.dismissTo({ pathname: '/', params: day === dayOf(actor.now()) ? {} : { day } }));
   });
   const guard = useLeaveGuard(form.dirty);
   const clashes = useClashes(form.values, { ...existing, durationMin: form.values.durationMin });

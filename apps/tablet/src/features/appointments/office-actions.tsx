@@ -1,7 +1,7 @@
 import { deleteAppointment, setCancelled } from '@airtest/domain';
 import type { Job } from '@airtest/sync';
 import { useState, type ReactElement } from 'react';
-import { goBack, Group, Row } from '../../ui';
+import { goBack, Group, Row, useMoveOn } from '../../ui';
 import { CopySheet } from './copy-sheet';
 import { MoveSheet } from './move-sheet';
 import { useDiaryChanges } from './use-diary-changes';
@@ -9,13 +9,14 @@ import { useDiaryChanges } from './use-diary-changes';
 export function OfficeActions({ job }: { job: Job }): ReactElement {
   const { appointment } = job;
   const { change } = useDiaryChanges();
+  const moveOn = useMoveOn();
   const [sheet, setSheet] = useState<'move' | 'copy'>();
   const close = (): void => setSheet(undefined);
   const finalised = job.tests.some(({ reports }) => reports.length > 0);
 
   async function remove(): Promise<void> {
     await change(appointment, deleteAppointment(appointment, finalised), 'Appointment deleted.');
-    goBack('/');
+    moveOn(() => goBack('/'));
   }
 
   return (

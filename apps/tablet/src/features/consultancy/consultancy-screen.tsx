@@ -47,8 +47,7 @@ function ConsultancyForm({ consultancy }: { consultancy: WithId<Consultancy> }):
   const form = useForm(typedConsultancy(consultancy), async (_, edits) => {
     await store.write([saveConsultancy(consultancy, { ...typedConsultancy(consultancy), ...edits })]);
     showToast('Consultancy saved.');
-    guard.release();
-    goBack('/office');
+    guard.leave(() => goBack('/office'));
   });
   const guard = useLeaveGuard(form.dirty);
 

@@ -16,6 +16,7 @@ import {
   showToast,
   Text,
   type Tone,
+  useMoveOn,
 } from '../../ui';
 import { LongList } from '../../ui/long-list';
 import { EquipmentRow } from './equipment-row';
@@ -36,6 +37,7 @@ const count = (number: number): string => number.toLocaleString('en-GB');
 
 export function ImportScreen(): ReactElement {
   const { step, choose, commit } = useImport();
+  const moveOn = useMoveOn();
   const preview = step.name === 'previewing' ? step : undefined;
   const changes = preview?.table.problems.length === 0 ? preview.plan.writes.length : 0;
   const working = step.name === 'reading' || step.name === 'saving';
@@ -43,7 +45,7 @@ export function ImportScreen(): ReactElement {
   async function importAll(): Promise<void> {
     const plan = await commit();
     if (!plan) return;
-    goBack(REGISTER);
+    moveOn(() => goBack(REGISTER));
     showToast(`Imported: ${importSummary(plan)}.`);
   }
 

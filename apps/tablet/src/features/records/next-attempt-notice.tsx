@@ -2,8 +2,8 @@ import { formatDayAndTime } from '@airtest/domain';
 import type { Revision } from '@airtest/sync/api';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useRecords, useWorkspace } from '../../data';
-import { Button, Notice } from '../../ui';
+import { useStoreQuery, useWorkspace } from '../../data';
+import { Button, Notice, useMoveOn } from '../../ui';
 import { useJob } from '../diary/use-jobs';
 
 /** For a certificate that did not pass: the visit that is booked to repeat the test, or the way to book one. */
@@ -11,16 +11,14 @@ export function NextAttemptNotice({ unpassed }: { unpassed: Revision }): ReactEl
   const { sync } = useWorkspace();
   const { appointmentId, reportId, testId } = unpassed;
   const job = useJob(appointmentId);
-  const appointments = useRecords('appointment');
+  const booked = useStoreQuery(['bookedAfter', reportId], (store) => store.bookedAfter(reportId), ['appointment']);
+  const moveOn = useMoveOn();
   const repeatedOnSite = job?.tests.some(({ test }) => test.previousAttempt?.reportId === reportId);
-  if (!appointments || job === undefined || repeatedOnSite) return null;
-  const booked = appointments.find(
-    ({ previousAttempt, cancelled }) => previousAttempt?.reportId === reportId && !cancelled,
-  );
+  if (booked === undefined || job === undefined || repeatedOnSite) return null;
 
   async function book(): Promise<void> {
     await sync.fetchJob(appointmentId);
-    router.push({ pathname: '/appointment/edit', params: { after: testId } });
+    moveOn(() => router.push({ pathname: '/appointment/edit', params: { after: testId } }));
   }
 
   return booked ? (

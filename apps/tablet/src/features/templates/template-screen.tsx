@@ -106,8 +106,7 @@ function Editor({ initial, saved }: { initial: Template; saved?: WithId<Template
 
   function leave(message: string, undo?: () => unknown): void {
     showToast(message, { undo });
-    guard.release();
-    goBack(LIST);
+    guard.leave(() => goBack(LIST));
   }
 
   async function save(): Promise<void> {
