@@ -13,7 +13,7 @@ import type { Rejection } from './protocol/wire';
 import type { Replica } from './replica';
 import type { Api } from './session/api';
 import { checked, ServerError } from './session/http';
-import { batches } from './store/database';
+import { batches } from './store/insert-rows';
 
 const MANIFEST = 'work.json';
 const FILES = 'files/';

@@ -8,14 +8,17 @@ import { HOSTED, testStorage } from '../testing/storage';
 import { openDatabase } from './database';
 
 describe.skipIf(HOSTED)('SQLite', () => {
-  test('a write moves from the log into the database’s own file in the next lull', async () => {
+  test('a write moves from the log into the database’s own file in the next lull, however often tablets pull', async () => {
     const { dir, remove } = await testStorage(false);
     const [file, copy] = [join(dir, 'airtest.sqlite'), join(dir, 'copy.sqlite')];
     vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
     const database = await openDatabase({ engine: 'sqlite', file });
     onTestFinished(() => database.close().then(vi.useRealTimers).then(remove));
     await database.write((tx) => tx.insertInto('consultancies').values({ id: 'sample', createdAt: '' }).execute());
-    await vi.runAllTimersAsync();
+    for (let second = 0; second < 3; second++) {
+      await database.read((tx) => tx.selectFrom('consultancies').select('id').execute());
+      await vi.advanceTimersByTimeAsync(1000);
+    }
 
     copyFileSync(file, copy);
     const alone = new Sqlite(copy);

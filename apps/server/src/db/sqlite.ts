@@ -17,16 +17,17 @@ const LULL_MS = 2000;
 
 class ServerDriver extends SqliteDriver {
   private lull?: NodeJS.Timeout;
+  private writing = false;
 
   /** A command may write while the server does. Taking the lock at the start makes the second wait instead of fail. */
   override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
-    await connection.executeQuery(
-      CompiledQuery.raw(settings?.accessMode === 'read only' ? 'begin' : 'begin immediate'),
-    );
+    this.writing = settings?.accessMode !== 'read only';
+    await connection.executeQuery(CompiledQuery.raw(this.writing ? 'begin immediate' : 'begin'));
   }
 
   override async commitTransaction(connection: DatabaseConnection): Promise<void> {
     await super.commitTransaction(connection);
+    if (!this.writing) return;
     clearTimeout(this.lull);
     // If this fails the log is whole, and SQLite tries again when it is full.
     this.lull = setTimeout(() => void this.checkpoint().catch(() => undefined), LULL_MS).unref();

@@ -14,7 +14,7 @@ import {
   type Writer,
 } from '@airtest/sync';
 import { conflictIdOf, type Arrival } from './arrival';
-import { memberKey, type Current, type Known } from './known';
+import { addMember, type Current, type Known } from './known';
 import { EVERYONE, isJobScope, privateScope } from './records';
 
 type Place = Pick<Current, 'scope' | 'testId'>;
@@ -63,8 +63,9 @@ export class Admission {
 
   take(arrival: Arrival): void {
     const { version } = arrival;
-    const current = this.known.current.get(keyOf(version));
-    if (this.known.received.has(versionKeyOf(version))) return this.replay(arrival, current!);
+    const key = keyOf(version);
+    const current = this.known.current.get(key);
+    if (current?.stamps.includes(version.stamp)) return this.replay(arrival, current);
 
     const early = this.senderObjection(arrival);
     if (early) return this.refuse(arrival, early);
@@ -72,7 +73,7 @@ export class Admission {
     if (typeof place === 'string') return this.hold(arrival, place);
     const objection = this.objection(arrival, place, current);
     if (objection) return this.refuse(arrival, objection);
-    this.admit(arrival, place, current);
+    this.admit(key, arrival, place, current);
   }
 
   /** The same id and stamp again changes nothing, but the sender may have missed the first reply. */
@@ -105,7 +106,7 @@ export class Admission {
 
   private mayRead({ userId, rights }: Pick<Arrival, 'userId' | 'rights'>, scope: string): boolean {
     if (!isJobScope(scope)) return scope === EVERYONE || scope === privateScope(userId);
-    return rights !== 'analyst' || this.known.members.has(memberKey(userId, scope));
+    return rights !== 'analyst' || !!this.known.members.get(scope)?.includes(userId);
   }
 
   private senderObjection(arrival: Arrival): Objection | undefined {
@@ -144,16 +145,15 @@ export class Admission {
     this.outcome.held.push({ ...arrival, parentId, seq: ++this.seq });
   }
 
-  private admit(arrival: Arrival, place: Place, current: Current | undefined): void {
+  private admit(key: string, arrival: Arrival, place: Place, current: Current | undefined): void {
     const { version, body } = arrival;
     const { scope, testId } = place;
     const { winner, lost } = current ? merge(current.version, version) : { winner: version };
     const won = winner === version;
     // The conflict comes first, so that no device replaces a losing value before it holds the record of that loss.
     if (lost) this.recordConflict(lost, place, arrival);
-    this.store(version, body, place, arrival, won);
-    if (lost || !won) this.outcome.tell.add(keyOf(version));
-    this.known.received.add(versionKeyOf(version));
+    this.store(key, version, body, place, arrival, won);
+    if (lost || !won) this.outcome.tell.add(key);
     this.learnFrom(version);
     // The backup may predate the assignment. By accepting someone's own work, an admin gives them the job back.
     if (arrival.rights === 'trusted' && arrival.holdIfRefused && testId && version.author === arrival.userId)
@@ -162,15 +162,22 @@ export class Admission {
 
   private recordConflict(lost: SyncRecord, place: Place, origin: Arrival): void {
     const version = { ...lost, type: 'conflict', id: conflictIdOf(lost), base: null, deleted: false, data: { lost } };
-    this.store(version, JSON.stringify(version), place, origin, true);
+    this.store(keyOf(version), version, JSON.stringify(version), place, origin, true);
     this.outcome.conflicts.push(version);
   }
 
-  private store(version: SyncRecord, body: string, { scope, testId }: Place, origin: Arrival, won: boolean): void {
-    const key = keyOf(version);
+  private store(
+    key: string,
+    version: SyncRecord,
+    body: string,
+    { scope, testId }: Place,
+    origin: Arrival,
+    won: boolean,
+  ): void {
     const seq = ++this.seq;
-    const recordNo = this.known.current.get(key)?.recordNo ?? seq;
-    const stored = { version, recordNo, scope, testId, body, seq, won, origin };
+    const { recordNo, stamps } = this.known.current.get(key) ?? { recordNo: seq, stamps: [] as string[] };
+    stamps.push(version.stamp);
+    const stored = { version, recordNo, scope, testId, stamps, body, seq, won, origin };
     this.outcome.versions.push(stored);
     if (!won) return;
     this.known.current.set(key, stored);
@@ -187,7 +194,7 @@ export class Admission {
   }
 
   private addMember(userId: string, jobId: string): void {
-    this.known.members.add(memberKey(userId, jobId));
+    addMember(this.known, userId, jobId);
     this.outcome.members.push({ userId, jobId });
   }
 }

@@ -161,8 +161,11 @@ test('a 403 for a file earns one refresh and one more try, and the file stays pe
 test('an app that is too old gets 426 and keeps its work', async () => {
   const { world, ann, testId } = await scene();
   await answer(ann, testId, 'q1', 'a');
-  ann.network = ({ path, init }) =>
-    world.deliver(path, { ...init, body: String(init.body).replace('"protocol":1', '"protocol":0') });
+  ann.network = async ({ path, init }) =>
+    world.deliver(path, {
+      ...init,
+      body: (await new Response(init.body).text()).replace('"protocol":1', '"protocol":0'),
+    });
   await ann.sync();
   expect(await ann.status()).toMatchObject({ pendingChanges: 1, problem: { kind: 'upgrade' } });
 });
@@ -228,6 +231,6 @@ test('pushes shrink until they pass a proxy that refuses large ones', async () =
   const { ann, testId } = await scene();
   for (let left = 40; left > 0; left--) await answer(ann, testId, 'q1', String(left));
   ann.network = async ({ init, send }) =>
-    String(init.body).length > 5000 ? new Response('<h1>Too large</h1>', { status: 413 }) : send();
+    init.body?.length > 5000 ? new Response('<h1>Too large</h1>', { status: 413 }) : send();
   expect([await ann.sync(), await ann.sync(), await ann.sync(), await ann.sync()]).toEqual([false, false, false, true]);
 });

@@ -1,27 +1,16 @@
-import { batches } from '@airtest/sync';
+import { batches, packRows, sqliteRows, type PackedRows } from '@airtest/sync';
 import { CompiledQuery, PostgresAdapter } from 'kysely';
 import type { Tx } from '../db/database';
 import type { Tables } from '../db/schema';
 
 type Column<T extends keyof Tables> = keyof Tables[T] & string;
-type Row = Record<string, unknown>;
 
-/** How each database spells some rows whose parameters are `shared` values for all, then `own` values for each in turn. */
-type RowsSql = (shared: number, own: number, rows: number) => string;
-
-const series = (length: number, item: (index: number) => string): string[] =>
-  Array.from({ length }, (_, index) => item(index));
-
-const postgresRows: RowsSql = (shared, own, rows) => {
-  const placeOf = (row: number, column: number): number => 1 + column + (column < shared ? 0 : row * own);
-  return `values ${series(rows, (row) => `(${series(shared + own, (column) => `$${placeOf(row, column)}`)})`)}`;
-};
-
-const sqliteRows: RowsSql = (shared, own, rows) => {
-  const columns = series(shared + own, (column) => (column < shared ? '?' : `column${column - shared + 1}`));
-  const tuple = `(${series(own, () => '?')})`;
-  return `select ${columns}${own > 0 ? ` from (values ${`${tuple},`.repeat(rows - 1)}${tuple})` : ''} where true`;
-};
+function postgresRows({ count, shared, own }: PackedRows<unknown>): string {
+  const placeOf = (row: number, column: number): number =>
+    shared.includes(column) ? shared.indexOf(column) : shared.length + row * own.length + own.indexOf(column);
+  const columns = [...shared, ...own].sort((a, b) => a - b);
+  return `values ${Array.from({ length: count }, (_, row) => `(${columns.map((column) => `$${placeOf(row, column) + 1}`)})`)}`;
+}
 
 const quoted = (name: string): string => `"${name}"`;
 
@@ -34,8 +23,7 @@ function upsert(key: string[], update: string[]): string {
 
 /**
  * Inserts any number of rows, which all have the same columns. `taken` says what becomes of one whose key is
- * there already. The SQL is written out here because building it value by value took a sixth of a push, and
- * a value that all the rows have, as half of them are, is passed once.
+ * there already. The SQL is written out here because building it value by value took a sixth of a push.
  */
 export async function insertRows<T extends keyof Tables>(
   tx: Tx,
@@ -43,17 +31,16 @@ export async function insertRows<T extends keyof Tables>(
   rows: Tables[T][],
   taken: 'skip' | 'fail' | { key: Column<T>[]; update: Column<T>[] } = 'skip',
 ): Promise<void> {
-  const rowsSql = tx.getExecutor().adapter instanceof PostgresAdapter ? postgresRows : sqliteRows;
+  const postgres = tx.getExecutor().adapter instanceof PostgresAdapter;
+  const rowsSql = postgres ? postgresRows : sqliteRows;
+  // A failure ends the whole transaction, so SQLite need not keep the means to undo this statement alone.
+  const insert = !postgres && taken === 'fail' ? 'insert or fail' : 'insert';
   const otherwise = typeof taken === 'string' ? WHEN_TAKEN[taken] : upsert(taken.key, taken.update);
 
-  for (const batch of batches(rows as Row[])) {
-    const first = batch[0]!;
-    const own = Object.keys(first).filter((column) => batch.some((row) => row[column] !== first[column]));
-    const shared = Object.keys(first).filter((column) => !own.includes(column));
-    const values = shared.map((column) => first[column]);
-    for (const row of batch) for (const column of own) values.push(row[column]);
-    const source = rowsSql(shared.length, own.length, batch.length);
-    const sql = `insert into ${quoted(table)} (${[...shared, ...own].map(quoted)}) ${source} ${otherwise}`;
-    await tx.executeQuery(CompiledQuery.raw(sql, values));
+  for (const batch of batches(rows)) {
+    const columns = Object.keys(batch[0]!) as Column<T>[];
+    const packed = packRows(batch.map((row) => columns.map((column) => row[column])));
+    const sql = `${insert} into ${quoted(table)} (${columns.map(quoted)}) ${rowsSql(packed)} ${otherwise}`;
+    await tx.executeQuery(CompiledQuery.raw(sql, packed.params));
   }
 }

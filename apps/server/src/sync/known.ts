@@ -1,7 +1,6 @@
 /** What the database holds that bears on a batch of arrivals, read in a few queries. */
 import { testIdOf, type Report, type SyncRecord, type Test } from '@airtest/domain';
 import { isTestChildType, keyOf, versionKeyOf } from '@airtest/sync';
-import type { SelectQueryBuilder } from 'kysely';
 import type { Tx } from '../db/database';
 import type { Tables } from '../db/schema';
 import { conflictIdOf, type Arrival } from './arrival';
@@ -12,25 +11,28 @@ export interface Current {
   recordNo: number;
   scope: string;
   testId: string | null;
+  /** Of every version of the record that has been received, whether or not it won. */
+  stamps: string[];
 }
 
 export interface Known {
   /** By `keyOf`. */
   current: Map<string, Current>;
-  /** By `versionKeyOf`: the versions that have been received before. */
-  received: Set<string>;
   /** By `versionKeyOf`: every version received of the tests that are arriving. */
   testVersions: Map<string, SyncRecord>;
   /** The appointment of each test. */
   jobOfTest: Map<string, string>;
   jobs: Map<string, Tables['jobs']>;
-  /** By `memberKey`. */
-  members: Set<string>;
+  /** For each job, those of the senders and authors who have a right to it. */
+  members: Map<string, string[]>;
   /** The ids and numbers of certificates. */
   issued: Set<string>;
 }
 
-export const memberKey = (userId: string, jobId: string): string => `${userId} ${jobId}`;
+export function addMember({ members }: Known, userId: string, jobId: string): void {
+  const others = members.get(jobId) ?? [];
+  if (!others.includes(userId)) members.set(jobId, [...others, userId]);
+}
 
 /** Runs the query only if there is something to look for, since Postgres has no empty list. */
 export async function among<Value, Row>(
@@ -52,26 +54,37 @@ export async function readKnown(tx: Tx, consultancyId: string, arrivals: Arrival
       .where('consultancyId', '=', consultancyId)
       .where('id', 'in', ids)
       .execute();
-    return rows.map(({ body, recordNo, scope, testId }) => ({ version: parseBody({ body }), recordNo, scope, testId }));
+    return rows.map(({ body, recordNo, scope, testId }) => ({
+      version: parseBody({ body }),
+      recordNo,
+      scope,
+      testId,
+      stamps: [],
+    }));
   };
 
   const held = await among(
     versions.map(({ id }) => id),
     records,
   );
-  const historyOf = (numbers: number[]): SelectQueryBuilder<Tables, 'history', object> =>
-    tx.selectFrom('history').where('consultancyId', '=', consultancyId).where('recordNo', 'in', numbers);
-  const history = await among(
-    held.map(({ recordNo }) => recordNo),
-    (numbers) => historyOf(numbers).select(['type', 'id', 'stamp']).execute(),
+  const numbered = new Map(held.map((record) => [record.recordNo, record]));
+  const history = await among(numbered.keys(), (numbers) =>
+    tx
+      .selectFrom('history')
+      .select(['recordNo', 'stamp', (eb) => eb.case().when('type', '=', 'test').then(eb.ref('body')).end().as('test')])
+      .where('consultancyId', '=', consultancyId)
+      .where('recordNo', 'in', numbers)
+      .execute(),
   );
-  const received = new Set(history.map(versionKeyOf));
-  const testVersions = await among(
-    held.filter(({ version }) => version.type === 'test').map(({ recordNo }) => recordNo),
-    (numbers) => historyOf(numbers).select('body').execute(),
-  );
-  const replays = received.size === 0 ? [] : versions.filter((version) => received.has(versionKeyOf(version)));
-  held.push(...(await among(replays.map(conflictIdOf), records)));
+  for (const { recordNo, stamp } of history) numbered.get(recordNo)!.stamps.push(stamp);
+  const testVersions = history.flatMap(({ test }) => (test ? [parseBody({ body: test })] : []));
+
+  const current = new Map(held.map((record) => [keyOf(record.version), record]));
+  const replays =
+    held.length === 0 ? [] : versions.filter((version) => current.get(keyOf(version))?.stamps.includes(version.stamp));
+  // A resolution has the id of its conflict, and may have been read above with its stamps.
+  for (const record of await among(replays.map(conflictIdOf), records))
+    if (record.version.type === 'conflict') current.set(keyOf(record.version), record);
 
   const testIds = versions.filter(({ type }) => isTestChildType(type)).map(({ id }) => testIdOf(id));
   const tests = await among(testIds, (ids) =>
@@ -84,7 +97,7 @@ export async function readKnown(tx: Tx, consultancyId: string, arrivals: Arrival
   );
 
   const jobIds = [
-    ...held.map(({ scope }) => scope),
+    ...[...current.values()].map(({ scope }) => scope),
     ...tests.map(({ appointmentId }) => appointmentId),
     ...ofType<Test>('test').map(({ data }) => data.appointmentId),
     ...ofType('sitePlan').map(({ id }) => id),
@@ -125,13 +138,14 @@ export async function readKnown(tx: Tx, consultancyId: string, arrivals: Arrival
     issued.push(...found.map((row) => row[column]));
   }
 
-  return {
-    current: new Map(held.map((current) => [keyOf(current.version), current])),
-    received,
-    testVersions: new Map(testVersions.map(parseBody).map((version) => [versionKeyOf(version), version])),
+  const known: Known = {
+    current,
+    testVersions: new Map(testVersions.map((version) => [versionKeyOf(version), version])),
     jobOfTest: new Map(tests.map(({ id, appointmentId }) => [id, appointmentId])),
     jobs: new Map(jobs.map((job) => [job.id, job])),
-    members: new Set(members.map(({ userId, jobId }) => memberKey(userId, jobId))),
+    members: new Map(),
     issued: new Set(issued),
   };
+  for (const { userId, jobId } of members) addMember(known, userId, jobId);
+  return known;
 }

@@ -2,7 +2,7 @@
  * A first pull walks the working set, job by job, as it stood at one counter value, and so never reads older years.
  * Every pull after that follows the counter.
  */
-import { horizonAt, withJsonList } from '@airtest/sync';
+import { horizonAt, pullBody } from '@airtest/sync';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import type { Tables } from '../db/schema';
@@ -169,7 +169,7 @@ export async function pull(
   deps: Deps,
   session: Session,
   { cursor, limit, seen, ahead }: { cursor: string; limit: number; seen?: string; ahead: boolean },
-): Promise<string> {
+): Promise<Uint8Array<ArrayBuffer>> {
   const now = deps.now();
   const page = new Page(limit);
   const since = cursor.includes('_') ? 0 : Number(cursor);
@@ -188,5 +188,5 @@ export async function pull(
     return { head, cursor: walk ? cursorOf(walk) : String(start.upTo), more: walk !== undefined || start.upTo < seq };
   });
   if (since > 0 && !ahead) await noteReceipt(deps, session, since);
-  return withJsonList({ ...end, serverTime: now }, 'records', page.bodies);
+  return pullBody({ ...end, serverTime: now.toISOString() }, page.bodies);
 }

@@ -37,31 +37,36 @@ async function noteChangeOfUser(sql: Sql, owner: StoreOwner, records: SyncRecord
   await updatePosition(sql, { refetch: true });
 }
 
+type Held = Pick<SyncRecord, 'type' | 'id' | 'stamp'>;
+
+/** What the server alone writes follows the server, even back in time after a restore. */
+const replaces = (record: SyncRecord, mine: Held): boolean =>
+  isServerType(record.type) ? record.stamp !== mine.stamp : outranks(record, mine);
+
 /** Stores those of the records that are news, and returns them. A record with an unsent edit is left as it is. */
 export async function receive(sql: Sql, owner: StoreOwner, records: SyncRecord[]): Promise<SyncRecord[]> {
   if (records.length === 0) return [];
   const ids = JSON.stringify(records.map(({ id }) => id));
   await settleRejected(sql, records);
   await noteChangeOfUser(sql, owner, records);
-  const stamps = await sql.all<Pick<SyncRecord, 'type' | 'id' | 'stamp'>>(
-    `SELECT type, id, stamp FROM records WHERE id IN ${LIST}`,
+  const stamps = await sql.all<Held>(
+    'SELECT records.type, records.id, stamp FROM json_each(?) CROSS JOIN records ON records.id = value',
     [ids],
   );
   const held = new Map(stamps.map((row) => [keyOf(row), row]));
   const pending = await selectPending(sql, ids);
 
-  const news = records.filter((record) => {
+  const news: SyncRecord[] = [];
+  const replacing: SyncRecord[] = [];
+  for (const record of records) {
     const key = keyOf(record);
-    if (pending.has(key)) return false;
+    if (pending.has(key)) continue;
     const mine = held.get(key);
-    // What the server alone writes follows the server, even back in time after a restore.
-    return !mine || (isServerType(record.type) ? record.stamp !== mine.stamp : outranks(record, mine));
-  });
-  await noteLostJobs(
-    sql,
-    owner,
-    news.filter((record) => held.has(keyOf(record))),
-  );
+    if (mine && !replaces(record, mine)) continue;
+    news.push(record);
+    if (mine) replacing.push(record);
+  }
+  await noteLostJobs(sql, owner, replacing);
   await putRecords(sql, news, 'remote');
   return news;
 }

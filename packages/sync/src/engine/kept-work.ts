@@ -3,7 +3,8 @@
  * an old job would be, because a server that is restored meanwhile may find it nowhere else.
  */
 import { filesOf, type SyncRecord } from '@airtest/domain';
-import { insertRows, type Sql } from '../store/database';
+import type { Sql } from '../store/database';
+import { insertRows } from '../store/insert-rows';
 
 /** The owner of its files, in `file_uses`. */
 const KEPT = 'kept';

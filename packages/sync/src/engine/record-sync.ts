@@ -1,21 +1,17 @@
 import type { Instant, SyncRecord } from '@airtest/domain';
-import {
-  PROTOCOL,
-  SYNC_LIMITS,
-  withJsonList,
-  type PullReply,
-  type PushReply,
-  type PushRequest,
-} from '../protocol/wire';
+import { pushBody } from '../protocol/bodies';
+import { PROTOCOL, SYNC_LIMITS, type PullReply, type PushReply } from '../protocol/wire';
 import type { Api } from '../session/api';
 import { checked, ServerError } from '../session/http';
-import type { Sql } from '../store/database';
+import { LIST, type Sql } from '../store/database';
 import type { LocalStore } from '../store/local-store';
 import { receive } from './inbox';
 import { appendLog } from './log';
 import { nextBatch, requeueEverything, settleBatch, type Batch } from './outbox';
 import { readPosition, updatePosition, type Position } from './position';
 import { dropIfSent, pruneOldJobs } from './prune';
+
+type ReadyBatch = Batch & { body: ReturnType<typeof pushBody> };
 
 /** After a time-out or a refusal for size, requests shrink by up to this much, so that a weak signal still makes progress. */
 const MOST_SHRINK = 100;
@@ -55,7 +51,7 @@ export class RecordSync {
   private async exchange(): Promise<number> {
     const { database, owner } = this.store;
     const sent = await this.push();
-    const delivered = new Set<string>();
+    const delivered: string[] = [];
     const { received, serverTime } = await this.pull(delivered);
     await this.refetchJobs(delivered);
     await this.dropLingeringJobs();
@@ -69,13 +65,24 @@ export class RecordSync {
   }
 
   /**
-   * One batch is on its way at a time. Meanwhile the reply before it is stored and the batch after it is read, so that
+   * One batch is on its way at a time. Meanwhile the reply before it is stored and the batch after it is made ready, so that
    * the server never waits for the device. A crash between only causes a replay.
    */
   private async push(): Promise<number> {
     const { database } = this.store;
     const limit = Math.ceil(SYNC_LIMITS.changesPerPush / this.shrink);
-    const batchAfter = (seq: number): Promise<Batch | undefined> => database.read((sql) => nextBatch(sql, limit, seq));
+    const batchAfter = async (seq: number): Promise<ReadyBatch | undefined> => {
+      const batch = await database.read((sql) => nextBatch(sql, limit, seq));
+      return (
+        batch && {
+          ...batch,
+          body: pushBody(
+            batch.entries.map(({ record }) => record),
+            batch.resend,
+          ),
+        }
+      );
+    };
     let sent = 0;
     let batch = await batchAfter(0);
     let sending = batch && this.send(batch, (await database.read(readPosition)).head);
@@ -96,20 +103,13 @@ export class RecordSync {
     return sent;
   }
 
-  private send({ entries, resend }: Batch, seen: string | null): Promise<PushReply> {
-    const rest: Omit<PushRequest, 'changes'> = { protocol: PROTOCOL, seen, ...(resend && { resend }) };
-    const jsonText = withJsonList(
-      rest,
-      'changes',
-      entries.map(({ record }) => record),
-    );
-    return early(
-      this.api.call({ method: 'POST', path: '/sync/push', jsonText }).then(({ body }) => checked('push', body)),
-    );
+  private send({ body }: ReadyBatch, seen: string | null): Promise<PushReply> {
+    const sending = this.api.call({ method: 'POST', path: '/sync/push', jsonBytes: body(seen) });
+    return early(sending.then((reply) => checked('push', reply.body)));
   }
 
   /** While one page is being stored, the next is already on its way. Adds each appointment's id to `delivered`. */
-  private async pull(delivered: Set<string>): Promise<{ received: number; serverTime: Instant }> {
+  private async pull(delivered: string[]): Promise<{ received: number; serverTime: Instant }> {
     const { database, owner } = this.store;
     let fetching = this.fetchPage(await database.read(readPosition));
     let unconfirmed = false;
@@ -120,7 +120,7 @@ export class RecordSync {
       if (more) fetching = this.fetchPage(reply, '&ahead');
       received += await this.apply(reply.records, (sql) => updatePosition(sql, { head, cursor, clockAheadMs }));
       const appointments = reply.records.filter(({ type }) => type === 'appointment');
-      for (const { id } of appointments) delivered.add(id);
+      for (const { id } of appointments) delivered.push(id);
       unconfirmed ||= appointments.length > 0;
       if (more) continue;
       if (!unconfirmed) return { received, serverTime };
@@ -137,13 +137,15 @@ export class RecordSync {
     return early(this.api.get(path).then((body) => checked('pull', body)));
   }
 
-  private async refetchJobs(delivered: Set<string>): Promise<void> {
+  private async refetchJobs(delivered: string[]): Promise<void> {
     const { database } = this.store;
     if (!(await database.read(readPosition)).refetch) return;
-    const held = await database.read((sql) =>
-      sql.all<{ id: string }>("SELECT id FROM records WHERE type = 'appointment'", []),
+    const left = await database.read((sql) =>
+      sql.all<{ id: string }>(`SELECT id FROM records WHERE type = 'appointment' AND id NOT IN ${LIST}`, [
+        JSON.stringify(delivered),
+      ]),
     );
-    for (const { id } of held) if (!delivered.has(id)) await this.fetchIfReadable(id);
+    for (const { id } of left) await this.fetchIfReadable(id);
   }
 
   private async dropLingeringJobs(): Promise<void> {

@@ -56,7 +56,3 @@ export const keyOf = ({ type, id }: { type: string; id: string }): string => `${
 
 export const versionKeyOf = ({ type, id, stamp }: Pick<SyncRecord, 'type' | 'id' | 'stamp'>): string =>
   `${type} ${id} ${stamp}`;
-
-/** The JSON of `fields` and one more: a list of records that are JSON already, and so need not be read. */
-export const withJsonList = (fields: object, name: 'changes' | 'records', list: string[]): string =>
-  `${JSON.stringify(fields).slice(0, -1)},"${name}":[${list.join()}]}`;

@@ -21,8 +21,8 @@ export interface Call {
   method: string;
   path: string;
   json?: unknown;
-  /** In place of `json`, when it is text already. */
-  jsonText?: string;
+  /** In place of `json`, when it is encoded already. */
+  jsonBytes?: Uint8Array;
   bytes?: Uint8Array;
   /** How to read a successful reply. JSON unless given. */
   expect?: 'bytes' | 'nothing';
@@ -76,10 +76,10 @@ async function exchange(fetch: Fetch, url: string, call: Call, init: RequestInit
 export async function request(fetch: Fetch, serverUrl: string, call: Call, accessToken?: string): Promise<Reply> {
   const headers: Record<string, string> = {};
   if (accessToken) headers.Authorization = `Bearer ${accessToken}`;
-  const json = call.jsonText ?? JSON.stringify(call.json);
+  const json = call.jsonBytes ?? JSON.stringify(call.json);
   if (json !== undefined) headers['Content-Type'] = 'application/json';
   if (call.bytes) headers['Content-Type'] = 'application/octet-stream';
-  const body = (call.bytes as Uint8Array<ArrayBuffer> | undefined) ?? json;
+  const body = (call.bytes ?? json) as Uint8Array<ArrayBuffer> | string | undefined;
 
   const abort = new AbortController();
   const timer = setTimeout(() => abort.abort(), call.limitMs ?? SYNC_LIMITS.requestMs);

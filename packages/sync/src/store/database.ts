@@ -59,21 +59,5 @@ export class LocalDatabase {
   }
 }
 
-/** Ten times faster than a statement for each row, and well inside SQLite's limit on parameters. */
-const ROWS_PER_STATEMENT = 500;
-
-export function* batches<T>(items: readonly T[], size = ROWS_PER_STATEMENT): Generator<T[]> {
-  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
-}
-
-/** Runs `<start> VALUES (…), (…) <end>` over all the rows. */
-export async function insertRows(sql: Sql, start: string, rows: readonly SqlValue[][], end = ''): Promise<void> {
-  for (const batch of batches(rows)) {
-    const row = `(${batch[0]!.map(() => '?').join()})`;
-    const params = ([] as SqlValue[]).concat(...batch);
-    await sql.run(`${start} VALUES ${batch.map(() => row).join()} ${end}`, params);
-  }
-}
-
 /** For `IN ${LIST}`, with the list passed as one JSON parameter, so that it may be any length. */
 export const LIST = '(SELECT value FROM json_each(?))';

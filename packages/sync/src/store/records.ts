@@ -13,7 +13,8 @@ import {
 } from '@airtest/domain';
 import { siteKeyOf } from '../protocol/jobs';
 import { isReferenceType } from '../protocol/rules';
-import { insertRows, type Sql, type SqlValue } from './database';
+import type { Sql, SqlValue } from './database';
+import { insertRows } from './insert-rows';
 
 export interface ReportBrief {
   /** The record's id, for `store.get('report', id)`. */

@@ -2,7 +2,8 @@ import { Refusal, testIdOf, type SyncRecord, type User, type Write } from '@airt
 import { changeObjection, limitProblem, roleObjection, type Writer } from '../protocol/rules';
 import { copyStamp, nextStamp } from '../protocol/stamp';
 import { keyOf, type SessionUser } from '../protocol/wire';
-import { insertRows, LIST, type Sql } from './database';
+import { LIST, type Sql } from './database';
+import { insertRows } from './insert-rows';
 import { putRecords, selectRecords } from './records';
 
 /** Whose store this is. Each server and user has a store, a media folder and a device id of their own. */
@@ -23,7 +24,8 @@ export async function enqueue(sql: Sql, versions: SyncRecord[], resend: boolean)
 /** The keys of the records among these ids that have a version waiting. */
 export async function selectPending(sql: Sql, ids: string): Promise<Set<string>> {
   const rows = await sql.all<{ type: string; id: string }>(
-    `SELECT DISTINCT type, id FROM outbox WHERE id IN ${LIST} AND resend = 0`,
+    // The outbox is mostly empty, and then the list need not be read.
+    `SELECT DISTINCT type, id FROM outbox WHERE EXISTS (SELECT 1 FROM outbox) AND id IN ${LIST} AND resend = 0`,
     [ids],
   );
   return new Set(rows.map(keyOf));

@@ -65,7 +65,7 @@ export async function wiretap(state: State, path: string, init: RequestInit, rep
     checkRecord(state, reader, record);
   await checkOrder(state, body.records ?? []);
   if (path !== '/sync/push') return;
-  const sent = JSON.parse(init.body as string);
+  const sent = await new Response(init.body).json();
   const rejected = new Set((body.rejected as Rejection[]).map(versionKeyOf));
   const changes = (sent.changes as SyncRecord[]).filter((change) => !rejected.has(versionKeyOf(change)));
   state.pushes.push({ by: reader, body: { ...sent, seen: null, changes } });
