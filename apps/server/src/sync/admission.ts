@@ -14,7 +14,7 @@ import {
   type Writer,
 } from '@airtest/sync';
 import { conflictIdOf, type Arrival } from './arrival';
-import { addMember, type Current, type Known } from './known';
+import { noteMember, type Current, type Known } from './known';
 import { EVERYONE, isJobScope, privateScope } from './records';
 
 type Place = Pick<Current, 'scope' | 'testId'>;
@@ -194,7 +194,7 @@ export class Admission {
   }
 
   private addMember(userId: string, jobId: string): void {
-    addMember(this.known, userId, jobId);
+    noteMember(this.known, userId, jobId);
     this.outcome.members.push({ userId, jobId });
   }
 }

@@ -29,7 +29,7 @@ export interface Known {
   issued: Set<string>;
 }
 
-export function addMember({ members }: Known, userId: string, jobId: string): void {
+export function noteMember({ members }: Known, userId: string, jobId: string): void {
   const others = members.get(jobId) ?? [];
   if (!others.includes(userId)) members.set(jobId, [...others, userId]);
 }
@@ -146,6 +146,6 @@ export async function readKnown(tx: Tx, consultancyId: string, arrivals: Arrival
     members: new Map(),
     issued: new Set(issued),
   };
-  for (const { userId, jobId } of members) addMember(known, userId, jobId);
+  for (const { userId, jobId } of members) noteMember(known, userId, jobId);
   return known;
 }

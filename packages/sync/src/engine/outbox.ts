@@ -1,5 +1,6 @@
 /** The versions that the server has yet to accept. */
 import { Refusal, type Conflict, type SyncRecord } from '@airtest/domain';
+import { pushBody, type PushBody } from '../protocol/bodies';
 import { isServerType } from '../protocol/rules';
 import { versionKeyOf, type Rejection } from '../protocol/wire';
 import { LIST, type Sql } from '../store/database';
@@ -9,9 +10,9 @@ import { selectKeptWork } from './kept-work';
 import { FROM_THE_START, updatePosition } from './position';
 
 export interface Batch {
-  resend: boolean;
   /** `record` is the version as JSON. */
   entries: { seq: number; record: string }[];
+  body: PushBody;
 }
 
 export interface RejectedChange {
@@ -41,7 +42,8 @@ export async function nextBatch(sql: Sql, limit: number, afterSeq: number): Prom
     if (row !== first && (length > BATCH_LENGTH || row.resend !== first.resend)) break;
     entries.push(row);
   }
-  return { resend: first.resend === 1, entries };
+  const changes = entries.map(({ record }) => record);
+  return { entries, body: pushBody(changes, first.resend === 1) };
 }
 
 /** Clears the versions that were sent, and no later one. Rejected versions stay, set aside. */

@@ -1,5 +1,4 @@
 import type { Instant, SyncRecord } from '@airtest/domain';
-import { pushBody } from '../protocol/bodies';
 import { PROTOCOL, SYNC_LIMITS, type PullReply, type PushReply } from '../protocol/wire';
 import type { Api } from '../session/api';
 import { checked, ServerError } from '../session/http';
@@ -10,8 +9,6 @@ import { appendLog } from './log';
 import { nextBatch, requeueEverything, settleBatch, type Batch } from './outbox';
 import { readPosition, updatePosition, type Position } from './position';
 import { dropIfSent, pruneOldJobs } from './prune';
-
-type ReadyBatch = Batch & { body: ReturnType<typeof pushBody> };
 
 /** After a time-out or a refusal for size, requests shrink by up to this much, so that a weak signal still makes progress. */
 const MOST_SHRINK = 100;
@@ -65,24 +62,13 @@ export class RecordSync {
   }
 
   /**
-   * One batch is on its way at a time. Meanwhile the reply before it is stored and the batch after it is made ready, so that
+   * One batch is on its way at a time. Meanwhile the reply before it is stored and the batch after it is read, so that
    * the server never waits for the device. A crash between only causes a replay.
    */
   private async push(): Promise<number> {
     const { database } = this.store;
     const limit = Math.ceil(SYNC_LIMITS.changesPerPush / this.shrink);
-    const batchAfter = async (seq: number): Promise<ReadyBatch | undefined> => {
-      const batch = await database.read((sql) => nextBatch(sql, limit, seq));
-      return (
-        batch && {
-          ...batch,
-          body: pushBody(
-            batch.entries.map(({ record }) => record),
-            batch.resend,
-          ),
-        }
-      );
-    };
+    const batchAfter = (seq: number): Promise<Batch | undefined> => database.read((sql) => nextBatch(sql, limit, seq));
     let sent = 0;
     let batch = await batchAfter(0);
     let sending = batch && this.send(batch, (await database.read(readPosition)).head);
@@ -103,7 +89,7 @@ export class RecordSync {
     return sent;
   }
 
-  private send({ body }: ReadyBatch, seen: string | null): Promise<PushReply> {
+  private send({ body }: Batch, seen: string | null): Promise<PushReply> {
     const sending = this.api.call({ method: 'POST', path: '/sync/push', jsonBytes: body(seen) });
     return early(sending.then((reply) => checked('push', reply.body)));
   }

@@ -7,8 +7,10 @@ const encoder = new TextEncoder();
 /** The start of an object, whose other fields are to follow. */
 const opening = (fields: object): string => `${JSON.stringify(fields).slice(0, -1)},`;
 
+export type PushBody = (seen: string | null) => Uint8Array;
+
 /** In two steps, because the changes can be encoded while the reply that gives `seen` is still awaited. */
-export function pushBody(changes: string[], resend: boolean): (seen: string | null) => Uint8Array {
+export function pushBody(changes: string[], resend: boolean): PushBody {
   const rest = encoder.encode(`"changes":[${changes.join()}]}`);
   return (seen) => {
     const fields: Omit<PushRequest, 'changes'> = { protocol: PROTOCOL, seen, ...(resend && { resend }) };
