@@ -1,7 +1,7 @@
 import { reportLink } from '@airtest/domain';
 import { completeTest, Scenario } from '@airtest/domain/samples';
 import { unzipSync } from 'fflate';
-import { downloaded, expect, pdfText, test } from './testing';
+import { downloaded, expect, pdfText, test, turnAndBack } from './testing';
 import { button, textbox } from './testing/office';
 import { look } from './testing/site';
 
@@ -85,6 +85,7 @@ test("an admin finds a certificate from two years ago, reopens it, and reads the
   await expect(page.getByText('Give the reason for the amendment.')).toBeVisible();
   await page.getByRole('textbox', { name: 'Reason' }).fill('S1 was mistyped');
   await look(page, 'reopen');
+  await turnAndBack(page);
   await page.getByRole('button', { name: 'Reopen test' }).click();
   await expect(page.getByRole('navigation', { name: 'Test' }).getByText('Amendment')).toBeVisible();
 

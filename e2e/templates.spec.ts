@@ -1,7 +1,7 @@
 import { completeTest } from '@airtest/domain/samples';
 import { blankForm, drawLogo, FORM_BOXES, FORM_ROWS, letterhead, readPdf, textIn } from '@airtest/report/testing';
 import type { Locator, Page } from '@playwright/test';
-import { expect, expectAccessible, screenshots, test } from './testing';
+import { expect, expectAccessible, screenshots, test, turnAndBack } from './testing';
 import { openReportOffline } from './testing/issuing';
 import { button, choose, openOfficePage, textbox } from './testing/office';
 import { issue, look } from './testing/site';
@@ -92,6 +92,7 @@ test('an admin matches a paper form on the screens alone, and an analyst issues 
   await expect
     .poll(async () => Number(await textbox(page, 'From the left').inputValue()))
     .toBeCloseTo((site.x - 6) * MM, 0);
+  await turnAndBack(page);
   await button(page, 'Zoom out').click();
   await button(page, 'Zoom out').click();
   // By keyboard, which can pass another box without choosing it.

@@ -29,6 +29,13 @@ export async function expectAccessible(page: Page) {
   );
 }
 
+export async function turnAndBack(page: Page) {
+  for (const size of [SIZES.upright, SIZES.tablet]) {
+    await page.setViewportSize(size);
+    await settled(page);
+  }
+}
+
 /** With `SCREENSHOTS` set to a folder, saves the screen there at each size, light and dark. Otherwise does nothing. */
 export async function screenshots(page: Page, name: string, sizes = Object.keys(SIZES) as Size[]) {
   const folder = process.env.SCREENSHOTS;

@@ -1,25 +1,24 @@
 import { counted, formatInstant } from '@airtest/domain';
 import type { Revision, TestRecord } from '@airtest/sync/api';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWorkspace } from '../../data';
 import { shareFile } from '../../platform/share';
 import { Button, Column, Detail, Group, Notice, Row, Text } from '../../ui';
 import { UnderReview } from '../sync/flags';
 import { CertificateChips } from './certificate-chips';
 import { NextAttemptNotice } from './next-attempt-notice';
-import { ReopenSheet } from './reopen-sheet';
 
 interface RecordDetailsProps {
   testId: string;
   record: TestRecord;
   shown?: Revision;
   onShow(revision: Revision): void;
+  onReopen(): void;
 }
 
-export function RecordDetails({ testId, record, shown, onShow }: RecordDetailsProps): ReactElement {
+export function RecordDetails({ testId, record, shown, onShow, onReopen }: RecordDetailsProps): ReactElement {
   const { api, sync } = useWorkspace();
-  const [reopening, setReopening] = useState(false);
   const { revisions, draft, appointmentId } = record;
   const [latest] = revisions;
 
@@ -86,13 +85,7 @@ export function RecordDetails({ testId, record, shown, onShow }: RecordDetailsPr
           onPress={savePack}
         />
         {latest && !draft && (
-          <Row
-            title="Reopen"
-            subtitle="Issue an amended certificate"
-            icon="edit"
-            color="accent"
-            onPress={() => setReopening(true)}
-          />
+          <Row title="Reopen" subtitle="Issue an amended certificate" icon="edit" color="accent" onPress={onReopen} />
         )}
       </Group>
       <Group>
@@ -103,7 +96,6 @@ export function RecordDetails({ testId, record, shown, onShow }: RecordDetailsPr
         )}
         <Row title="Appointment" onPress={fetchAndOpen(`/appointment/${appointmentId}`)} />
       </Group>
-      {reopening && <ReopenSheet record={record} onClose={() => setReopening(false)} />}
     </Column>
   );
 }

@@ -8,6 +8,7 @@ import { useRefetchAfterSync } from '../sync/use-sync-status';
 import { HistoryList } from './history-list';
 import { IssuedPdf } from './issued-pdf';
 import { RecordDetails } from './record-details';
+import { ReopenSheet } from './reopen-sheet';
 
 const PANES = { details: 'Details', certificate: 'Certificate', history: 'History' };
 type Pane = keyof typeof PANES;
@@ -17,6 +18,8 @@ function Panes({ testId, record }: { testId: string; record: TestRecord }): Reac
   const beside = useLayout().desktop;
   const [chosenPane, setPane] = useState<Pane>('details');
   const [reportId, setReportId] = useState<string>();
+  // Not in the details, which start afresh when the tablet is turned.
+  const [reopening, setReopening] = useState(false);
   const pane = beside && chosenPane === 'details' ? 'certificate' : chosenPane;
   const { revisions } = record;
   const shown =
@@ -34,6 +37,7 @@ function Panes({ testId, record }: { testId: string; record: TestRecord }): Reac
           setReportId(revision.reportId);
           setPane('certificate');
         }}
+        onReopen={() => setReopening(true)}
       />
     </ScrollView>
   );
@@ -56,6 +60,7 @@ function Panes({ testId, record }: { testId: string; record: TestRecord }): Reac
         />
         {{ details, certificate, history: <HistoryList testId={testId} /> }[pane]}
       </Column>
+      {reopening && <ReopenSheet record={record} onClose={() => setReopening(false)} />}
     </View>
   );
 }

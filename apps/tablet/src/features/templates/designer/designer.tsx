@@ -103,8 +103,9 @@ export function Designer({ form, onChange, children }: DesignerProps): ReactElem
   };
 
   const pages = form.pages.map((_, value) => ({ value, label: `Page ${value + 1}` }));
+  // It changes place when the tablet is turned, and the key keeps its zoom.
   const paper = (
-    <Column grow gap={8} style={styles.paper}>
+    <Column key="paper" grow gap={8} style={styles.paper}>
       <Inline>
         <Segmented label="View" hideLabel options={VIEWS} value={view} onChange={setView} style={styles.fill} />
         {pages.length > 1 && view === 'design' && (
