@@ -1,4 +1,4 @@
-import { joined } from '@airtest/domain';
+import { capitalised, joined } from '@airtest/domain';
 import { keyOf, type FailedFile, type RejectedChange } from '@airtest/sync';
 import { useState, type ReactElement } from 'react';
 import { useStoreQuery, useWorkspace } from '../../data';
@@ -27,7 +27,7 @@ function RejectedSheet(props: RejectedChange & { wording: Wording; onClose(): vo
     >
       <Text color="fail">{message}</Text>
       {wording.compare(undefined, version).map(({ field, after }) => (
-        <Detail key={field} label={field || 'value'}>
+        <Detail key={field} label={capitalised(field || 'value')}>
           {after}
         </Detail>
       ))}
