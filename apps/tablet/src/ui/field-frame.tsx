@@ -1,7 +1,8 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewInstance, type ViewProps } from 'react-native';
 import { drawAttention } from '../platform/focus';
 import { Icon } from './icon';
+import { RevealContext } from './reveal';
 import { Text } from './text';
 
 export interface FieldFrameProps {
@@ -26,9 +27,10 @@ export function FieldFrame(props: FieldFrameProps & { messageId?: string; childr
   const color = error ? 'fail' : warning ? 'warn' : 'muted';
   const message = error || warning || hint;
   const frame = useRef<ViewInstance>(null);
+  const reveal = use(RevealContext);
   useEffect(() => {
-    if (attention) drawAttention(frame);
-  }, [attention]);
+    if (attention) drawAttention(frame, reveal);
+  }, [attention, reveal]);
   return (
     <View ref={frame} style={[styles.frame, props.style]}>
       {!hideLabel && (

@@ -15,6 +15,7 @@ export { Layer } from './layer';
 export { Column, Inline, Columns } from './layout';
 export { Notice } from './notice';
 export { SavedField } from './saved-field';
+export { RevealContext } from './reveal';
 export { type ScreenProps, BarEdge, goBack, Screen } from './screen';
 export { Select, OptionSheet } from './select';
 export { type SheetProps, Sheet, LeaveSheet } from './sheet';

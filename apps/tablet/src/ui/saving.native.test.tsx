@@ -1,7 +1,8 @@
 import { QUANTITIES, Refusal } from '@airtest/domain';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { ScrollView, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { Button, FormSheet, SavedField, TextField, Toaster, useForm } from '.';
+import { Button, FormSheet, SavedField, Segmented, TextField, Toaster, useForm } from '.';
 import { changeToasts, showFailure } from './toasts';
 
 // These controls are drawn here with no route round them. The browser's journeys cover leaving one.
@@ -126,6 +127,25 @@ test('a form passes on only what was edited, and shows a refusal even of a field
   await fail(new Refusal('A comment is needed.', 'comment'));
   expect(screen.getByText('A comment is needed.')).toBeTruthy();
   expect(flow().props.value).toBe('2');
+});
+
+test('a choice that is refused is scrolled into view', async () => {
+  const { save, fail } = slowSave();
+  function RoleSheet() {
+    const form = useForm({ role: undefined }, save);
+    return (
+      <FormSheet title="Person" form={form} action="Save" onClose={jest.fn()}>
+        <Segmented label="Role" options={[{ value: 'admin', label: 'Admin' }]} {...form.choice('role')} />
+      </FormSheet>
+    );
+  }
+  ScrollView.prototype.getInnerViewRef.mockReturnValueOnce({});
+  View.prototype.measureLayout.mockImplementationOnce((_page, found) => found(0, 900));
+  render(<RoleSheet />, { wrapper: Page });
+  await press('Save');
+  expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
+  await fail(new Refusal('Choose a role.', 'role'));
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 852 });
 });
 
 test('a failure goes with the sheet that is discarded, but one from before it stays', async () => {

@@ -1,20 +1,12 @@
 import { router } from 'expo-router';
-import {
-  createContext,
-  use,
-  useRef,
-  useState,
-  type ComponentRef,
-  type ReactElement,
-  type ReactNode,
-  type RefObject,
-} from 'react';
+import { createContext, use, useRef, useState, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View, type ViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenFocus, useScrollerStop } from '../platform/focus';
 import { usePageTitle } from '../platform/page-title';
 import { IconButton } from './button';
 import { Inline } from './layout';
+import { RevealContext, useRevealIn } from './reveal';
 import { Text } from './text';
 import { makeStyles, SIZE, useColors, useLayout } from './theme';
 import { useAction } from './use-action';
@@ -33,7 +25,6 @@ export interface ScreenProps {
   width?: 'form' | 'wide' | 'full';
   /** False when the content scrolls or fills the screen by itself. */
   scroll?: boolean;
-  scrollRef?: RefObject<ComponentRef<typeof ScrollView> | null>;
   onRefresh?: () => Promise<unknown>;
   children?: ReactNode;
 }
@@ -56,8 +47,9 @@ export function Screen(props: ScreenProps): ReactElement {
   const [scrolled, setScrolled] = useState(false);
   const refresh = useAction(onRefresh);
   const page = useRef<ViewInstance>(null);
-  const ownScroller = useRef<ComponentRef<typeof ScrollView>>(null);
-  const scroller = props.scrollRef ?? ownScroller;
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const reveal = useRevealIn(scroller, scroll);
+  const content = <RevealContext value={reveal}>{children}</RevealContext>;
   useScreenFocus(page);
   useScrollerStop(scroller, scroll);
   const column = [
@@ -95,10 +87,10 @@ export function Screen(props: ScreenProps): ReactElement {
               onRefresh && <RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} tintColor={colors.muted} />
             }
           >
-            {children}
+            {content}
           </ScrollView>
         ) : (
-          <View style={[column, styles.fill, styles.content, { paddingBottom: foot }]}>{children}</View>
+          <View style={[column, styles.fill, styles.content, { paddingBottom: foot }]}>{content}</View>
         )}
         {footer && (
           <View style={[styles.footerBar, { paddingBottom: insets.bottom }]}>

@@ -6,6 +6,7 @@ import { useEntryFocus, useReturnFocus, useScrollerStop } from '../platform/focu
 import { Button, IconButton } from './button';
 import { Layer } from './layer';
 import { Columns, Inline } from './layout';
+import { RevealContext, useRevealIn } from './reveal';
 import { Text } from './text';
 import { FLOATING_SHADOW, makeStyles, RADIUS, useLayout } from './theme';
 import { Toaster } from './toaster';
@@ -100,14 +101,19 @@ function Body({ scroll, children }: Pick<SheetProps, 'scroll' | 'children'>): Re
   useEntryFocus(body);
   useScrollerStop(body, scroll);
   const content = [styles.content, { paddingHorizontal: gutter }];
-  return scroll ? (
-    <ScrollView ref={body} style={styles.body} keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
-      {children}
-    </ScrollView>
-  ) : (
-    <View ref={body} style={[styles.body, content, short && styles.low]}>
-      {children}
-    </View>
+  const reveal = useRevealIn(body, scroll);
+  return (
+    <RevealContext value={reveal}>
+      {scroll ? (
+        <ScrollView ref={body} style={styles.body} keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View ref={body} style={[styles.body, content, short && styles.low]}>
+          {children}
+        </View>
+      )}
+    </RevealContext>
   );
 }
 

@@ -1,18 +1,13 @@
-import { createContext, use, useEffect, useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { View, type ViewInstance } from 'react-native';
 import { focusWithin, isByTouch } from '../../platform/focus';
-import { makeStyles, RADIUS } from '../../ui';
-
-type Box = ComponentRef<typeof View>;
-
-/** Scrolls the step so that this view is in sight. */
-export const RevealContext = createContext<(view: Box) => void>(() => undefined);
+import { makeStyles, RADIUS, RevealContext } from '../../ui';
 
 /** Rings its children and brings the scroll and a keyboard to them each time `wanted` becomes another object. */
 export function Spotlight({ wanted, children }: { wanted?: object; children: ReactNode }): ReactElement {
   const styles = useStyles();
   const reveal = use(RevealContext);
-  const box = useRef<Box>(null);
+  const box = useRef<ViewInstance>(null);
   useEffect(() => {
     if (!wanted || !box.current) return;
     if (!isByTouch()) focusWithin(box);

@@ -1,15 +1,11 @@
 import { STAGE_NAMES, TEST_TYPE_NAMES } from '@airtest/domain';
-import { useCallback, useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
-import type { ScrollView, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import { Button, Screen, useLayout, type ButtonProps, type ScreenProps } from '../../ui';
 import { RunningPumps } from '../sampling/running-pumps';
 import { useHub } from './hub-context';
-import { RevealContext } from './spotlight';
 import { StageTabs } from './stage-tabs';
 import { StepStrip } from './step-list';
 import { nextPlace, placeCaption, STEP_LOOKS } from './steps';
-
-const REVEAL_MARGIN_PX = 48;
 
 /** Goes on to the next unticked step. */
 export function NextStep({ variant = 'primary', large = true }: Pick<ButtonProps, 'variant' | 'large'>): ReactElement {
@@ -31,18 +27,7 @@ export function StepScreen({ toolbar, actions, footer, children, ...screen }: St
   const { phone, short } = useLayout();
   const hub = useHub();
   const { content, appointment, step, stage, readOnly, wholeScreen } = hub;
-  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
-  const reveal = useCallback((view: ComponentRef<typeof View>): void => {
-    const page = scroller.current?.getInnerViewRef();
-    if (page) view.measureLayout(page, (_x, y) => scroller.current?.scrollTo({ y: y - REVEAL_MARGIN_PX }));
-  }, []);
-
-  if (wholeScreen)
-    return (
-      <Screen {...screen}>
-        <RevealContext value={reveal}>{children}</RevealContext>
-      </Screen>
-    );
+  if (wholeScreen) return <Screen {...screen}>{children}</Screen>;
 
   const heading = phone
     ? {
@@ -64,7 +49,6 @@ export function StepScreen({ toolbar, actions, footer, children, ...screen }: St
     <Screen
       {...screen}
       {...heading}
-      scrollRef={scroller}
       actions={
         <>
           {phone && <RunningPumps appointmentId={appointment.id} compact />}
@@ -75,7 +59,7 @@ export function StepScreen({ toolbar, actions, footer, children, ...screen }: St
       toolbar={bars}
       footer={footer === undefined ? !readOnly && <NextStep /> : footer}
     >
-      <RevealContext value={reveal}>{children}</RevealContext>
+      {children}
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ const nothing = (): void => undefined;
 
 export const isByTouch: Focus['isByTouch'] = () => true;
 export const focusWithin: Focus['focusWithin'] = nothing;
-export const drawAttention: Focus['drawAttention'] = nothing;
+export const drawAttention: Focus['drawAttention'] = (box, reveal) => void (box.current && reveal(box.current));
 export const useEntryFocus: Focus['useEntryFocus'] = nothing;
 export const useReturnFocus: Focus['useReturnFocus'] = nothing;
 export const useScreenFocus: Focus['useScreenFocus'] = nothing;

@@ -1,5 +1,5 @@
 import type { RefObject } from 'react';
-import type { TextInputProps, ViewProps } from 'react-native';
+import type { TextInputProps, ViewInstance, ViewProps } from 'react-native';
 
 /** A `View`, `ScrollView` or `TextInput`. */
 type Box = RefObject<unknown>;
@@ -10,8 +10,8 @@ export interface Focus {
   isByTouch(): boolean;
   /** Focuses the first field in the box, or else its first button. */
   focusWithin(box: Box): void;
-  /** The same, with the whole box brought into view, for the sake of an error at its foot. */
-  drawAttention(box: Box): void;
+  /** The same, with the whole box brought into view, for the sake of an error at its foot. A browser needs no `reveal`. */
+  drawAttention(box: RefObject<ViewInstance | null>, reveal: (view: ViewInstance) => void): void;
   /** Starts a keyboard in the box's first field, if it has one. With `orButton`, a button will do. */
   useEntryFocus(box: Box, options?: { orButton?: boolean }): void;
   /** When the component goes and takes the focus with it, gives that back to whatever had it before. */
