@@ -43,7 +43,9 @@ function grouped<T>(items: T[], keyOf: (item: T) => string): Map<string, T[]> {
 }
 
 async function testsOf(sql: Sql, appointmentIds: string[]): Promise<TestSummary[]> {
-  const tests = await selectRecords<Test>(sql, `type = 'test' AND parent IN ${LIST}`, [JSON.stringify(appointmentIds)]);
+  const tests = await selectRecords<Test>(sql, `type = 'test' AND parent IN ${LIST} ORDER BY +rowid`, [
+    JSON.stringify(appointmentIds),
+  ]);
   if (tests.length === 0) return [];
   const rows = await sql.all<{ parent: string; brief: string }>(
     `SELECT parent, brief FROM records WHERE type = 'report' AND parent IN ${LIST} AND deleted = 0`,

@@ -101,7 +101,7 @@ export class LocalStore {
   /** The jobs that start from `from` and before `to`, in time order. Jobs that an analyst has lost are among them. */
   async diary(from: Instant, to: Instant, include = { hidden: false }): Promise<Job[]> {
     const jobs = await this.database.read((sql) =>
-      selectJobs(sql, 'starts_at >= ? AND starts_at < ? ORDER BY starts_at', [Date.parse(from), Date.parse(to)]),
+      selectJobs(sql, 'starts_at >= ? AND starts_at < ? ORDER BY starts_at, rowid', [Date.parse(from), Date.parse(to)]),
     );
     return jobs.filter(({ hidden }) => include.hidden || !hidden);
   }
@@ -109,7 +109,7 @@ export class LocalStore {
   /** The jobs that should have started before this moment and are not finished, newest first. */
   async unfinishedBefore(at: Instant): Promise<Job[]> {
     const jobs = await this.database.read((sql) =>
-      selectJobs(sql, `starts_at < ? AND ${LACKS_A_REPORT} ORDER BY starts_at DESC`, [Date.parse(at)]),
+      selectJobs(sql, `starts_at < ? AND ${LACKS_A_REPORT} ORDER BY starts_at DESC, rowid DESC`, [Date.parse(at)]),
     );
     return jobs.filter(({ unfinished }) => unfinished);
   }

@@ -36,6 +36,12 @@ const MIGRATIONS = [
   -- idle: it was here at the last pruning.
   CREATE TABLE kept (record TEXT NOT NULL, idle INTEGER NOT NULL DEFAULT 0);
   `,
+  `
+  -- With their ids, so that unfinished jobs are found without reading the many that are done.
+  DROP INDEX records_by_start;
+  CREATE INDEX records_by_start ON records (starts_at, id) WHERE starts_at IS NOT NULL;
+  CREATE INDEX tests_by_appointment ON records (type, parent, id) WHERE type = 'test';
+  `,
 ];
 
 export async function migrate(database: LocalDatabase): Promise<void> {
