@@ -10,7 +10,7 @@ import {
   type ToolResult,
 } from '@airtest/domain/plan-editing';
 import { useNavigation } from 'expo-router';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { View, type ViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFileUri, useWorkspace } from '../../data';
@@ -65,10 +65,13 @@ export function DiagramStep({ content: stored, readOnly, save }: StepProps): Rea
   }, [navigation]);
 
   /** Whatever is taken up is used on the canvas, so a keyboard goes there with it. */
-  function takeUp(next: PlanTool): void {
-    take(next);
-    if (!isByTouch()) focusWithin(paper);
-  }
+  const takeUp = useCallback(
+    (next: PlanTool): void => {
+      take(next);
+      if (!isByTouch()) focusWithin(paper);
+    },
+    [take],
+  );
 
   function onResult(result: ToolResult): void {
     take(result.tool);
