@@ -19,7 +19,7 @@ export * from './replica';
 export { Api } from './session/api';
 export { request, ServerError, type Fetch } from './session/http';
 export * from './session/sessions';
-export type { SqlDriver, SqlValue } from './store/database';
+export { USE_WRITE_AHEAD_LOG, type SqlDriver, type SqlValue } from './store/database';
 export { batches, packRows, sqliteRows, type PackedRows } from './store/insert-rows';
 export { planOf, type Job } from './store/jobs';
 export { LocalStore, type StoredTest } from './store/local-store';

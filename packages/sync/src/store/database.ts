@@ -14,6 +14,9 @@ export interface SqlDriver extends Sql {
   close(): Promise<void>;
 }
 
+/** For a driver to run first, where there can be a log. Pages of this size store a pull faster, and apply to a new file. */
+export const USE_WRITE_AHEAD_LOG = 'PRAGMA page_size = 16384; PRAGMA journal_mode = WAL';
+
 /** The records that have changed, and whether they were written here or came from the server. */
 export type ChangeListener = (records: SyncRecord[], origin: 'local' | 'remote') => void;
 

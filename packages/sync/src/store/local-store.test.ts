@@ -63,7 +63,7 @@ test('F18: when storage is full the write fails, earlier data is whole, and late
   const { id } = new Scenario('leak').content;
   await store.write([childWrite(id, 'answer', 'a', { value: 'earlier' })]);
   database.pragma(`max_page_count = ${database.pragma('page_count', { simple: true })}`);
-  const long = [childWrite(id, 'answer', 'a', { value: 'x'.repeat(15_000) })];
+  const long = ['a', 'b', 'c'].map((key) => childWrite(id, 'answer', key, { value: 'x'.repeat(15_000) }));
   await expect(store.write(long)).rejects.toThrow('full');
   expect(await store.testRecords(id)).toMatchObject([{ data: { value: 'earlier' } }]);
 

@@ -46,7 +46,7 @@ const MIGRATIONS = [
 
 export async function migrate(database: LocalDatabase): Promise<void> {
   const [row] = await database.read(async (sql) => {
-    await sql.exec('PRAGMA synchronous = FULL; PRAGMA wal_autocheckpoint = 4000; PRAGMA temp_store = MEMORY');
+    await sql.exec('PRAGMA synchronous = FULL; PRAGMA temp_store = MEMORY');
     return sql.all<{ user_version: number }>('PRAGMA user_version', []);
   });
   const applied = row!.user_version;

@@ -1,11 +1,11 @@
 /** A device's parts for tests and benchmarks: real SQLite, with files and secrets in memory. */
 import Database from 'better-sqlite3';
 import { createHash } from 'node:crypto';
-import type { MediaFolder, Secrets, SqlDriver, SqlValue } from '..';
+import { USE_WRITE_AHEAD_LOG, type MediaFolder, type Secrets, type SqlDriver, type SqlValue } from '..';
 
 export function sqliteDriver(file: string | Database.Database = ':memory:'): SqlDriver {
   const database = typeof file === 'string' ? new Database(file) : file;
-  database.pragma('journal_mode = WAL');
+  database.exec(USE_WRITE_AHEAD_LOG);
   const statements = new Map<string, Database.Statement>();
   const prepared = (sql: string): Database.Statement => {
     if (!statements.has(sql)) statements.set(sql, database.prepare(sql));
