@@ -13,6 +13,10 @@ import { dropIfSent, pruneOldJobs } from './prune';
 /** After a time-out or a refusal for size, requests shrink by up to this much, so that a weak signal still makes progress. */
 const MOST_SHRINK = 100;
 
+/** The device is idle until the first page comes, so that one is small. The server can make a larger while each is stored. */
+const FIRST_PAGE_RECORDS = 1500;
+const PAGE_GROWTH = 1.5;
+
 /** For a request that is awaited only later, or not at all if storing the reply before it fails. */
 function early<T>(request: Promise<T>): Promise<T> {
   request.catch(() => undefined);
@@ -99,11 +103,11 @@ export class RecordSync {
     const { database, owner } = this.store;
     let fetching = this.fetchPage(await database.read(readPosition));
     let unconfirmed = false;
-    for (let received = 0; ;) {
+    for (let received = 0, pages = 1; ; pages++) {
       const reply = await fetching;
       const { head, cursor, serverTime, more } = reply;
       const clockAheadMs = owner.now().getTime() - Date.parse(serverTime);
-      if (more) fetching = this.fetchPage(reply, '&ahead');
+      if (more) fetching = this.fetchPage(reply, pages);
       received += await this.apply(reply.records, (sql) => updatePosition(sql, { head, cursor, clockAheadMs }));
       const appointments = reply.records.filter(({ type }) => type === 'appointment');
       for (const { id } of appointments) delivered.push(id);
@@ -116,8 +120,11 @@ export class RecordSync {
     }
   }
 
-  private fetchPage({ head, cursor }: Pick<Position, 'head' | 'cursor'>, ahead = ''): Promise<PullReply> {
-    const limit = Math.ceil(SYNC_LIMITS.recordsPerPull / this.shrink);
+  /** `pagesBefore` is given only when the last of them has yet to be stored. */
+  private fetchPage({ head, cursor }: Pick<Position, 'head' | 'cursor'>, pagesBefore = 0): Promise<PullReply> {
+    const size = Math.min(FIRST_PAGE_RECORDS * PAGE_GROWTH ** pagesBefore, SYNC_LIMITS.recordsPerPull);
+    const limit = Math.ceil(size / this.shrink);
+    const ahead = pagesBefore > 0 ? '&ahead' : '';
     const seen = head === null ? '' : `&seen=${encodeURIComponent(head)}`;
     const path = `/sync/pull?cursor=${encodeURIComponent(cursor)}&limit=${limit}${seen}&protocol=${PROTOCOL}${ahead}`;
     return early(this.api.get(path).then((body) => checked('pull', body)));
